@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { instantSchema } from '../calendar/timeZones';
+import { defineCollection } from '../data/collection';
+import { roleSchema } from './session';
+
+/** One sign-in. ID tokens outlive revocation, so rules and functions check this document exists. */
+const deviceSchema = z.object({
+  id: z.string(),
+  memberId: z.string(),
+  role: roleSchema,
+  name: z.string(),
+  createdAt: instantSchema,
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+export const devicesCollection = defineCollection('devices', deviceSchema);

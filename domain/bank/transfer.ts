@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { addBusinessDays } from '../calendar/businessDays';
+import { type Day, daySchema } from '../calendar/days';
+import { instantSchema } from '../calendar/timeZones';
+import { defineCollection } from '../data/collection';
+import type { CollectionQuery } from '../data/query';
+import { centsSchema } from '../money/cents';
+
+export const MIN_LOAD_CENTS = 500;
+export const MAX_LOAD_CENTS = 200_000;
+export const MAX_PENDING_TRANSFER_COUNT = 25;
+export const SETTLEMENT_BUSINESS_DAYS = 3;
+
+const transferSchema = z.object({
+  id: z.string(),
+  familyId: z.string(),
+  bankAccountId: z.string(),
+  amountCents: centsSchema,
+  direction: z.enum(['in', 'out']),
+  status: z.enum(['pending', 'settled', 'failed', 'cancelled', 'returned']),
+  expectedAt: daySchema,
+  /** Null until the provider acknowledges the transfer. */
+  providerRef: z.string().nullable(),
+  failureReason: z.string().nullable(),
+  /** True while a cancellation awaits the provider's answer. */
+  isCancelling: z.boolean(),
+  /** True for a failed or returned load until a parent retries or dismisses it. */
+  needsAttention: z.boolean(),
+  createdAt: instantSchema,
+  /** When `status` last changed. */
+  updatedAt: instantSchema,
+});
+export type Transfer = z.infer<typeof transferSchema>;
+
+export const transfersCollection = defineCollection('transfers', transferSchema);
+
+export const pendingTransfersQuery: CollectionQuery<Transfer> = {
+  collection: transfersCollection,
+  where: [['status', '==', 'pending']],
+};
+
+export function getExpectedSettlementDay(requestDay: Day): Day {
+  return addBusinessDays(requestDay, SETTLEMENT_BUSINESS_DAYS);
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { daySchema } from '../calendar/days';
+import { instantSchema } from '../calendar/timeZones';
+import { defineCollection } from '../data/collection';
+import type { CollectionQuery } from '../data/query';
+import { centsSchema } from '../money/cents';
+
+export const choreRepeatSchema = z.enum(['none', 'daily', 'weekly'], 'Pick how often it repeats');
+export type ChoreRepeat = z.infer<typeof choreRepeatSchema>;
+
+/** One instance of a series. Its id is `getChoreId(seriesId, dueDate)`. */
+const choreSchema = z.object({
+  id: z.string(),
+  seriesId: z.string(),
+  kidId: z.string(),
+  title: z.string(),
+  rewardCents: centsSchema,
+  repeat: choreRepeatSchema,
+  status: z.enum(['open', 'submitted', 'approved', 'rejected', 'expired']),
+  dueDate: daySchema,
+  /** The first and last day on which it can be submitted. A rejection extends the last. */
+  firstDay: daySchema,
+  lastDay: daySchema,
+  /** The end of `lastDay` while the status is open or rejected; otherwise null. */
+  expiresAt: instantSchema.nullable(),
+  note: z.string().nullable(),
+  /** Names a file in the submitting device's own storage. Photos are never uploaded. */
+  photoUrl: z.string().nullable(),
+  rejectReason: z.string().nullable(),
+  submittedAt: instantSchema.nullable(),
+  /** When `status` last changed. */
+  updatedAt: instantSchema,
+});
+export type Chore = z.infer<typeof choreSchema>;
+export type ChoreStatus = Chore['status'];
+
+export const choresCollection = defineCollection('chores', choreSchema);
+
+export function getChoreId(seriesId: string, dueDate: string): string {
+  return `${seriesId}_${dueDate}`;
+}
+
+export function buildKidChoresQuery(
+  kidId: string,
+  statuses: readonly ChoreStatus[],
+): CollectionQuery<Chore> {
+  return {
+    collection: choresCollection,
+    where: [
+      ['kidId', '==', kidId],
+      ['status', 'in', statuses],
+    ],
+  };
+}

@@ -1,0 +1,9 @@
+import type { z } from 'zod';
+
+/** The input and result schemas of one command. A command without `result` returns nothing. */
+export interface CommandContract {
+  input: z.ZodType;
+  result?: z.ZodType;
+}
+
+export type CommandContracts = Record<string, CommandContract>;

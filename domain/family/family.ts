@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { instantSchema } from '../calendar/timeZones';
+import { centsSchema } from '../money/cents';
+
+export const FAMILY_SCHEMA_VERSION = 1;
+
+export const familySchema = z.object({
+  id: z.string(),
+  schemaVersion: z.int(),
+  /** Incremented by every commit. */
+  version: z.int(),
+  status: z.enum(['active', 'closed']),
+  /** "Rivera family" */
+  name: z.string(),
+  ownerParentId: z.string(),
+  timeZone: z.string(),
+  kidCount: z.int(),
+  familyBalanceCents: centsSchema,
+  /** What last overdrew the balance. Null while the balance is not negative. */
+  overdraftCause: z.enum(['returned_load', 'covered_purchase']).nullable(),
+  /** The `sequence` of the latest ledger entry. */
+  ledgerSequence: z.int(),
+  /** The amount of the latest manual load, which pre-fills the next one. */
+  lastLoadCents: centsSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type Family = z.infer<typeof familySchema>;
+export type OverdraftCause = NonNullable<Family['overdraftCause']>;
+
+const NAME_SUFFIX = /,? (?:jr|sr|ii|iii|iv)\.?$/i;
+
+/** Derives "Rivera family" from "Jordan Rivera Jr.". The parent can change it in Settings. */
+export function suggestFamilyName(legalName: string): string {
+  const lastName = legalName.replace(NAME_SUFFIX, '').split(' ').pop();
+  return `${lastName} family`;
+}

@@ -1,0 +1,5 @@
+/** The app half of push. The server half, `send()`, is in `functions/src/providers/PushSender.ts`. */
+export interface PushSender {
+  /** Registers this device for the signed-in member's pushes. Safe to call repeatedly. */
+  register(): Promise<void>;
+}

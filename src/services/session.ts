@@ -1,0 +1,58 @@
+import { type Auth, onIdTokenChanged, signOut, type User } from 'firebase/auth';
+import { type Session, sessionSchema } from '../../domain/auth/session';
+import { getSessionItem } from './deviceStorage';
+import { wipeMemberData } from './wipeMemberData';
+
+async function resolveSession(user: User, storedSession: Session | null): Promise<Session | null> {
+  const token = await user.getIdTokenResult().catch(() => null);
+  // An expired token cannot be refreshed offline, but its claims were stored at sign-in.
+  if (!token) return storedSession?.memberId === user.uid ? storedSession : null;
+  return sessionSchema.safeParse({ ...token.claims, memberId: user.uid }).data ?? null;
+}
+
+interface SessionObserver {
+  onSession: (session: Session | null) => Promise<void>;
+  onError: (error: unknown) => void;
+}
+
+/**
+ * Reports the stored session at once, because Auth waits for the network before its first event,
+ * and then each change. Wipes a member's device data when their session ends, however it ends.
+ */
+export function watchSession(
+  auth: Auth,
+  profileName: string,
+  observer: SessionObserver,
+): () => void {
+  const sessionItem = getSessionItem(profileName);
+  let session: Session | null = null;
+
+  async function restoreSession(): Promise<void> {
+    session = await sessionItem.read();
+    await observer.onSession(session);
+  }
+
+  async function applyUser(user: User | null): Promise<void> {
+    const previousSession = session;
+    session = user && (await resolveSession(user, previousSession));
+    if (session?.deviceId === previousSession?.deviceId) return;
+
+    await observer.onSession(session);
+    if (previousSession && previousSession.memberId !== session?.memberId) {
+      await wipeMemberData(previousSession.memberId);
+    }
+    await (session ? sessionItem.write(session) : sessionItem.remove());
+  }
+
+  // Updates are chained so that a slow one cannot overwrite a later one.
+  let updateQueue = restoreSession().catch(observer.onError);
+  return onIdTokenChanged(auth, (user) => {
+    updateQueue = updateQueue.then(() => applyUser(user)).catch(observer.onError);
+  });
+}
+
+/** Signs out on this device, unless another member has signed in since `session` began. */
+export async function endSession(auth: Auth, session: Session): Promise<void> {
+  await auth.authStateReady();
+  if (auth.currentUser?.uid === session.memberId) await signOut(auth);
+}

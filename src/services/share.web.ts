@@ -1,0 +1,33 @@
+import { copyText } from './clipboard';
+import type { SharedFile, SharedTextFile } from './SharedFile';
+
+const exportedObjectUrls: string[] = [];
+
+export async function shareFile({ uri, fileName }: SharedFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = uri;
+  link.download = fileName;
+  link.click();
+}
+
+export async function shareTextFile({ text, fileName, mimeType }: SharedTextFile): Promise<void> {
+  const uri = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  exportedObjectUrls.push(uri);
+  await shareFile({ uri, fileName, mimeType });
+}
+
+export async function deleteExportedFiles(): Promise<void> {
+  exportedObjectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
+}
+
+export async function shareText(text: string): Promise<'shared' | 'copied'> {
+  if (!navigator.share) {
+    await copyText(text);
+    return 'copied';
+  }
+  await navigator.share({ text }).catch((error: DOMException) => {
+    // Closing the share sheet rejects with AbortError.
+    if (error.name !== 'AbortError') throw error;
+  });
+  return 'shared';
+}

@@ -36,6 +36,8 @@ const purchaseSchema = purchaseTotalsSchema.extend({
     }),
   ),
   decline: declineSchema.nullable(),
+  /** The ledger entry of the first debit. Null until money has moved. */
+  entryId: z.string().nullable(),
   /** True for a decline that a parent can fix, until it is fixed or dismissed. */
   needsAttention: z.boolean(),
   /** What the family paid toward this purchase that no refund has repaid yet. */

@@ -13,6 +13,8 @@ export const familySchema = z.object({
   /** "Rivera family" */
   name: z.string(),
   ownerParentId: z.string(),
+  /** The parents who receive alerts and whose PIN a kid's device accepts. Empty once closed. */
+  parentIds: z.array(z.string()),
   timeZone: z.string(),
   kidCount: z.int(),
   familyBalanceCents: centsSchema,

@@ -6,16 +6,21 @@ const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 // Whitespace, control characters, zero-width spaces and bidirectional overrides.
 const BLANK_SEQUENCE = /[\s\u0000-\u001f\u007f-\u009f\u200b\u202a-\u202e\u2066-\u2069]+/g;
 
+/** Trims `text` and collapses it to a single line, which is also safe in a mail header. */
+export function normalizeLine(text: string): string {
+  return text.replace(BLANK_SEQUENCE, ' ').trim();
+}
+
 /**
  * Validates one line of free text, possibly empty, of at most `maxLength` graphemes.
- * Trims it and collapses whitespace. Hermes has no `Intl.Segmenter`, hence the library.
+ * Hermes has no `Intl.Segmenter`, hence the library.
  */
 export function createOptionalTextSchema(maxLength: number): z.ZodString {
   const tooLongMessage = `Use ${maxLength} characters or fewer`;
   return z
     .string('Fill this in')
     .max(maxLength * MAX_CODE_UNITS_PER_GRAPHEME, { error: tooLongMessage, abort: true })
-    .overwrite((text) => text.replace(BLANK_SEQUENCE, ' ').trim())
+    .overwrite(normalizeLine)
     .refine((text) => countGraphemes(text) <= maxLength, tooLongMessage);
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { channelSchema } from '../../../domain/cards/categories';
 import { MAX_AMOUNT_CENTS } from '../../../domain/input/amount';
-import { idSchema } from '../../../domain/input/text';
+import { idSchema, normalizeLine } from '../../../domain/input/text';
 
 const providerRefSchema = z.string().min(1).max(200);
 const amountSchema = z.int().min(0).max(MAX_AMOUNT_CENTS);
@@ -14,7 +14,10 @@ const purchaseFields = {
   cardId: idSchema,
   /** Shared by an authorization and all its later events. */
   purchaseId: idSchema,
-  merchant: z.string().max(200),
+  merchant: z
+    .string()
+    .max(200)
+    .overwrite((merchant) => normalizeLine(merchant) || 'Unknown shop'),
   /** The four-digit merchant category code. */
   mcc: z.string().max(8),
   channel: channelSchema,

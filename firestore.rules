@@ -1,0 +1,110 @@
+rules_version = '2';
+
+// Anything not matched here is denied, which covers every server-only collection.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    match /families/{familyId} {
+      // An ID token outlives revocation, so its device document must still exist.
+      function isMember() {
+        return request.auth != null
+          && request.auth.token.get('familyId', null) == familyId
+          && exists(/databases/$(database)/documents/families/$(familyId)/devices/$(request.auth.token.deviceId));
+      }
+      function isParent() {
+        return isMember() && request.auth.token.role == 'parent';
+      }
+      function isSelf(memberId) {
+        return isMember() && request.auth.uid == memberId;
+      }
+      function isKid(kidId) {
+        return isSelf(kidId) && request.auth.token.role == 'kid';
+      }
+      function canReadKidRecord() {
+        return isParent() || isKid(resource.data.kidId);
+      }
+      function hasExactFields(fields) {
+        return request.resource.data.keys().toSet() == fields.toSet();
+      }
+      function isAmount(cents) {
+        return cents is int && cents >= 0 && cents <= 10000000;
+      }
+
+      allow get: if isParent();
+
+      // Read by parents only.
+      match /parents/{parentId} { allow read: if isParent(); }
+      match /bankAccounts/{bankAccountId} { allow read: if isParent(); }
+      match /transfers/{transferId} { allow read: if isParent(); }
+
+      // Read by parents, and by the kid whose id is the document's id.
+      match /kids/{kidId} { allow read: if isParent() || isKid(kidId); }
+      match /limits/{kidId} { allow read: if isParent() || isKid(kidId); }
+      match /allowances/{kidId} { allow read: if isParent() || isKid(kidId); }
+
+      // Read by parents, and by the kid whom `kidId` names.
+      match /cards/{cardId} { allow read: if canReadKidRecord(); }
+      match /purchases/{purchaseId} { allow read: if canReadKidRecord(); }
+      match /chores/{choreId} { allow read: if canReadKidRecord(); }
+      match /choreSeries/{seriesId} { allow read: if canReadKidRecord(); }
+      match /paydays/{paydayId} { allow read: if canReadKidRecord(); }
+      match /goals/{goalId} { allow read: if canReadKidRecord(); }
+      match /ledger/{entryId} { allow read: if canReadKidRecord(); }
+      match /rollups/{rollupId} { allow read: if canReadKidRecord(); }
+
+      // Lets a kid's screen tell a deleted chore or goal from a failed read.
+      match /chores/{choreId} { allow get: if isMember() && resource == null; }
+      match /goals/{goalId} { allow get: if isMember() && resource == null; }
+
+      match /devices/{deviceId} {
+        allow read: if isParent();
+        // No existence check, so that an unlinked device can observe its own deletion.
+        allow get: if request.auth != null
+          && request.auth.token.get('familyId', null) == familyId
+          && request.auth.token.deviceId == deviceId;
+      }
+
+      // The rest are the only documents that a client writes, each by its owner alone.
+
+      match /notifications/{notificationId} {
+        allow read: if isSelf(resource.data.recipientId);
+        allow update: if isSelf(resource.data.recipientId)
+          && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['read'])
+          && request.resource.data.read is bool;
+      }
+
+      match /preferences/{memberId} {
+        allow get: if isSelf(memberId);
+        allow create, update: if isSelf(memberId)
+          && hasExactFields(['id', 'urgentByEmail', 'urgentBySms'])
+          && request.resource.data.id == memberId
+          && request.resource.data.urgentByEmail is bool
+          && request.resource.data.urgentBySms is bool;
+      }
+
+      match /alertRules/{ruleId} {
+        function isValidAlertRule(rule) {
+          return hasExactFields(['id', 'familyId', 'parentId', 'kind', 'thresholdCents', 'enabled'])
+            && rule.id == ruleId
+            && rule.familyId == familyId
+            && rule.parentId == request.auth.uid
+            && rule.kind in ['purchase', 'over_amount', 'declined', 'low_balance', 'chore_submitted']
+            && ruleId == rule.parentId + '_' + rule.kind
+            && (rule.thresholdCents == null || isAmount(rule.thresholdCents))
+            && rule.enabled is bool;
+        }
+        allow read: if isParent();
+        allow create, update: if isParent() && isValidAlertRule(request.resource.data);
+      }
+
+      match /budgets/{kidId} {
+        allow read: if isParent() || isKid(kidId);
+        allow delete: if isKid(kidId);
+        allow create, update: if isKid(kidId)
+          && hasExactFields(['id', 'kidId', 'weeklyCents'])
+          && request.resource.data.id == kidId
+          && request.resource.data.kidId == kidId
+          && isAmount(request.resource.data.weeklyCents);
+      }
+    }
+  }
+}

@@ -1,0 +1,39 @@
+import { allowancesCollection } from '../../../domain/allowance/allowance';
+import { getPaydayId, paydaysCollection } from '../../../domain/allowance/payday';
+import { addDays } from '../../../domain/calendar/days';
+import { defineCommand } from '../core/command';
+import { createStateError } from '../core/errors';
+import { processDuePaydays, scheduleNextPayday, settlePayday } from './paydays';
+
+export const setAllowance = defineCommand('setAllowance', {
+  roles: ['parent'],
+  prefetch: ({ kidId }) => [[allowancesCollection, kidId]],
+  async execute(transaction, input) {
+    const { kidId } = input;
+    const { today } = transaction;
+    // Paydays that fell due before this edit are owed under the previous terms.
+    const previousAllowance = await transaction.get(allowancesCollection, kidId);
+    if (previousAllowance) await processDuePaydays(transaction, [previousAllowance]);
+
+    const allowance = transaction.set(allowancesCollection, {
+      ...input,
+      id: kidId,
+      nextPayday: null,
+      nextRunAt: null,
+    });
+    if (!allowance.enabled) return;
+
+    const todaysPayday = await transaction.get(paydaysCollection, getPaydayId(kidId, today));
+    scheduleNextPayday(transaction, allowance, todaysPayday ? addDays(today, 1) : today);
+  },
+});
+
+export const payPayday = defineCommand('payPayday', {
+  roles: ['parent'],
+  prefetch: ({ paydayId }) => [[paydaysCollection, paydayId]],
+  async execute(transaction, { paydayId }) {
+    const payday = await transaction.require(paydaysCollection, paydayId);
+    if (payday.status === 'paid') throw createStateError('This allowance was already paid');
+    await settlePayday(transaction, payday);
+  },
+});

@@ -1,0 +1,50 @@
+import { allowancesCollection } from '../../../domain/allowance/allowance';
+import { type Payday, paydaysCollection } from '../../../domain/allowance/payday';
+import { addDays, formatDay } from '../../../domain/calendar/days';
+import { kidsCollection } from '../../../domain/family/kid';
+import { formatCents } from '../../../domain/money/cents';
+import { notifyParentsUrgently } from '../alerts/notify';
+import type { FamilyTransaction } from '../core/FamilyTransaction';
+import { defineJob } from '../core/jobs';
+import { payWaitingPaydays, processDuePaydays } from './paydays';
+
+export const payAllowancesJob = defineJob({
+  name: 'payAllowances',
+  collection: allowancesCollection,
+  dueField: 'nextRunAt',
+  async process(transaction) {
+    await processDuePaydays(
+      transaction,
+      await transaction.query({ collection: allowancesCollection }),
+    );
+  },
+});
+
+async function skipPayday(transaction: FamilyTransaction, payday: Payday): Promise<void> {
+  transaction.update(paydaysCollection, payday.id, { status: 'skipped', nextRetryAt: null });
+  const kid = await transaction.require(kidsCollection, payday.kidId);
+  notifyParentsUrgently(transaction, {
+    title: `${kid.firstName}'s allowance was skipped`,
+    body: `There wasn't enough for the ${formatCents(payday.amountCents)} due ${formatDay(payday.day)}. Load money, then tap Pay now.`,
+    refType: 'payday',
+    refId: payday.id,
+  });
+}
+
+export const retryPaydaysJob = defineJob({
+  name: 'retryPaydays',
+  collection: paydaysCollection,
+  dueField: 'nextRetryAt',
+  async process(transaction, { id }) {
+    await payWaitingPaydays(transaction);
+    const payday = await transaction.require(paydaysCollection, id);
+    if (payday.status !== 'waiting') return;
+
+    const { today } = transaction;
+    if (today >= payday.lastRetryDay) await skipPayday(transaction, payday);
+    else
+      transaction.update(paydaysCollection, id, {
+        nextRetryAt: transaction.getStartOfDay(addDays(today, 1)),
+      });
+  },
+});

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { DEFAULT_TIME_ZONE, type Instant } from '../../../domain/calendar/timeZones';
+import {
+  defineCollection,
+  getCollectionPath,
+  getFamilyPath,
+} from '../../../domain/data/collection';
+import { type Family, FAMILY_SCHEMA_VERSION } from '../../../domain/family/family';
+import { type Parent, parentsCollection } from '../../../domain/family/parent';
+import { deriveId, generateId } from '../core/hashing';
+import { awaitConditionalWrite, retryOnConflict } from '../core/retryOnConflict';
+import { getNow, type Runtime } from '../core/runtime';
+
+/** Maps an e-mail address, by its hash, to a parent. */
+const accountSchema = z.object({ id: z.string(), familyId: z.string(), parentId: z.string() });
+type Account = z.infer<typeof accountSchema>;
+
+export const accountsCollection = defineCollection('accounts', accountSchema);
+
+function buildFamily({ familyId, parentId }: Account, now: Instant): Family {
+  return {
+    id: familyId,
+    schemaVersion: FAMILY_SCHEMA_VERSION,
+    version: 0,
+    status: 'active',
+    name: 'Your family',
+    ownerParentId: parentId,
+    parentIds: [parentId],
+    timeZone: DEFAULT_TIME_ZONE,
+    kidCount: 0,
+    familyBalanceCents: 0,
+    overdraftCause: null,
+    ledgerSequence: 0,
+    lastLoadCents: null,
+    createdAt: now,
+  };
+}
+
+function buildParent({ familyId, parentId }: Account, email: string): Parent {
+  return {
+    id: parentId,
+    authUserId: parentId,
+    familyId,
+    email,
+    phone: null,
+    legalName: null,
+    dob: null,
+    address: null,
+    kycStatus: null,
+    issuerCardholderRef: null,
+  };
+}
+
+/** Creates the account, its family and its parent in one batch if `email` has no account yet. */
+export function findOrCreateAccount(
+  runtime: Runtime,
+  email: string,
+): Promise<{ account: Account; isNew: boolean }> {
+  const { firestore } = runtime;
+  const accountReference = firestore.collection(accountsCollection.name).doc(deriveId(email));
+
+  return retryOnConflict(async () => {
+    const snapshot = await accountReference.get();
+    if (snapshot.exists) return { account: accountSchema.parse(snapshot.data()), isNew: false };
+
+    const account = { id: accountReference.id, familyId: generateId(), parentId: generateId() };
+    const parentsPath = getCollectionPath(account.familyId, parentsCollection);
+    const batch = firestore
+      .batch()
+      .create(accountReference, account)
+      .create(firestore.doc(getFamilyPath(account.familyId)), buildFamily(account, getNow(runtime)))
+      .create(firestore.collection(parentsPath).doc(account.parentId), buildParent(account, email));
+    await awaitConditionalWrite(batch.commit());
+    return { account, isNew: true };
+  });
+}

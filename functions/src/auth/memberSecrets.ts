@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { defineCollection } from '../../../domain/data/collection';
+import type { FamilyTransaction } from '../core/FamilyTransaction';
+
+/** Server-only, because rules cannot hide a field. The document id is the member's id. */
+export const memberSecretsCollection = defineCollection(
+  'memberSecrets',
+  z.object({
+    id: z.string(),
+    pinHash: z.string(),
+    /** The only pairing code that this kid can use. Null once it is used or burned. */
+    pairingCodeHash: z.string().nullable(),
+  }),
+);
+
+/** Also invalidates any pairing code that was issued for the previous PIN. */
+export function storePinHash(
+  transaction: FamilyTransaction,
+  memberId: string,
+  pinHash: string,
+): void {
+  transaction.set(memberSecretsCollection, { id: memberId, pinHash, pairingCodeHash: null });
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { addMinutes, type Instant, instantSchema } from '../../../domain/calendar/timeZones';
+import { defineCollection } from '../../../domain/data/collection';
+import { formatCount } from '../../../domain/input/text';
+import { deleteTopLevelDocument, updateAtomically } from '../core/atomicUpdate';
+import { CommandError } from '../core/errors';
+import { getNow, type Runtime } from '../core/runtime';
+
+const MISSES_PER_LOCKOUT = 5;
+const FIRST_LOCKOUT_MINUTES = 5;
+const LOCKOUT_GROWTH_FACTOR = 3;
+const MAX_LOCKOUT_MINUTES = 24 * 60;
+
+/** A kid's tries at a parent's PIN have their own counter, so they cannot lock the parent out. */
+export interface PinCounterKey {
+  memberId: string;
+  target: 'own' | 'parent';
+}
+
+const pinCounterSchema = z.object({
+  id: z.string(),
+  missCount: z.int(),
+  lockedUntil: instantSchema.nullable(),
+});
+type PinCounter = z.infer<typeof pinCounterSchema>;
+
+const pinCountersCollection = defineCollection('pinCounters', pinCounterSchema);
+
+function getCounterId({ memberId, target }: PinCounterKey): string {
+  return `${memberId}_${target}`;
+}
+
+function calculateLockedUntil(missCount: number, now: Instant): Instant | null {
+  if (missCount % MISSES_PER_LOCKOUT !== 0) return null;
+  const earlierLockoutCount = missCount / MISSES_PER_LOCKOUT - 1;
+  const lockoutMinutes = FIRST_LOCKOUT_MINUTES * LOCKOUT_GROWTH_FACTOR ** earlierLockoutCount;
+  return addMinutes(now, Math.min(lockoutMinutes, MAX_LOCKOUT_MINUTES));
+}
+
+export function createLockoutError(lockedUntil: Instant, now: Instant): CommandError {
+  const minuteCount = Math.max(1, Math.round((Date.parse(lockedUntil) - Date.parse(now)) / 60_000));
+  const duration =
+    minuteCount > 90
+      ? formatCount(Math.ceil(minuteCount / 60), 'hour')
+      : formatCount(minuteCount, 'minute');
+  return new CommandError('resource-exhausted', `Too many wrong PINs. Try again in ${duration}`);
+}
+
+/** Counts an attempt as a miss before it is compared. Throws during a lockout. */
+export function recordPinAttempt(runtime: Runtime, key: PinCounterKey): Promise<PinCounter> {
+  const id = getCounterId(key);
+  const now = getNow(runtime);
+  return updateAtomically(runtime, pinCountersCollection, id, (counter) => {
+    if (counter?.lockedUntil && counter.lockedUntil > now) {
+      throw createLockoutError(counter.lockedUntil, now);
+    }
+    const missCount = (counter?.missCount ?? 0) + 1;
+    return { id, missCount, lockedUntil: calculateLockedUntil(missCount, now) };
+  });
+}
+
+export function resetPinCounter(runtime: Runtime, key: PinCounterKey): Promise<void> {
+  return deleteTopLevelDocument(runtime, pinCountersCollection, getCounterId(key));
+}

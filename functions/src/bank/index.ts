@@ -1,0 +1,24 @@
+import type { Feature } from '../core/feature';
+import {
+  finishBankLink,
+  removeBankAccount,
+  setDefaultBankAccount,
+  startBankLink,
+} from './accountCommands';
+import { cancelLoad, createLoad, dismissFailedLoad, retryLoad, withdraw } from './transferCommands';
+import { cancelLoadTask, submitTransferTask } from './transferTasks';
+
+export const bankFeature: Feature = {
+  commands: [
+    startBankLink,
+    finishBankLink,
+    setDefaultBankAccount,
+    removeBankAccount,
+    createLoad,
+    cancelLoad,
+    retryLoad,
+    dismissFailedLoad,
+    withdraw,
+  ],
+  tasks: [submitTransferTask, cancelLoadTask],
+};

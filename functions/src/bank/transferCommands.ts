@@ -1,0 +1,71 @@
+import { bankAccountsCollection } from '../../../domain/bank/bankAccount';
+import { transfersCollection } from '../../../domain/bank/transfer';
+import { verifyOwnPin } from '../auth/verifyPin';
+import { defineCommand, defineCommandWithResponder } from '../core/command';
+import { createStateError } from '../core/errors';
+import { assertAccountCanTransfer, startLoad, startWithdrawal } from './transfers';
+import { cancelLoadTask } from './transferTasks';
+
+const TOO_LATE_TO_CANCEL_MESSAGE = "It's too late to cancel this transfer";
+
+export const createLoad = defineCommand('createLoad', {
+  roles: ['parent'],
+  providers: ['bankLink'],
+  prefetch: ({ bankAccountId }) => [[bankAccountsCollection, bankAccountId]],
+  async execute(transaction, { bankAccountId, amountCents }) {
+    await assertAccountCanTransfer(transaction, bankAccountId);
+    transaction.updateFamily({ lastLoadCents: amountCents });
+    return { transferId: startLoad(transaction, bankAccountId, amountCents) };
+  },
+});
+
+export const cancelLoad = defineCommandWithResponder('cancelLoad', {
+  roles: ['parent'],
+  providers: ['bankLink'],
+  async execute(transaction, { transferId }) {
+    const { direction, status } = await transaction.require(transfersCollection, transferId);
+    if (direction !== 'in' || status !== 'pending')
+      throw createStateError(TOO_LATE_TO_CANCEL_MESSAGE);
+    transaction.update(transfersCollection, transferId, { isCancelling: true });
+    transaction.enqueue(cancelLoadTask, { familyId: transaction.familyId, transferId });
+  },
+  async respond({ reader }, { transferId }) {
+    const { status, isCancelling } = await reader.require(transfersCollection, transferId);
+    const wasRejectedByProvider = !isCancelling && status !== 'cancelled';
+    if (wasRejectedByProvider) throw createStateError(TOO_LATE_TO_CANCEL_MESSAGE);
+  },
+});
+
+export const retryLoad = defineCommand('retryLoad', {
+  roles: ['parent'],
+  providers: ['bankLink'],
+  async execute(transaction, { transferId }) {
+    const { needsAttention, bankAccountId, amountCents } = await transaction.require(
+      transfersCollection,
+      transferId,
+    );
+    if (!needsAttention) throw createStateError('This load was already taken care of');
+    await assertAccountCanTransfer(transaction, bankAccountId);
+    transaction.update(transfersCollection, transferId, { needsAttention: false });
+    return { transferId: startLoad(transaction, bankAccountId, amountCents) };
+  },
+});
+
+export const dismissFailedLoad = defineCommand('dismissFailedLoad', {
+  roles: ['parent'],
+  prefetch: ({ transferId }) => [[transfersCollection, transferId]],
+  async execute(transaction, { transferId }) {
+    await transaction.require(transfersCollection, transferId);
+    transaction.update(transfersCollection, transferId, { needsAttention: false });
+  },
+});
+
+export const withdraw = defineCommand('withdraw', {
+  roles: ['owner'],
+  providers: ['bankLink'],
+  prepare: (context, { pin }) => verifyOwnPin(context, pin),
+  async execute(transaction, { bankAccountId, amountCents }) {
+    await assertAccountCanTransfer(transaction, bankAccountId);
+    return { transferId: await startWithdrawal(transaction, bankAccountId, amountCents) };
+  },
+});

@@ -1,0 +1,103 @@
+import { type DeclineFix, getDeclineFix } from '../../../domain/cards/declineFix';
+import { type Limits, limitsCollection } from '../../../domain/cards/limits';
+import { type Purchase, purchasesCollection } from '../../../domain/cards/purchase';
+import { notifyMember } from '../alerts/notify';
+import { defineCommand } from '../core/command';
+import { createStateError } from '../core/errors';
+import type { FamilyTransaction } from '../core/FamilyTransaction';
+import { postEntry } from '../core/ledger';
+import { setKidCardLock } from './cardState';
+import { loadSpendingState } from './spendingState';
+
+async function applyDeclineFix(
+  transaction: FamilyTransaction,
+  limits: Limits,
+  fix: DeclineFix,
+): Promise<void> {
+  const { kidId } = limits;
+  switch (fix.type) {
+    case 'send_money':
+      await postEntry(transaction, { kind: 'to_kid', kidId, amountCents: fix.amountCents });
+      break;
+    case 'raise_limit':
+      transaction.update(limitsCollection, kidId, { [fix.field]: fix.limitCents });
+      break;
+    case 'remove_block':
+      transaction.update(limitsCollection, kidId, {
+        blockedCategories: limits.blockedCategories.filter((block) => block !== fix.block),
+        atmAllowed: limits.atmAllowed || fix.block === 'atm',
+      });
+      break;
+    case 'unlock':
+      await setKidCardLock(transaction, kidId, false);
+  }
+}
+
+/** A kid who retries at the register causes several identical declines. One answer settles all. */
+async function resolveMatchingDeclines(
+  transaction: FamilyTransaction,
+  purchase: Purchase,
+): Promise<void> {
+  const merchantDeclines = await transaction.query({
+    collection: purchasesCollection,
+    where: [
+      ['needsAttention', '==', true],
+      ['kidId', '==', purchase.kidId],
+      ['merchant', '==', purchase.merchant],
+    ],
+  });
+  for (const { id, decline } of merchantDeclines) {
+    const isSameAttempt =
+      decline?.reason === purchase.decline?.reason &&
+      decline?.attemptedCents === purchase.decline?.attemptedCents;
+    if (isSameAttempt) transaction.update(purchasesCollection, id, { needsAttention: false });
+  }
+}
+
+export async function dismissKidDeclines(
+  transaction: FamilyTransaction,
+  kidId: string,
+): Promise<void> {
+  const declines = await transaction.query({
+    collection: purchasesCollection,
+    where: [
+      ['needsAttention', '==', true],
+      ['kidId', '==', kidId],
+    ],
+  });
+  for (const { id } of declines)
+    transaction.update(purchasesCollection, id, { needsAttention: false });
+}
+
+export const fixDecline = defineCommand('fixDecline', {
+  roles: ['parent'],
+  prefetch: ({ purchaseId }) => [[purchasesCollection, purchaseId]],
+  async execute(transaction, { purchaseId }) {
+    const purchase = await transaction.require(purchasesCollection, purchaseId);
+    if (!purchase.decline || !purchase.needsAttention) {
+      throw createStateError('This decline was already taken care of');
+    }
+
+    const state = await loadSpendingState(transaction, purchase.kidId);
+    const fix = getDeclineFix(purchase.decline, state);
+    if (fix) await applyDeclineFix(transaction, state.limits, fix);
+    await resolveMatchingDeclines(transaction, purchase);
+    notifyMember(transaction, purchase.kidId, {
+      title: `Try again at ${purchase.merchant}`,
+      body: 'A parent fixed what stopped your card.',
+      refType: 'purchase',
+      refId: purchaseId,
+    });
+  },
+});
+
+export const dismissDecline = defineCommand('dismissDecline', {
+  roles: ['parent'],
+  prefetch: ({ purchaseId }) => [[purchasesCollection, purchaseId]],
+  async execute(transaction, { purchaseId }) {
+    await resolveMatchingDeclines(
+      transaction,
+      await transaction.require(purchasesCollection, purchaseId),
+    );
+  },
+});

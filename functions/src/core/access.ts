@@ -1,0 +1,64 @@
+import { devicesCollection } from '../../../domain/auth/device';
+import type { Session } from '../../../domain/auth/session';
+import { kidsCollection } from '../../../domain/family/kid';
+import { parentsCollection } from '../../../domain/family/parent';
+import type { FamilyCommand } from './command';
+import type { DocumentKey, FamilyReader } from './commit';
+import {
+  CommandError,
+  createNotFoundError,
+  createSignedOutError,
+  createStateError,
+} from './errors';
+
+export interface AccessRequest {
+  session: Session;
+  command: FamilyCommand;
+  /** The kid that the command's input names, if any. */
+  targetKidId: string | undefined;
+}
+
+/** Lists the documents that `assertAccess` reads. */
+export function listAccessDocuments({ session, targetKidId }: AccessRequest): DocumentKey[] {
+  const keys: DocumentKey[] = [[devicesCollection, session.deviceId]];
+  if (session.role === 'parent') keys.push([parentsCollection, session.memberId]);
+  if (targetKidId) keys.push([kidsCollection, targetKidId]);
+  return keys;
+}
+
+async function assertParentAccess(
+  reader: FamilyReader,
+  { session, command }: AccessRequest,
+): Promise<void> {
+  const isOwner = reader.family.ownerParentId === session.memberId;
+  if (!command.roles.some((role) => role === 'parent' || (role === 'owner' && isOwner))) {
+    const allowedMember = command.roles.includes('owner') ? 'the account owner' : 'a kid';
+    throw new CommandError('permission-denied', `Only ${allowedMember} can do that`);
+  }
+  const parent = await reader.require(parentsCollection, session.memberId);
+  if (parent.kycStatus !== 'verified' && !command.allowsUnverified) {
+    throw createStateError('We need to verify your identity first');
+  }
+}
+
+function assertKidAccess({ session, command, targetKidId }: AccessRequest): void {
+  const targetsSibling = targetKidId !== undefined && targetKidId !== session.memberId;
+  if (!command.roles.includes('kid') || targetsSibling) {
+    throw new CommandError('permission-denied', 'Only a parent can do that');
+  }
+}
+
+/** Checks that the device is still signed in, and that its member may run the command on the kid. */
+export async function assertAccess(reader: FamilyReader, request: AccessRequest): Promise<void> {
+  const { session, targetKidId } = request;
+  const device = await reader.get(devicesCollection, session.deviceId);
+  if (device?.memberId !== session.memberId) throw createSignedOutError();
+
+  if (session.role === 'parent') await assertParentAccess(reader, request);
+  else assertKidAccess(request);
+
+  if (targetKidId) {
+    const kid = await reader.require(kidsCollection, targetKidId);
+    if (kid.status !== 'active') throw createNotFoundError();
+  }
+}

@@ -1,0 +1,102 @@
+import type { Timestamp } from 'firebase-admin/firestore';
+import type { Session } from '../../../domain/auth/session';
+import {
+  type Collection,
+  getCollectionPath,
+  getFamilyPath,
+  type StoredDocument,
+} from '../../../domain/data/collection';
+import { familySchema } from '../../../domain/family/family';
+import { createNotFoundError } from './errors';
+import { FamilyTransaction, type TransactionOrigin } from './FamilyTransaction';
+import { runInlineEntries } from './outbox';
+import { awaitConditionalWrite, retryOnConflict } from './retryOnConflict';
+import { getNow, type Runtime } from './runtime';
+
+export type DocumentKey = readonly [collection: Collection<StoredDocument>, id: string];
+
+export interface CommitOptions extends TransactionOrigin {
+  familyId: string;
+  /** Documents to read in the same round trip as the family. */
+  prefetch?: readonly DocumentKey[];
+  /** How long to keep retrying on conflict. */
+  timeoutMs?: number;
+}
+
+async function beginTransaction(
+  runtime: Runtime,
+  { familyId, prefetch = [], refId, session }: CommitOptions,
+): Promise<{ transaction: FamilyTransaction; lastUpdateTime: Timestamp }> {
+  const { firestore } = runtime;
+  const [familySnapshot, ...snapshots] = await firestore.getAll(
+    firestore.doc(getFamilyPath(familyId)),
+    ...prefetch.map(([collection, id]) =>
+      firestore.collection(getCollectionPath(familyId, collection)).doc(id),
+    ),
+  );
+  if (!familySnapshot?.updateTime) throw createNotFoundError();
+
+  const family = familySchema.parse(familySnapshot.data());
+  const transaction = new FamilyTransaction(firestore, family, { refId, session }, getNow(runtime));
+  prefetch.forEach(([collection], index) => {
+    const snapshot = snapshots[index];
+    if (snapshot) transaction.cacheSnapshot(collection, snapshot);
+  });
+  return { transaction, lastUpdateTime: familySnapshot.updateTime };
+}
+
+async function runBalanceHooks(runtime: Runtime, transaction: FamilyTransaction): Promise<void> {
+  if (transaction.family.familyBalanceCents === transaction.initialFamily.familyBalanceCents)
+    return;
+  for (const feature of runtime.features) await feature.onFamilyBalanceChange?.(transaction);
+}
+
+/**
+ * Runs `change` and writes what it staged as one batch, on condition that no other commit has
+ * touched the family since it was read. On conflict `change` runs again, so it must have no side
+ * effects outside the transaction.
+ */
+export async function commitFamilyChange<Result>(
+  runtime: Runtime,
+  options: CommitOptions,
+  change: (transaction: FamilyTransaction) => Promise<Result>,
+): Promise<Result> {
+  const committed = await retryOnConflict(async () => {
+    const { transaction, lastUpdateTime } = await beginTransaction(runtime, options);
+    const result = await change(transaction);
+    await runBalanceHooks(runtime, transaction);
+
+    if (transaction.hasChanges()) {
+      const { family } = transaction;
+      const batch = runtime.firestore.batch();
+      batch.update(
+        runtime.firestore.doc(getFamilyPath(family.id)),
+        { ...family, version: family.version + 1 },
+        { lastUpdateTime },
+      );
+      transaction.writeChanges(batch);
+      await awaitConditionalWrite(batch.commit());
+    }
+    return { result, outboxEntries: transaction.outboxEntries };
+  }, options.timeoutMs);
+
+  await runInlineEntries(runtime, committed.outboxEntries);
+  return committed.result;
+}
+
+export type FamilyReader = Pick<
+  FamilyTransaction,
+  'familyId' | 'family' | 'now' | 'today' | 'get' | 'require' | 'query'
+>;
+
+/** Opens a read-only view of a family, for work outside a commit. */
+export async function readFamily(
+  runtime: Runtime,
+  familyId: string,
+  prefetch?: readonly DocumentKey[],
+  session?: Session,
+): Promise<FamilyReader> {
+  const options = { familyId, prefetch, session, refId: 'read' };
+  const { transaction } = await beginTransaction(runtime, options);
+  return transaction;
+}

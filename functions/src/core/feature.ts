@@ -1,0 +1,13 @@
+import type { FamilyCommand } from './command';
+import type { FamilyTransaction } from './FamilyTransaction';
+import type { Job } from './jobs';
+import type { Task } from './outbox';
+
+/** What one feature folder registers with the back end. */
+export interface Feature {
+  commands?: readonly FamilyCommand[];
+  tasks?: readonly Task<unknown>[];
+  jobs?: readonly Job[];
+  /** Runs before the write of every commit that changes the family balance. */
+  onFamilyBalanceChange?(transaction: FamilyTransaction): Promise<void>;
+}

@@ -1,0 +1,24 @@
+import { alertsFeature } from './alerts';
+import { allowanceFeature } from './allowance';
+import { authFeature } from './auth';
+import { bankFeature } from './bank';
+import { cardsFeature } from './cards';
+import { choresFeature } from './chores';
+import type { Feature } from './core/feature';
+import { processJobPageTask } from './core/jobs';
+import { familyFeature } from './family';
+import { leavingFeature } from './leaving';
+import { vaultFeature } from './vault';
+
+export const features: readonly Feature[] = [
+  { tasks: [processJobPageTask] },
+  alertsFeature,
+  allowanceFeature,
+  authFeature,
+  bankFeature,
+  cardsFeature,
+  choresFeature,
+  familyFeature,
+  leavingFeature,
+  vaultFeature,
+];

@@ -1,0 +1,5 @@
+import { createBackend } from './backend';
+import { productionProviders } from './productionProviders';
+
+export const { signIn, family, authorizeCard, issuerWebhook, bankWebhook, outbox, jobs } =
+  createBackend(productionProviders);

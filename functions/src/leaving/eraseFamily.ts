@@ -1,0 +1,58 @@
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { transfersCollection } from '../../../domain/bank/transfer';
+import { cardsCollection } from '../../../domain/cards/card';
+import { purchasesCollection } from '../../../domain/cards/purchase';
+import { getCollectionPath, getFamilyPath } from '../../../domain/data/collection';
+import { kidsCollection } from '../../../domain/family/kid';
+import { ledgerCollection } from '../../../domain/ledger/entry';
+import { accountsCollection } from '../auth/accounts';
+import { bankTokensCollection } from '../bank/bankTokens';
+import { defineTask } from '../core/outbox';
+import { idempotencyRecordsCollection } from '../core/idempotency';
+import { paginateQuery } from '../core/pagination';
+import { closuresCollection } from './closures';
+
+// An allowlist, so that a collection added later is erased by default. Late events need these.
+const RETAINED_COLLECTION_NAMES = [
+  ledgerCollection,
+  kidsCollection,
+  cardsCollection,
+  purchasesCollection,
+  transfersCollection,
+  idempotencyRecordsCollection,
+  closuresCollection,
+  bankTokensCollection,
+].map((collection) => collection.name);
+
+/** Chore titles and goal names are free text, so they can contain names. */
+async function eraseLedgerDescriptions(firestore: Firestore, familyId: string): Promise<void> {
+  const describedEntriesQuery = firestore
+    .collection(getCollectionPath(familyId, ledgerCollection))
+    .orderBy('description');
+  for await (const page of paginateQuery(describedEntriesQuery)) {
+    const batch = firestore.batch();
+    for (const entry of page) batch.update(entry.ref, { description: FieldValue.delete() });
+    await batch.commit();
+  }
+}
+
+export const eraseFamilyTask = defineTask({
+  name: 'eraseFamily',
+  payloadSchema: z.object({ familyId: z.string(), memberIds: z.array(z.string()) }),
+  isInline: true,
+  async run({ firestore, auth }, { familyId, memberIds }) {
+    const accounts = await firestore
+      .collection(accountsCollection.name)
+      .where('familyId', '==', familyId)
+      .get();
+    for (const account of accounts.docs) await account.ref.delete();
+
+    for (const collection of await firestore.doc(getFamilyPath(familyId)).listCollections()) {
+      if (!RETAINED_COLLECTION_NAMES.includes(collection.id))
+        await firestore.recursiveDelete(collection);
+    }
+    await eraseLedgerDescriptions(firestore, familyId);
+    await auth.deleteUsers(memberIds);
+  },
+});

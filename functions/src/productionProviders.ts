@@ -1,0 +1,7 @@
+import type { Providers } from './providers/Providers';
+
+/**
+ * The operator's adapters go here; the product ships with none. A command that needs a missing
+ * provider is rejected as unavailable. See docs/deploying.md.
+ */
+export const productionProviders: Providers = {};

@@ -3,7 +3,9 @@ import { lazy, type ReactElement, Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext } from './src/context/ServicesContext';
-import { ThemeProvider } from './src/context/ThemeContext';
+import { AppearanceProvider } from './src/context/AppearanceContext';
+import { useHasPainted } from './src/hooks/useHasPainted';
+import { useLaunchSummary } from './src/hooks/useLaunchSummary';
 import { CrashScreen } from './src/screens/shared/CrashScreen';
 import { LaunchScreen } from './src/screens/shared/LaunchScreen';
 import type { AppServices } from './src/services/AppServices';
@@ -12,19 +14,23 @@ import type { AppServices } from './src/services/AppServices';
 const AppRoot = lazy(() => import('./src/navigation/AppRoot'));
 
 export function App({ services }: { services: AppServices }): ReactElement {
+  const launchSummary = useLaunchSummary(services.profileName);
+  const hasPainted = useHasPainted(launchSummary !== undefined);
+  const launchScreen = <LaunchScreen summary={launchSummary} />;
+
   return (
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeProvider>
+        <AppearanceProvider>
           <ErrorBoundary
             FallbackComponent={CrashScreen}
             onError={(error) => services.crashReporter?.recordError(error)}
           >
-            <Suspense fallback={<LaunchScreen />}>
-              <AppRoot />
+            <Suspense fallback={launchScreen}>
+              {hasPainted ? <AppRoot fallback={launchScreen} /> : launchScreen}
             </Suspense>
           </ErrorBoundary>
-        </ThemeProvider>
+        </AppearanceProvider>
       </SafeAreaProvider>
     </ServicesContext>
   );

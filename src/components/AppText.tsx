@@ -22,6 +22,7 @@ const VARIANTS = {
   display: { className: 'text-[42px] leading-[50px] tracking-[-1px]', weight: 'heavy', tone: 'foreground', maxScale: 1.2 },
   title: { className: 'text-[24px] leading-[30px] tracking-[-0.4px]', weight: 'heavy', tone: 'foreground', maxScale: 1.5 },
   heading: { className: 'text-[18px] leading-[24px]', weight: 'bold', tone: 'foreground', maxScale: 1.6 },
+  amount: { className: 'text-[16px] leading-[22px]', weight: 'bold', tone: 'foreground', maxScale: 1.6 },
   label: { className: 'text-[15px] leading-[20px]', weight: 'bold', tone: 'foreground', maxScale: 2 },
   body: { className: 'text-[15px] leading-[22px]', weight: 'regular', tone: 'foreground', maxScale: 2 },
   caption: { className: 'text-[13px] leading-[18px]', weight: 'regular', tone: 'muted', maxScale: 2 },

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../context/ServicesContext';
 import {
   getLaunchSummaryItem,
   getSessionItem,
@@ -12,8 +11,7 @@ async function readLaunchSummary(profileName: string): Promise<LaunchSummary | n
 }
 
 /** Returns undefined while reading, and null when nothing is cached. */
-export function useLaunchSummary(): LaunchSummary | null | undefined {
-  const { profileName } = useServices();
+export function useLaunchSummary(profileName: string): LaunchSummary | null | undefined {
   const [summary, setSummary] = useState<LaunchSummary | null>();
 
   useEffect(() => {

@@ -6,14 +6,18 @@ import { BalanceCard } from '../../components/BalanceCard';
 import { DetailRow } from '../../components/DetailRow';
 import { Logo } from '../../components/Logo';
 import { Panel } from '../../components/Panel';
-import { useTheme } from '../../context/ThemeContext';
-import { useLaunchSummary } from '../../hooks/useLaunchSummary';
+import { useAppearance } from '../../context/AppearanceContext';
+import type { LaunchSummary } from '../../services/deviceStorage';
+
+interface LaunchScreenProps {
+  /** Undefined while it is being read, and null when nothing is cached. */
+  summary: LaunchSummary | null | undefined;
+}
 
 /** The first paint. It must not import zod, Firebase, Reanimated, icons or navigation. */
-export function LaunchScreen(): ReactElement {
-  const summary = useLaunchSummary();
+export function LaunchScreen({ summary }: LaunchScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { colors } = useTheme();
+  const { colors } = useAppearance();
 
   if (!summary) {
     return (

@@ -14,7 +14,7 @@ import { type ThemeSetting, themeSettingItem } from '../services/deviceStorage';
 import { CHART_COLORS, type ColorScheme, type Palette, PALETTES } from '../theme/colors';
 import { useRequiredContext } from './useRequiredContext';
 
-interface Theme {
+interface Appearance {
   scheme: ColorScheme;
   /** For props that take a color value. Prefer classes such as `bg-surface` elsewhere. */
   colors: Palette;
@@ -23,9 +23,9 @@ interface Theme {
   changeSetting: (setting: ThemeSetting) => void;
 }
 
-const ThemeContext = createContext<Theme | null>(null);
+const AppearanceContext = createContext<Appearance | null>(null);
 
-export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+export function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
   const [setting, setSetting] = useState<ThemeSetting>('system');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = setting === 'system' ? systemScheme : setting;
@@ -39,7 +39,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
     colorScheme.set(Platform.OS === 'web' ? scheme : setting);
   }, [scheme, setting]);
 
-  const theme = useMemo<Theme>(
+  const appearance = useMemo<Appearance>(
     () => ({
       scheme,
       colors: PALETTES[scheme],
@@ -54,13 +54,13 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   );
 
   return (
-    <ThemeContext value={theme}>
+    <AppearanceContext value={appearance}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {children}
-    </ThemeContext>
+    </AppearanceContext>
   );
 }
 
-export function useTheme(): Theme {
-  return useRequiredContext(ThemeContext, 'ThemeContext');
+export function useAppearance(): Appearance {
+  return useRequiredContext(AppearanceContext, 'AppearanceContext');
 }

@@ -1,0 +1,65 @@
+import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ShowToast, ShowToastContext, type ToastKind } from '../../context/ShowToastContext';
+import { FLOATING_SHADOW } from '../../theme/colors';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+
+const TOAST_STYLES = {
+  success: { icon: 'check-circle', tone: 'success', durationMs: 3500 },
+  error: { icon: 'error', tone: 'danger', durationMs: 7000 },
+} as const;
+
+interface ToastMessage {
+  message: string;
+  kind: ToastKind;
+}
+
+function ToastCard({ message, kind }: ToastMessage): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { icon, tone } = TOAST_STYLES[kind];
+  return (
+    <View
+      className="pointer-events-none absolute inset-x-4 items-center"
+      style={{ top: insets.top + 12 }}
+    >
+      <Animated.View entering={FadeInUp.duration(180)}>
+        <View
+          role="alert"
+          className="max-w-[480px] flex-row items-center gap-2.5 rounded-[20px] border border-border bg-surface px-4 py-3.5"
+          style={{ boxShadow: FLOATING_SHADOW }}
+        >
+          <Icon name={icon} tone={tone} />
+          <AppText variant="label" className="shrink">
+            {message}
+          </AppText>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}
+
+/** Shows one toast at a time, at the top, where neither the keyboard nor a sheet covers it. */
+export function ToastHost({ children }: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<ToastMessage | null>(null);
+
+  const showToast = useCallback<ShowToast>((message, kind = 'success') => {
+    setToast({ message, kind });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), TOAST_STYLES[toast.kind].durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={showToast}>
+      {children}
+      {toast && <ToastCard key={toast.message} {...toast} />}
+    </ShowToastContext>
+  );
+}

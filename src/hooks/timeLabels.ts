@@ -1,0 +1,25 @@
+import { formatInlineDay } from '../../domain/calendar/dayLabels';
+import type { Day } from '../../domain/calendar/days';
+import { getDayInTimeZone, type Instant } from '../../domain/calendar/timeZones';
+
+/** "3:05 PM" */
+export function formatTime(instant: Instant, timeZone: string): string {
+  return new Date(instant).toLocaleTimeString('en-US', {
+    timeZone,
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+}
+
+/** "Updated 3:05 PM", or "Updated yesterday, 3:05 PM" when `updatedAt` is not on `today`. */
+export function formatUpdatedAt(updatedAt: Instant, today: Day, timeZone: string): string {
+  const day = getDayInTimeZone(updatedAt, timeZone);
+  const dayPrefix = day === today ? '' : `${formatInlineDay(day, today)}, `;
+  return `Updated ${dayPrefix}${formatTime(updatedAt, timeZone)}`;
+}
+
+export function getGreeting(now: Instant, timeZone: string): string {
+  const hour = parseInt(new Date(now).toLocaleTimeString('en-GB', { timeZone }), 10);
+  if (hour < 4 || hour >= 17) return 'Good evening';
+  return hour < 12 ? 'Good morning' : 'Good afternoon';
+}

@@ -1,0 +1,31 @@
+import { useSyncExternalStore } from 'react';
+import type { Day } from '../../domain/calendar/days';
+import { DEFAULT_TIME_ZONE, getDayInTimeZone, type Instant } from '../../domain/calendar/timeZones';
+import { useServices } from '../context/ServicesContext';
+import { selectCachedBalances } from '../store/balancesSlice';
+import { useAppSelector } from '../store/store';
+
+function truncateToMinute(instant: Instant): Instant {
+  return `${instant.slice(0, 16)}:00.000Z`;
+}
+
+/** The current time, to the minute. */
+export function useNow(): Instant {
+  const { clock } = useServices();
+  return useSyncExternalStore(clock.subscribe, () => truncateToMinute(clock.getNow()));
+}
+
+/** The family's time zone. It reads the balance cache, so it is cheap enough for list rows. */
+export function useTimeZone(): string {
+  return useAppSelector((state) => {
+    const balances = selectCachedBalances(state);
+    return (balances?.family ?? balances?.kids[0])?.timeZone ?? DEFAULT_TIME_ZONE;
+  });
+}
+
+/** The current day in the family's time zone. */
+export function useToday(): Day {
+  const { clock } = useServices();
+  const timeZone = useTimeZone();
+  return useSyncExternalStore(clock.subscribe, () => getDayInTimeZone(clock.getNow(), timeZone));
+}

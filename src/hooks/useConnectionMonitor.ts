@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { useFirebase } from '../context/FirebaseContext';
+import { useOptionalSession } from '../context/SessionContext';
+import { endSession } from '../services/session';
+import { watchDevice } from '../services/watchDevice';
+import { watchNetwork } from '../services/watchNetwork';
+import { updateConnection } from '../store/connectionSlice';
+import { useAppDispatch } from '../store/store';
+
+/** Keeps the connection state current, and signs out when this device is unlinked. */
+export function useConnectionMonitor(): void {
+  const { auth, firestore } = useFirebase();
+  const session = useOptionalSession();
+  const dispatch = useAppDispatch();
+
+  useEffect(
+    () => watchNetwork(firestore, (hasNetwork) => dispatch(updateConnection({ hasNetwork }))),
+    [firestore, dispatch],
+  );
+
+  useEffect(() => {
+    if (!session) return;
+    return watchDevice(firestore, session, {
+      onReachabilityChange: (isFirestoreReachable) =>
+        dispatch(updateConnection({ isFirestoreReachable })),
+      onUnlinked: () => void endSession(auth, session),
+    });
+  }, [auth, firestore, session, dispatch]);
+}

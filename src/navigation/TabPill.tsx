@@ -1,0 +1,59 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { type ReactElement, useContext } from 'react';
+import { Pressable, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { FLOATING_SHADOW } from '../theme/colors';
+import type { TabDefinition } from './tabs';
+
+const MIN_BOTTOM_MARGIN = 14;
+
+interface TabPillProps extends BottomTabBarProps {
+  tabs: readonly TabDefinition[];
+}
+
+export function TabPill({ tabs, state, navigation, insets }: TabPillProps): ReactElement | null {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (isKeyboardVisible) return null;
+
+  return (
+    <View
+      className="pointer-events-box-none absolute inset-x-0 bottom-0 items-center px-4"
+      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      <View
+        role="tablist"
+        className="w-full max-w-[480px] flex-row rounded-full border border-border bg-surface px-2"
+        style={{ boxShadow: FLOATING_SHADOW }}
+      >
+        {tabs.map(({ name, icon }, index) => {
+          const isSelected = index === state.index;
+          const tone = isSelected ? 'brand' : 'muted';
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-label={name}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              className="flex-1 items-center gap-0.5 py-2 active:opacity-60"
+            >
+              <View className={`rounded-xl px-2 py-1 ${isSelected ? 'bg-raised' : ''}`}>
+                <Icon name={icon} size={24} tone={tone} />
+              </View>
+              <AppText variant="small" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+                {name}
+              </AppText>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { AddKidScreen } from '../../screens/parent/AddKidScreen';
+import { KidDetailScreen } from '../../screens/parent/KidDetailScreen';
+import { LinkBankScreen } from '../../screens/parent/LinkBankScreen';
+import { TransferDetailScreen } from '../../screens/parent/TransferDetailScreen';
+import { TransfersScreen } from '../../screens/parent/TransfersScreen';
+import type { RouteTable } from './RouteTable';
+
+export interface BankParams {
+  LinkBank: undefined;
+  Transfers: undefined;
+  TransferDetail: { transferId: string };
+  AddKid: undefined;
+  KidDetail: { kidId: string; tab?: 'overview' | 'chores' | 'allowance' | 'limits' | 'activity' };
+}
+
+export const bankRoutes: RouteTable<BankParams> = {
+  LinkBank: { component: LinkBankScreen, path: 'banks', audiences: ['parent'] },
+  Transfers: { component: TransfersScreen, path: 'transfers', audiences: ['parent'] },
+  TransferDetail: {
+    component: TransferDetailScreen,
+    path: 'transfers/:transferId',
+    audiences: ['parent'],
+  },
+  AddKid: { component: AddKidScreen, path: 'add-kid', audiences: ['parent'] },
+  KidDetail: { component: KidDetailScreen, path: 'kids/:kidId', audiences: ['parent'] },
+};

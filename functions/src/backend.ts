@@ -79,8 +79,9 @@ export function createBackend(providers: Providers, providerSecrets: Secret[] = 
       options,
       createWebhookHandler((request) => handleBankWebhook(runtime, request)),
     ),
-    outbox: onDocumentCreated({ ...backgroundOptions, document: 'outbox/{entryId}' }, (event) =>
-      processOutboxEntry(runtime, event.params.entryId),
+    outbox: onDocumentCreated(
+      { ...backgroundOptions, document: 'outbox/{entryId}' as const },
+      (event) => processOutboxEntry(runtime, event.params.entryId),
     ),
     jobs,
   };

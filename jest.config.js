@@ -28,6 +28,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'emulator',
       testMatch: ['<rootDir>/test/{backend,rules,simulation}/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/backend/support/mockLogger.ts'],
     },
   ],
 };

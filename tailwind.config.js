@@ -34,7 +34,7 @@ module.exports = {
   content: [path.join(__dirname, 'App.tsx'), path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  theme: { extend: { colors, maxWidth: { column: '600px' } } },
+  theme: { extend: { colors, maxWidth: { column: '600px' }, screens: { xs: '360px' } } },
   plugins: [
     ({ addBase }) =>
       addBase({

@@ -8,7 +8,7 @@ import { TitleBar, type TitleBarProps } from './TitleBar';
 
 // Leaves room under the focused field for its error and the next control.
 const KEYBOARD_CLEARANCE = 96;
-const COLUMN_CLASSES = 'w-full max-w-column self-center px-5';
+const COLUMN_CLASSES = 'w-full max-w-column self-center px-3 xs:px-5';
 
 interface ScreenLayoutProps extends Partial<TitleBarProps> {
   /** Stays fixed below the title, or replaces it: a `HomeHeader`, `SegmentedTabs` or filters. */

@@ -3,7 +3,7 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import type { ChoiceOption } from './ChoiceChips';
 
-// Below this window width per tab, the labels need smaller text and the screen's margins.
+// Below this window width per tab, the labels need smaller text.
 const MIN_REGULAR_TAB_WIDTH = 76;
 
 interface SegmentedTabsProps<Value> {
@@ -25,7 +25,7 @@ export function SegmentedTabs<Value>({
   const paddingClass = options.length > 3 ? 'px-[3px]' : 'px-3';
 
   return (
-    <View className={`overflow-hidden rounded-2xl bg-raised ${isDense ? '-mx-3' : ''}`}>
+    <View className="overflow-hidden rounded-2xl bg-raised">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -78,6 +78,9 @@ function PresentedSheet({ title, onClose, isDirty = false, children }: SheetProp
       topInset={insets.top + TOP_MARGIN}
       style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
       animationConfigs={ANIMATION_CONFIG}
+      // Over-drag pads the sheet below the screen, and a browser can scroll that padding into view.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enablePanDownToClose={!isDirty}
       // Leaves horizontal drags to sliders and scrolling chips.
       activeOffsetY={[-8, 8]}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldErrors,
@@ -56,6 +56,7 @@ export function useCommandForm<
   const requestConfirmation = useConfirm();
   const showToast = useShowToast();
   const isSubmittingRef = useRef(false);
+  const isMountedRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<CommandError | null>(null);
   const form = useForm<Values, unknown, Input>({
@@ -63,7 +64,17 @@ export function useCommandForm<
     defaultValues: options.defaultValues,
   });
 
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   function showCommandError(commandError: CommandError): void {
+    // The user may have closed the form while the command was in flight.
+    if (!isMountedRef.current) return showToast(commandError.message, 'error');
+
     const field = commandError.field as FieldPath<Values> | undefined;
     options.onError?.(commandError);
     if (field) form.setError(field, { message: commandError.message }, { shouldFocus: true });

@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useContext } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -11,6 +11,8 @@ import { FLOATING_SHADOW } from '../theme/colors';
 import type { TabDefinition } from './tabs';
 
 const MIN_BOTTOM_MARGIN = 14;
+
+const styles = StyleSheet.create({ touchThrough: { pointerEvents: 'box-none' } });
 
 interface TabPillProps extends BottomTabBarProps {
   tabs: readonly TabDefinition[];
@@ -23,8 +25,8 @@ export function TabPill({ tabs, state, navigation, insets }: TabPillProps): Reac
 
   return (
     <View
-      className="pointer-events-box-none absolute inset-x-0 bottom-0 items-center px-4"
-      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
+      className="absolute inset-x-0 bottom-0 items-center px-4"
+      style={[styles.touchThrough, { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }]}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
       <View

@@ -13,7 +13,7 @@ import {
   where,
   type WhereFilterOp,
 } from 'firebase/firestore';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { StoredDocument } from '../../domain/data/collection';
 import { type RetryingListener, startRetryingListener } from './retryingListener';
 
@@ -43,6 +43,10 @@ function buildQuery(firestore: Firestore, target: ListenTarget): Query {
   );
 }
 
+function createSchemaError(target: ListenTarget, error: z.ZodError): Error {
+  return new Error(`Invalid document in ${target.collectionPath}: ${z.prettifyError(error)}`);
+}
+
 /** Reports the parsed documents of `target` on every change, and resubscribes after an error. */
 export function watchDocuments(
   firestore: Firestore,
@@ -66,7 +70,7 @@ export function watchDocuments(
           .map((snapshot) => ({ ...snapshot.data(), id: snapshot.id })),
       );
       if (result.success) observer.onDocuments(result.data);
-      else observer.onError(result.error);
+      else observer.onError(createSchemaError(target, result.error));
     }
 
     function handleError(error: Error): void {

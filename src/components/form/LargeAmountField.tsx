@@ -33,7 +33,7 @@ export function LargeAmountField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const { colors, scheme } = useAppearance();
+  const { scheme } = useAppearance();
   const { reportFocus } = useSheetInputFocus();
   const text: string = value ?? '';
   const amount = parseAmount(text);
@@ -69,10 +69,9 @@ export function LargeAmountField<Values extends FieldValues, Output>({
               autoComplete="off"
               selectTextOnFocus
               placeholder="0"
-              placeholderTextColor={colors.outline}
               keyboardAppearance={scheme}
               maxFontSizeMultiplier={1.2}
-              className="absolute h-full w-full p-0 text-[42px] font-black tracking-[-1px] text-foreground web:outline-none"
+              className="absolute h-full w-full p-0 text-[42px] font-black tracking-[-1px] text-foreground placeholder:text-outline web:outline-none"
             />
           </View>
         </View>

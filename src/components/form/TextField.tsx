@@ -27,7 +27,7 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const { colors, scheme } = useAppearance();
+  const { scheme } = useAppearance();
   const { isInSheet, reportFocus } = useSheetInputFocus();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -56,9 +56,8 @@ export function TextField<Values extends FieldValues, Output>({
           // Focus during a sheet's opening animation would interrupt it.
           autoFocus={autoFocus && !isInSheet}
           keyboardAppearance={scheme}
-          placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
-          className="min-h-12 min-w-0 flex-1 py-3 text-[16px] text-foreground web:outline-none"
+          className="min-h-12 min-w-0 flex-1 py-3 text-[16px] text-foreground placeholder:text-muted web:outline-none"
           {...inputProps}
         />
       </View>

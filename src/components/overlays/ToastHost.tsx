@@ -8,8 +8,8 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
 const TOAST_STYLES = {
-  success: { icon: 'check-circle', tone: 'success', durationMs: 3500 },
-  error: { icon: 'error', tone: 'danger', durationMs: 7000 },
+  success: { icon: 'check-circle', backgroundClass: 'bg-foreground', durationMs: 3500 },
+  error: { icon: 'error', backgroundClass: 'bg-danger', durationMs: 7000 },
 } as const;
 
 interface ToastMessage {
@@ -19,7 +19,7 @@ interface ToastMessage {
 
 function ToastCard({ message, kind }: ToastMessage): ReactElement {
   const insets = useSafeAreaInsets();
-  const { icon, tone } = TOAST_STYLES[kind];
+  const { icon, backgroundClass } = TOAST_STYLES[kind];
   return (
     <View
       className="pointer-events-none absolute inset-x-4 items-center"
@@ -28,11 +28,11 @@ function ToastCard({ message, kind }: ToastMessage): ReactElement {
       <Animated.View entering={FadeInUp.duration(180)}>
         <View
           role="alert"
-          className="max-w-[480px] flex-row items-center gap-2.5 rounded-[20px] border border-border bg-surface px-4 py-3.5"
+          className={`max-w-[480px] flex-row items-center gap-2.5 rounded-[20px] px-4 py-3.5 ${backgroundClass}`}
           style={{ boxShadow: FLOATING_SHADOW }}
         >
-          <Icon name={icon} tone={tone} />
-          <AppText variant="label" className="shrink">
+          <Icon name={icon} tone="onBrand" />
+          <AppText variant="label" tone="onBrand" className="shrink">
             {message}
           </AppText>
         </View>

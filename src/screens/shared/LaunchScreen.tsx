@@ -34,7 +34,7 @@ export function LaunchScreen({ summary }: LaunchScreenProps): ReactElement {
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <View className="w-full max-w-column gap-4 self-center px-5 pt-4">
+      <View className="w-full max-w-column gap-4 self-center px-3 pt-4 xs:px-5">
         <View className="min-h-12 flex-row items-center gap-3">
           <View className="h-[46px] w-[46px] items-center justify-center rounded-full bg-raised">
             <ActivityIndicator aria-label="Updating" color={colors.brand} />

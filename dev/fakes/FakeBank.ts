@@ -1,3 +1,4 @@
+import { sumCents } from '../../domain/money/cents';
 import type {
   BankEvent,
   BankLink,
@@ -6,7 +7,7 @@ import type {
   TransferSubmission,
 } from '../../functions/src/providers/BankLink';
 import type { WebhookRequest } from '../../functions/src/providers/webhook';
-import { findRecord, generateRef, ProviderRequestError, requireRecord, sumCents } from './records';
+import { findRecord, generateRef, requireRecord } from './records';
 import { bankWebhookCodec } from './webhookCodecs';
 import { type SignatureFault, signWebhook } from './webhookSigning';
 
@@ -20,11 +21,6 @@ interface BankState {
   transfers: Record<string, TransferRequest & { providerRef: string; status: TransferStatus }>;
 }
 
-const PRECEDING_STATUSES: Record<BankEvent['type'], TransferStatus[]> = {
-  settled: ['pending', 'settled'],
-  failed: ['pending', 'failed'],
-  returned: ['pending', 'settled', 'returned'],
-};
 const NO_ACCOUNT_RETURN_CODE = 'R03';
 
 /** Methods that return a `BankEvent` update the bank's records and deliver nothing. */
@@ -110,10 +106,9 @@ export class FakeBank implements BankLink {
     );
     const sumTransfers = (status: TransferStatus, direction: 'in' | 'out'): number =>
       sumCents(
-        transfers.filter(
-          (transfer) => transfer.status === status && transfer.direction === direction,
-        ),
-        ({ amountCents }) => amountCents,
+        transfers
+          .filter((transfer) => transfer.status === status && transfer.direction === direction)
+          .map(({ amountCents }) => amountCents),
       );
     return {
       settledInCents: sumTransfers('settled', 'in'),
@@ -123,12 +118,10 @@ export class FakeBank implements BankLink {
     };
   }
 
+  /** An outcome after a final status is a late event, and leaves the record unchanged. */
   private recordOutcome(transferId: string, type: BankEvent['type']): BankEvent {
     const transfer = requireRecord(this.state.transfers, 'transferId', transferId);
-    if (!PRECEDING_STATUSES[type].includes(transfer.status)) {
-      throw new ProviderRequestError(`A ${transfer.status} transfer cannot become ${type}`);
-    }
-    transfer.status = type;
+    if (transfer.status === 'pending' || transfer.status === 'settled') transfer.status = type;
     return { eventId: generateRef('event'), familyId: transfer.familyId, transferId, type };
   }
 }

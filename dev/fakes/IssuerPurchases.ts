@@ -1,16 +1,18 @@
 import { z } from 'zod';
-import type { Cents } from '../../domain/money/cents';
+import { type Cents, sumCents } from '../../domain/money/cents';
 import type {
   AuthorizationRequest,
   IssuerEventOf,
 } from '../../functions/src/providers/issuerEvents';
 import type { WebhookResponse } from '../../functions/src/providers/webhook';
-import { generateRef, ProviderRequestError, requireRecord, sumCents } from './records';
+import { generateRef, ProviderRequestError, requireRecord } from './records';
 
 type EventFields = Omit<AuthorizationRequest, 'amountCents'>;
 
 export interface IssuerPurchase {
   fields: Omit<EventFields, 'eventId'>;
+  /** The total of all authorization requests, approved or not. */
+  requestedCents: Cents;
   heldCents: Cents;
   clearedCents: Cents;
   refundedCents: Cents;
@@ -47,6 +49,7 @@ export class IssuerPurchases {
     const purchaseId = generateRef('purchase');
     this.purchasesById[purchaseId] = {
       fields: { familyId, kidId, cardId, purchaseId, merchant, mcc, channel },
+      requestedCents: 0,
       heldCents: 0,
       clearedCents: 0,
       refundedCents: 0,
@@ -59,6 +62,7 @@ export class IssuerPurchases {
 
   /** A second request for the same purchase is an incremental authorization. */
   requestAuthorization(purchaseId: string, amountCents: Cents): AuthorizationRequest {
+    this.getPurchase(purchaseId).requestedCents += amountCents;
     return { ...this.createEventFields(purchaseId), amountCents };
   }
 
@@ -78,13 +82,13 @@ export class IssuerPurchases {
     return { ...decision, events: hasApproval ? [] : [this.declinePurchase(purchaseId)] };
   }
 
-  /** `amountCents` defaults to the whole hold. */
+  /** `amountCents` defaults to the whole hold or, with no hold left, to the requested amount. */
   clearPurchase(
     purchaseId: string,
     options: { amountCents?: Cents; isFinal?: boolean } = {},
   ): IssuerEventOf<'purchase_cleared'> {
     const purchase = this.getPurchase(purchaseId);
-    const { amountCents = purchase.heldCents, isFinal = true } = options;
+    const { amountCents = purchase.heldCents || purchase.requestedCents, isFinal = true } = options;
     purchase.clearedCents += amountCents;
     purchase.heldCents = Math.max(purchase.heldCents - amountCents, 0);
     if (isFinal) this.closeHold(purchaseId);
@@ -117,11 +121,11 @@ export class IssuerPurchases {
     return { ...this.createEventFields(purchaseId), type: 'purchase_declined' };
   }
 
-  /** `requestedCents` defaults to everything cleared and not yet refunded. */
-  refundPurchase(purchaseId: string, requestedCents?: Cents): IssuerEventOf<'purchase_refunded'> {
+  /** `refundCents` defaults to the part of the purchase that is not yet refunded. */
+  refundPurchase(purchaseId: string, refundCents?: Cents): IssuerEventOf<'purchase_refunded'> {
     const purchase = this.getPurchase(purchaseId);
-    const amountCents =
-      requestedCents ?? Math.max(purchase.clearedCents - purchase.refundedCents, 0);
+    const purchaseCents = purchase.clearedCents || purchase.requestedCents;
+    const amountCents = refundCents ?? Math.max(purchaseCents - purchase.refundedCents, 0);
     purchase.refundedCents += amountCents;
     return { ...this.createEventFields(purchaseId), type: 'purchase_refunded', amountCents };
   }
@@ -141,9 +145,9 @@ export class IssuerPurchases {
       ({ fields }) => fields.familyId === familyId,
     );
     return {
-      heldCents: sumCents(purchases, ({ heldCents }) => heldCents),
-      clearedCents: sumCents(purchases, ({ clearedCents }) => clearedCents),
-      refundedCents: sumCents(purchases, ({ refundedCents }) => refundedCents),
+      heldCents: sumCents(purchases.map(({ heldCents }) => heldCents)),
+      clearedCents: sumCents(purchases.map(({ clearedCents }) => clearedCents)),
+      refundedCents: sumCents(purchases.map(({ refundedCents }) => refundedCents)),
     };
   }
 

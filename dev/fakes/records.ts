@@ -20,7 +20,3 @@ export function requireRecord<Value>(
   if (!record) throw new ProviderRequestError(`Unknown ${keyName} "${key}"`);
   return record;
 }
-
-export function sumCents<Value>(records: Value[], getCents: (record: Value) => number): number {
-  return records.reduce((totalCents, record) => totalCents + getCents(record), 0);
-}

@@ -1,0 +1,1 @@
+export const DEMO_LOGIN = { email: 'jordan@rivera.example', parentPin: '2580', kidPin: '1379' };

@@ -1,0 +1,1 @@
+export const DEV_HASHING_KEY = 'pennyburrow-dev-hashing-key';

@@ -1,0 +1,106 @@
+import type { ChildProcess } from 'node:child_process';
+import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { getPorts, PROJECT_ID } from '../ports';
+import { LOOPBACK_HOST } from '../urls';
+import { getCacheDirectory, ROOT_DIRECTORY } from './paths';
+import type { Lifecycle } from './runScript';
+import { spawnService } from './services';
+import { StartupError } from './StartupError';
+
+interface EmulatorOptions {
+  portOffset: number;
+  emulatorNames: ('auth' | 'firestore' | 'functions')[];
+  /** Imported at start and exported at exit. Without it, the data is discarded. */
+  exportDirectory?: string;
+  /** Extra variables for the function workers. */
+  environment?: Record<string, string>;
+}
+
+const DEFAULT_ENVIRONMENT = {
+  // The JVM's default heap limit is a quarter of the machine's memory.
+  JAVA_TOOL_OPTIONS: '-Xms64m -Xmx1g -XX:+UseSerialGC',
+  FUNCTIONS_DISCOVERY_TIMEOUT: '90',
+  METADATA_SERVER_DETECTION: 'none',
+  NO_UPDATE_NOTIFIER: '1',
+};
+
+/** The CLI reads ports only from a config file, which must be in the directory of the rules. */
+async function writeConfig(portOffset: number): Promise<string> {
+  const ports = getPorts(portOffset);
+  const host = LOOPBACK_HOST;
+  const config = JSON.parse(await readFile(path.join(ROOT_DIRECTORY, 'firebase.dev.json'), 'utf8'));
+  Object.assign(config.emulators, {
+    auth: { host, port: ports.auth },
+    firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebSocket },
+    functions: { host, port: ports.functions },
+    hub: { host, port: ports.emulatorHub },
+    logging: { host, port: ports.emulatorLogging },
+    eventarc: { host, port: ports.eventarc },
+    tasks: { host, port: ports.tasks },
+  });
+  const configPath = path.join(ROOT_DIRECTORY, `.firebase.${portOffset}.json`);
+  await writeFile(configPath, JSON.stringify(config));
+  return configPath;
+}
+
+/** Start-up output is shown only on failure. Later output, the functions' logs, is forwarded. */
+function waitUntilReady(child: ChildProcess): Promise<void> {
+  return new Promise((resolve, reject) => {
+    let startupOutput = '';
+    let isReady = false;
+
+    function rejectWithOutput(): void {
+      reject(new StartupError(`${startupOutput}\nThe Firebase emulators did not start.`));
+    }
+
+    function handleOutput(chunk: Buffer): void {
+      if (isReady) return void process.stdout.write(chunk);
+      startupOutput += chunk;
+      isReady = startupOutput.includes('All emulators ready');
+      if (!isReady) return;
+      if (startupOutput.includes('Failed to load function definition')) rejectWithOutput();
+      else resolve();
+    }
+
+    child.stdout?.on('data', handleOutput);
+    child.stderr?.on('data', handleOutput);
+    child.on('close', rejectWithOutput);
+  });
+}
+
+export async function startEmulators(
+  lifecycle: Lifecycle,
+  { portOffset, emulatorNames, exportDirectory, environment }: EmulatorOptions,
+): Promise<void> {
+  const configPath = await writeConfig(portOffset);
+  lifecycle.addCleanup(() => rm(configPath, { force: true }));
+  // The hub's locator file is in TMPDIR and named by project id, so stacks must not share TMPDIR.
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'stack-'));
+  lifecycle.addCleanup(() => rm(temporaryDirectory, { recursive: true, force: true }));
+  const logDirectory = getCacheDirectory(portOffset);
+  await mkdir(logDirectory, { recursive: true });
+
+  const args = [
+    'emulators:start',
+    `--only=${emulatorNames.join(',')}`,
+    `--project=${PROJECT_ID}`,
+    `--config=${configPath}`,
+    '--log-verbosity=QUIET',
+  ];
+  if (exportDirectory) {
+    await mkdir(exportDirectory, { recursive: true });
+    args.push(`--import=${exportDirectory}`, '--export-on-exit');
+  }
+
+  const child = spawnService(lifecycle, {
+    name: 'The Firebase CLI',
+    command: 'firebase',
+    args,
+    cwd: logDirectory,
+    env: { ...DEFAULT_ENVIRONMENT, ...process.env, ...environment, TMPDIR: temporaryDirectory },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  await waitUntilReady(child);
+}

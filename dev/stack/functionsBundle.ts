@@ -1,0 +1,42 @@
+import { context, type OutputFile } from 'esbuild';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { DEV_HASHING_KEY } from '../functions/hashingKey';
+import { ROOT_DIRECTORY } from './paths';
+
+const FUNCTIONS_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/functions');
+
+/** Any write restarts the workers of every stack in this checkout, so identical output is skipped. */
+function writeIfChanged({ path: filePath, text }: OutputFile): void {
+  if (existsSync(filePath) && readFileSync(filePath, 'utf8') === text) return;
+  mkdirSync(path.dirname(filePath), { recursive: true });
+  writeFileSync(filePath, text);
+}
+
+/** Bundles the functions' dev entry now and on each change, until this process exits. */
+export async function watchFunctionsBundle(): Promise<void> {
+  // For a secret that is missing from this file, the emulator calls the real Secret Manager.
+  writeFileSync(
+    path.join(FUNCTIONS_DIRECTORY, '.secret.local'),
+    `HASHING_KEY=${DEV_HASHING_KEY}\n`,
+  );
+
+  const buildContext = await context({
+    absWorkingDir: FUNCTIONS_DIRECTORY,
+    entryPoints: ['index.ts'],
+    outfile: 'lib/index.mjs',
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    packages: 'external',
+    write: false,
+    plugins: [
+      {
+        name: 'write-if-changed',
+        setup: (build) => build.onEnd(({ outputFiles }) => outputFiles?.forEach(writeIfChanged)),
+      },
+    ],
+  });
+  await buildContext.rebuild();
+  await buildContext.watch();
+}

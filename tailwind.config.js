@@ -34,7 +34,14 @@ module.exports = {
   content: [path.join(__dirname, 'App.tsx'), path.join(__dirname, 'src/**/*.{ts,tsx}')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  theme: { extend: { colors, maxWidth: { column: '600px' }, screens: { xs: '360px' } } },
+  theme: {
+    extend: {
+      // Tailwind's browser reset colors placeholders with gray-400, which is too faint.
+      colors: { ...colors, gray: { 400: colors.muted } },
+      maxWidth: { column: '600px' },
+      screens: { xs: '360px' },
+    },
+  },
   plugins: [
     ({ addBase }) =>
       addBase({

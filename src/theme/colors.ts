@@ -17,6 +17,8 @@ const LIGHT_PALETTE = {
   success: '#047857',
   danger: '#B91C1C',
   warning: '#92600A',
+  /** For tinted backgrounds, where the dark `warning` would look gray. */
+  warningTint: '#F59E0B',
   /** Text on gradients and avatars. */
   white: '#FFFFFF',
 };
@@ -41,6 +43,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     success: '#34D399',
     danger: '#F87171',
     warning: '#FBBF24',
+    warningTint: LIGHT_PALETTE.warningTint,
     white: LIGHT_PALETTE.white,
   },
 };

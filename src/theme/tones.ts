@@ -22,6 +22,6 @@ export const TINT_CLASSES: Record<Tone, string> = {
   saving: 'bg-saving/[0.12]',
   success: 'bg-success/[0.12]',
   danger: 'bg-danger/[0.12]',
-  warning: 'bg-warning/[0.12]',
+  warning: 'bg-warning-tint/[0.18]',
   muted: 'bg-muted/[0.12]',
 };

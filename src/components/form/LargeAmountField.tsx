@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { Pressable, TextInput, View } from 'react-native';
 import { formatAmountInput, parseAmount } from '../../../domain/input/amount';
 import { type Cents, formatCompactCents } from '../../../domain/money/cents';
 import { useAppearance } from '../../context/AppearanceContext';
@@ -8,6 +8,8 @@ import { useSheetInputFocus } from '../../hooks/useSheetInputFocus';
 import { AppText } from '../AppText';
 import { ChoiceChips, type ChoiceOption } from '../ChoiceChips';
 import { FieldMessage, type FieldProps } from './FieldFrame';
+
+const PLACEHOLDER = '0';
 
 interface LargeAmountFieldProps<Values extends FieldValues, Output> extends FieldProps<
   Values,
@@ -37,10 +39,17 @@ export function LargeAmountField<Values extends FieldValues, Output>({
   const { reportFocus } = useSheetInputFocus();
   const text: string = value ?? '';
   const amount = parseAmount(text);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current);
 
   return (
     <View className="gap-3.5">
-      <View className="items-center gap-0.5">
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        className="items-center gap-0.5"
+      >
         <View className="max-w-full flex-row items-center pl-3">
           {!text.includes('$') && (
             <AppText aria-hidden variant="display">
@@ -55,10 +64,10 @@ export function LargeAmountField<Values extends FieldValues, Output>({
               numberOfLines={1}
               className="py-1 pr-3 opacity-0"
             >
-              {text}
+              {text || PLACEHOLDER}
             </AppText>
             <TextInput
-              ref={ref}
+              ref={inputRef}
               aria-label={label}
               aria-invalid={fieldState.invalid}
               value={text}
@@ -68,7 +77,7 @@ export function LargeAmountField<Values extends FieldValues, Output>({
               inputMode="decimal"
               autoComplete="off"
               selectTextOnFocus
-              placeholder="0"
+              placeholder={PLACEHOLDER}
               keyboardAppearance={scheme}
               maxFontSizeMultiplier={1.2}
               className="absolute h-full w-full p-0 text-[42px] font-black tracking-[-1px] text-foreground placeholder:text-outline web:outline-none"
@@ -76,7 +85,7 @@ export function LargeAmountField<Values extends FieldValues, Output>({
           </View>
         </View>
         <FieldMessage hint={hint ?? label} error={fieldState.error} />
-      </View>
+      </Pressable>
       {presets.length > 0 && (
         <ChoiceChips
           label="Suggestions"

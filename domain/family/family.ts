@@ -24,6 +24,10 @@ export const familySchema = z.object({
   ledgerSequence: z.int(),
   /** The amount of the latest manual load, which pre-fills the next one. */
   lastLoadCents: centsSchema.nullable(),
+  /** The commands committed in `epochMinute`. Stored here because every commit writes the family. */
+  commandWindow: z
+    .object({ epochMinute: z.int(), countsByMemberId: z.record(z.string(), z.int()) })
+    .optional(),
   createdAt: instantSchema,
 });
 export type Family = z.infer<typeof familySchema>;

@@ -5,10 +5,17 @@ import { z } from 'zod';
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 // Whitespace, control characters, zero-width spaces and bidirectional overrides.
 const BLANK_SEQUENCE = /[\s\u0000-\u001f\u007f-\u009f\u200b\u202a-\u202e\u2066-\u2069]+/g;
+// With the `u` flag, the range matches only half of a pair, such as a truncated emoji.
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+
+/** Replaces each lone surrogate, which UTF-8 cannot encode, with U+FFFD. */
+export function replaceLoneSurrogates(text: string): string {
+  return text.replace(LONE_SURROGATE, '\ufffd');
+}
 
 /** Trims `text` and collapses it to a single line, which is also safe in a mail header. */
 export function normalizeLine(text: string): string {
-  return text.replace(BLANK_SEQUENCE, ' ').trim();
+  return replaceLoneSurrogates(text).replace(BLANK_SEQUENCE, ' ').trim();
 }
 
 /**

@@ -12,14 +12,15 @@ import { runSignInCommand } from './auth/signInRunner';
 import { handleBankWebhook } from './bank/bankWebhook';
 import { handleAuthorizationRequest } from './cards/authorization';
 import { handleIssuerWebhook } from './cards/issuerWebhook';
+import { getCallerAddress } from './core/callerAddress';
 import { runFamilyCommand } from './core/commandRunner';
-import { createCallableHandler, createWebhookHandler, getCallerAddress } from './core/httpHandlers';
+import { createCallableHandler, createWebhookHandler } from './core/httpHandlers';
 import { dispatchJob, listJobs } from './core/jobs';
 import { processOutboxEntry, sweepOutbox } from './core/outbox';
 import { createRuntime } from './createRuntime';
 import type { Providers } from './providers/Providers';
 
-type Secret = ReturnType<typeof defineSecret>;
+export type Secret = ReturnType<typeof defineSecret>;
 
 export interface Backend {
   signIn: HttpsFunction;

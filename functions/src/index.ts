@@ -1,5 +1,5 @@
 import { createBackend } from './backend';
-import { productionProviders } from './productionProviders';
+import { productionProviders, providerSecrets } from './productionProviders';
 
 export const { signIn, family, authorizeCard, issuerWebhook, bankWebhook, outbox, jobs } =
-  createBackend(productionProviders);
+  createBackend(productionProviders, providerSecrets);

@@ -1,3 +1,4 @@
+import type { Secret } from './backend';
 import type { Providers } from './providers/Providers';
 
 /**
@@ -5,3 +6,6 @@ import type { Providers } from './providers/Providers';
  * provider is rejected as unavailable. See docs/deploying.md.
  */
 export const productionProviders: Providers = {};
+
+/** Every `defineSecret` that the adapters read. Cloud Functions exposes only the listed ones. */
+export const providerSecrets: Secret[] = [];

@@ -1,6 +1,7 @@
 import { type Device, devicesCollection } from '../../../domain/auth/device';
 import { kidsCollection } from '../../../domain/family/kid';
 import { defineCommand } from '../core/command';
+import { CommandError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { generateId } from '../core/hashing';
 import type { Runtime } from '../core/runtime';
@@ -62,7 +63,13 @@ async function deleteDevice(transaction: FamilyTransaction, deviceId: string): P
 export const unlinkDevice = defineCommand('unlinkDevice', {
   roles: ['parent'],
   prefetch: ({ deviceId }) => [[devicesCollection, deviceId]],
-  execute: (transaction, { deviceId }) => deleteDevice(transaction, deviceId),
+  async execute(transaction, { deviceId }, { session }) {
+    const { memberId } = await transaction.require(devicesCollection, deviceId);
+    if (memberId === transaction.family.ownerParentId && memberId !== session.memberId) {
+      throw new CommandError('permission-denied', 'Only the account owner can unlink that device');
+    }
+    await deleteDevice(transaction, deviceId);
+  },
 });
 
 export const signOut = defineCommand('signOut', {
@@ -74,5 +81,6 @@ export const signOut = defineCommand('signOut', {
 /** Ends all of the calling parent's own sign-ins. Kids' devices stay linked. */
 export const signOutEverywhere = defineCommand('signOutEverywhere', {
   roles: ['parent'],
+  allowsUnverified: true,
   execute: (transaction, _input, { session }) => deleteMemberDevices(transaction, session.memberId),
 });

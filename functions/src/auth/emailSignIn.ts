@@ -2,7 +2,7 @@ import type { CommandResult, ParsedCommandInput } from '../../../domain/commands
 import { notifyParentsUrgently } from '../alerts/notify';
 import { commitFamilyChange } from '../core/commit';
 import { createStateError } from '../core/errors';
-import { consumeRateLimit, type RateLimit } from '../core/rateLimit';
+import { consumeRateLimit, limitFailures, type RateLimit } from '../core/rateLimit';
 import { requireProvider, type Runtime } from '../core/runtime';
 import { findOrCreateAccount } from './accounts';
 import { mailVerificationCode } from './codeMail';
@@ -15,6 +15,14 @@ const CODE_REQUESTS_PER_CALLER: RateLimit = {
   maxAttemptCount: 150,
   windowMinutes: 15,
   message: 'Too many codes were requested. Try again in 15 minutes',
+};
+
+// Without it, one caller could spread guesses over any number of addresses.
+const CODE_FAILURES_PER_CALLER: RateLimit = {
+  name: 'codeFailuresPerCaller',
+  maxAttemptCount: 100,
+  windowMinutes: 15,
+  message: 'Too many wrong codes. Try again in 15 minutes',
 };
 
 /** Does not look the account up, so neither the reply nor its timing reveals whether one exists. */
@@ -31,8 +39,11 @@ export async function requestEmailCode(
 export async function verifyEmailCode(
   runtime: Runtime,
   { email, code, deviceName }: ParsedCommandInput<'verifyEmailCode'>,
+  callerAddress: string,
 ): Promise<CommandResult<'verifyEmailCode'>> {
-  await consumeVerificationCode(runtime, { purpose: 'signIn', address: email }, code);
+  await limitFailures(runtime, CODE_FAILURES_PER_CALLER, callerAddress, () =>
+    consumeVerificationCode(runtime, { purpose: 'signIn', address: email }, code),
+  );
   const { account, isNew } = await findOrCreateAccount(runtime, email);
   const { familyId, parentId } = account;
 

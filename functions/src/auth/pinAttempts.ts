@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { addMinutes, type Instant, instantSchema } from '../../../domain/calendar/timeZones';
+import {
+  addHours,
+  addMinutes,
+  type Instant,
+  instantSchema,
+} from '../../../domain/calendar/timeZones';
 import { defineCollection } from '../../../domain/data/collection';
 import { formatCount } from '../../../domain/input/text';
 import { deleteTopLevelDocument, updateAtomically } from '../core/atomicUpdate';
@@ -10,6 +15,7 @@ const MISSES_PER_LOCKOUT = 5;
 const FIRST_LOCKOUT_MINUTES = 5;
 const LOCKOUT_GROWTH_FACTOR = 3;
 const MAX_LOCKOUT_MINUTES = 24 * 60;
+const COUNTER_RETENTION_HOURS = 90 * 24;
 
 /** A kid's tries at a parent's PIN have their own counter, so they cannot lock the parent out. */
 export interface PinCounterKey {
@@ -21,6 +27,7 @@ const pinCounterSchema = z.object({
   id: z.string(),
   missCount: z.int(),
   lockedUntil: instantSchema.nullable(),
+  deleteAt: instantSchema,
 });
 type PinCounter = z.infer<typeof pinCounterSchema>;
 
@@ -55,7 +62,12 @@ export function recordPinAttempt(runtime: Runtime, key: PinCounterKey): Promise<
       throw createLockoutError(counter.lockedUntil, now);
     }
     const missCount = (counter?.missCount ?? 0) + 1;
-    return { id, missCount, lockedUntil: calculateLockedUntil(missCount, now) };
+    return {
+      id,
+      missCount,
+      lockedUntil: calculateLockedUntil(missCount, now),
+      deleteAt: addHours(now, COUNTER_RETENTION_HOURS),
+    };
   });
 }
 

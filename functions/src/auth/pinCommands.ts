@@ -23,8 +23,10 @@ export const changePin = defineCommand('changePin', {
   },
 });
 
+// An unverified parent can reset the PIN, because `closeFamily` needs it.
 export const requestPinReset = defineCommand('requestPinReset', {
   roles: ['parent'],
+  allowsUnverified: true,
   providers: ['mailSender'],
   async prepare(context) {
     await mailVerificationCode(context.runtime, 'resetPin', await getCallerEmail(context));
@@ -33,6 +35,7 @@ export const requestPinReset = defineCommand('requestPinReset', {
 
 export const resetPin = defineCommand('resetPin', {
   roles: ['parent'],
+  allowsUnverified: true,
   async prepare(context, { code, newPin }) {
     const { runtime, session } = context;
     const address = await getCallerEmail(context);

@@ -23,7 +23,11 @@ export async function runSignInCommand(
         callerAddress,
       );
     case 'verifyEmailCode':
-      return verifyEmailCode(runtime, parseInput(signInCommands[command].input, data));
+      return verifyEmailCode(
+        runtime,
+        parseInput(signInCommands[command].input, data),
+        callerAddress,
+      );
     case 'pairKid':
       return pairKid(runtime, parseInput(signInCommands[command].input, data), callerAddress);
   }

@@ -15,6 +15,7 @@ interface CodeRecipient {
   address: string;
 }
 
+// Both limits count each purpose separately, so a signed-out caller cannot block a PIN reset.
 const CODE_REQUESTS_PER_ADDRESS: RateLimit = {
   name: 'codeRequestsPerAddress',
   maxAttemptCount: 10,
@@ -52,8 +53,8 @@ export async function issueVerificationCode(
   runtime: Runtime,
   { purpose, address }: CodeRecipient,
 ): Promise<string> {
-  await consumeRateLimit(runtime, CODE_REQUESTS_PER_ADDRESS, address);
   const id = computeKeyedHash(runtime, purpose, address);
+  await consumeRateLimit(runtime, CODE_REQUESTS_PER_ADDRESS, id);
   const code = generateCode();
   await updateAtomically(runtime, verificationCodesCollection, id, () => ({
     id,
@@ -71,7 +72,7 @@ export async function consumeVerificationCode(
   code: string,
 ): Promise<void> {
   const id = computeKeyedHash(runtime, purpose, address);
-  await limitFailures(runtime, CODE_FAILURES_PER_ADDRESS, address, async () => {
+  await limitFailures(runtime, CODE_FAILURES_PER_ADDRESS, id, async () => {
     // The attempt is counted in its own write first, so parallel guesses cannot exceed the limit.
     await updateAtomically(runtime, verificationCodesCollection, id, (record) => {
       const isLive = record && record.deleteAt > getNow(runtime);

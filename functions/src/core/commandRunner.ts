@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { sessionSchema } from '../../../domain/auth/session';
 import { commandContracts } from '../../../domain/commands';
 import { type AccessRequest, assertAccess, listAccessDocuments } from './access';
+import { assertCommandRate, consumeCommandRate } from './commandRateLimit';
 import { commitFamilyChange, type DocumentKey, readFamily } from './commit';
 import { createFieldError, createSignedOutError } from './errors';
 import { computeKeyedHash, deriveId } from './hashing';
-import { idempotencyRecordsCollection, runOnce } from './idempotency';
+import { idempotencyRecordsCollection, REPLAY_MISMATCHES_PER_RECORD, runOnce } from './idempotency';
 import { parseInput } from './parseInput';
+import { limitFailures } from './rateLimit';
 import { requireProvider, type Runtime } from './runtime';
 
 /** The parts of a callable request that the runner reads. The SDK has verified `auth`. */
@@ -53,26 +55,10 @@ function listPrefetchedDocuments(invocation: Invocation): DocumentKey[] {
   ];
 }
 
-async function prepareCommand(runtime: Runtime, invocation: Invocation): Promise<unknown> {
-  const { session, command, input, refId, recordId } = invocation;
-  if (!command.prepare) return undefined;
-
-  const reader = await readFamily(
-    runtime,
-    session.familyId,
-    listPrefetchedDocuments(invocation),
-    session,
-  );
-  await assertAccess(reader, invocation);
-  const isReplay =
-    !command.isReadOnly && (await reader.get(idempotencyRecordsCollection, recordId));
-  return isReplay ? undefined : command.prepare({ runtime, session, refId, reader }, input);
-}
-
 function commitCommand(
   runtime: Runtime,
   invocation: Invocation,
-  prepared: unknown,
+  prepared?: unknown,
 ): Promise<unknown> {
   const { session, command, input, refId, recordId } = invocation;
   const { familyId } = session;
@@ -87,11 +73,35 @@ function commitCommand(
       await assertAccess(transaction, invocation);
       const execute = async (): Promise<unknown> =>
         command.execute?.(transaction, input, { session, prepared });
-      return command.isReadOnly
-        ? execute()
-        : runOnce(transaction, { recordId, inputHash }, execute);
+      if (command.isReadOnly) return execute();
+      return runOnce(transaction, { recordId, inputHash }, () => {
+        consumeCommandRate(transaction, session.memberId);
+        return execute();
+      });
     },
   );
+}
+
+async function prepareAndCommitCommand(runtime: Runtime, invocation: Invocation): Promise<unknown> {
+  const { session, command, input, refId, recordId } = invocation;
+  if (!command.prepare) return commitCommand(runtime, invocation);
+
+  const prefetch = listPrefetchedDocuments(invocation);
+  const reader = await readFamily(runtime, session.familyId, prefetch, session);
+  await assertAccess(reader, invocation);
+
+  const isReplay =
+    !command.isReadOnly && (await reader.get(idempotencyRecordsCollection, recordId));
+  if (isReplay) {
+    // A replay skips the PIN check in `prepare`, yet its input hash still confirms a guessed PIN.
+    return limitFailures(runtime, REPLAY_MISMATCHES_PER_RECORD, recordId, () =>
+      commitCommand(runtime, invocation),
+    );
+  }
+
+  assertCommandRate(reader, session.memberId);
+  const prepared = await command.prepare({ runtime, session, refId, reader }, input);
+  return commitCommand(runtime, invocation, prepared);
 }
 
 /** Authenticates, validates, authorizes and deduplicates a command, then runs its handler. */
@@ -103,8 +113,7 @@ export async function runFamilyCommand(
   const { session, command, input, refId } = invocation;
   for (const providerName of command.providers ?? []) requireProvider(runtime, providerName);
 
-  const prepared = await prepareCommand(runtime, invocation);
-  const committed = await commitCommand(runtime, invocation, prepared);
+  const committed = await prepareAndCommitCommand(runtime, invocation);
   if (!command.respond) return committed;
 
   const reader = await readFamily(runtime, session.familyId, [], session);

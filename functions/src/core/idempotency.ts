@@ -3,9 +3,20 @@ import { addHours, instantSchema } from '../../../domain/calendar/timeZones';
 import { defineCollection } from '../../../domain/data/collection';
 import { CommandError } from './errors';
 import type { FamilyTransaction } from './FamilyTransaction';
+import type { RateLimit } from './rateLimit';
 
 // Longer than any provider redelivers, and than the 120 days that a closed family stays reachable.
 const RETENTION_HOURS = 180 * 24;
+
+const REPLAY_MISMATCH_MESSAGE =
+  'Your first try already went through, with different details. Check before trying again';
+
+export const REPLAY_MISMATCHES_PER_RECORD: RateLimit = {
+  name: 'replayMismatchesPerRecord',
+  maxAttemptCount: 5,
+  windowMinutes: RETENTION_HOURS * 60,
+  message: REPLAY_MISMATCH_MESSAGE,
+};
 
 export const idempotencyRecordsCollection = defineCollection(
   'idempotencyRecords',
@@ -29,10 +40,7 @@ export async function runOnce(
   const record = await transaction.get(idempotencyRecordsCollection, recordId);
   if (record) {
     if (record.inputHash === inputHash) return record.result;
-    throw new CommandError(
-      'already-exists',
-      'Your first try already went through, with different details. Check before trying again',
-    );
+    throw new CommandError('already-exists', REPLAY_MISMATCH_MESSAGE);
   }
 
   const result = (await action()) ?? null;

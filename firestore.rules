@@ -19,8 +19,12 @@ service cloud.firestore {
       function isKid(kidId) {
         return isSelf(kidId) && request.auth.token.role == 'kid';
       }
+      // Lets a screen tell a deleted record from a failed read.
+      function isMemberGettingMissingDocument() {
+        return request.method == 'get' && resource == null && isMember();
+      }
       function canReadKidRecord() {
-        return isParent() || isKid(resource.data.kidId);
+        return isParent() || isMemberGettingMissingDocument() || isKid(resource.data.kidId);
       }
       function hasExactFields(fields) {
         return request.resource.data.keys().toSet() == fields.toSet();
@@ -51,10 +55,6 @@ service cloud.firestore {
       match /ledger/{entryId} { allow read: if canReadKidRecord(); }
       match /rollups/{rollupId} { allow read: if canReadKidRecord(); }
 
-      // Lets a kid's screen tell a deleted chore or goal from a failed read.
-      match /chores/{choreId} { allow get: if isMember() && resource == null; }
-      match /goals/{goalId} { allow get: if isMember() && resource == null; }
-
       match /devices/{deviceId} {
         allow read: if isParent();
         // No existence check, so that an unlinked device can observe its own deletion.
@@ -66,7 +66,7 @@ service cloud.firestore {
       // The rest are the only documents that a client writes, each by its owner alone.
 
       match /notifications/{notificationId} {
-        allow read: if isSelf(resource.data.recipientId);
+        allow read: if isMemberGettingMissingDocument() || isSelf(resource.data.recipientId);
         allow update: if isSelf(resource.data.recipientId)
           && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['read'])
           && request.resource.data.read is bool;

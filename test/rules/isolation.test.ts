@@ -1,0 +1,72 @@
+import { CALLERS, FAMILY_PATH, getDevicePath } from './support/callers';
+import { adminFirestore, clients, isAllowed } from './support/environment';
+
+test.each([{ kidId: null }, {}])(
+  'a kid cannot get a family-level ledger entry with %j',
+  async (fields) => {
+    const entryPath = `${FAMILY_PATH}/ledger/load`;
+    await adminFirestore.doc(entryPath).set({ kind: 'load', ...fields });
+
+    expect(await isAllowed(clients.kid.doc(entryPath).get())).toBe(false);
+  },
+);
+
+test("a kid cannot list a sibling's records together with their own", async () => {
+  const query = clients.kid
+    .collection(`${FAMILY_PATH}/ledger`)
+    .where('kidId', 'in', ['kid', 'sibling']);
+
+  expect(await isAllowed(query.get())).toBe(false);
+});
+
+test('a parent cannot query across families', async () => {
+  expect(await isAllowed(clients.parent.collectionGroup('kids').get())).toBe(false);
+});
+
+test.each([
+  'plans/parent',
+  `${FAMILY_PATH}/plans/parent`,
+  `${FAMILY_PATH}/preferences/parent/plans/parent`,
+])('a parent cannot create %s, which no rule matches', async (documentPath) => {
+  expect(await isAllowed(clients.parent.doc(documentPath).set({ plan: 'premium' }))).toBe(false);
+});
+
+describe('unlinking a device', () => {
+  const devicePath = getDevicePath(CALLERS.kid);
+  const kidPath = `${FAMILY_PATH}/kids/kid`;
+
+  afterEach(() => adminFirestore.doc(devicePath).set({ memberId: 'kid' }));
+
+  test('denies the next read with the same token', async () => {
+    await clients.kid.doc(kidPath).get();
+
+    await adminFirestore.doc(devicePath).delete();
+
+    expect(await isAllowed(clients.kid.doc(kidPath).get())).toBe(false);
+  });
+
+  test('ends an open listener before it receives the next change', async () => {
+    await adminFirestore.doc(kidPath).set({ spendCents: 100 });
+    const receivedBalances = [];
+    const listenerError = new Promise((resolve) => {
+      clients.kid
+        .doc(kidPath)
+        .onSnapshot((snapshot) => receivedBalances.push(snapshot.get('spendCents')), resolve);
+    });
+    await clients.kid.doc(kidPath).get({ source: 'server' });
+
+    await adminFirestore.doc(devicePath).delete();
+    await adminFirestore.doc(kidPath).set({ spendCents: 200 });
+
+    expect(await listenerError).toMatchObject({ code: 'permission-denied' });
+    expect(receivedBalances).not.toContain(200);
+  });
+
+  test('lets the device observe its own deletion', async () => {
+    await adminFirestore.doc(devicePath).delete();
+
+    const snapshot = await clients.kid.doc(devicePath).get();
+
+    expect(snapshot.exists).toBe(false);
+  });
+});

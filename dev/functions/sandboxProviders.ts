@@ -2,13 +2,13 @@ import type { Providers } from '../../functions/src/providers/Providers';
 import { bankWebhookCodec, issuerWebhookCodec } from '../fakes/webhookCodecs';
 import type { ProviderMethodName } from '../sandbox/routes/providerRoutes';
 import { readClockFile } from './clockFile';
-import { getSandboxVariable } from './environment';
+import { readEnvironment } from './environment';
 
 function createRemoteMethod<Result>(
   methodName: ProviderMethodName,
 ): (request: object) => Promise<Result> {
   return async (request) => {
-    const response = await fetch(`${getSandboxVariable('SANDBOX_URL')}/provider/${methodName}`, {
+    const response = await fetch(`${readEnvironment().SANDBOX_URL}/provider/${methodName}`, {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
       body: JSON.stringify(request),
@@ -40,6 +40,6 @@ export const sandboxProviders: Required<Omit<Providers, 'pushSender'>> = {
   smsSender: { send: createRemoteMethod('sendSms') },
   clock: {
     getCurrentInstant: () =>
-      readClockFile(getSandboxVariable('SANDBOX_CLOCK_FILE')).getCurrentInstant(),
+      readClockFile(readEnvironment().SANDBOX_CLOCK_FILE).getCurrentInstant(),
   },
 };

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export * from './families';
+export { test } from './fixtures';
+export * from './pageChecks';
+export { sandbox, urls } from './testStack';
+export * from './wireClient';

@@ -1,13 +1,12 @@
-import type { ChildProcess } from 'node:child_process';
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { getPorts, PROJECT_ID } from '../ports';
 import { LOOPBACK_HOST } from '../urls';
+import { waitUntilReady } from './emulatorOutput';
 import { getCacheDirectory, ROOT_DIRECTORY } from './paths';
 import type { Lifecycle } from './runScript';
 import { spawnService } from './services';
-import { StartupError } from './StartupError';
 
 interface EmulatorOptions {
   portOffset: number;
@@ -43,31 +42,6 @@ async function writeConfig(portOffset: number): Promise<string> {
   const configPath = path.join(ROOT_DIRECTORY, `.firebase.${portOffset}.json`);
   await writeFile(configPath, JSON.stringify(config));
   return configPath;
-}
-
-/** Start-up output is shown only on failure. Later output, the functions' logs, is forwarded. */
-function waitUntilReady(child: ChildProcess): Promise<void> {
-  return new Promise((resolve, reject) => {
-    let startupOutput = '';
-    let isReady = false;
-
-    function rejectWithOutput(): void {
-      reject(new StartupError(`${startupOutput}\nThe Firebase emulators did not start.`));
-    }
-
-    function handleOutput(chunk: Buffer): void {
-      if (isReady) return void process.stdout.write(chunk);
-      startupOutput += chunk;
-      isReady = startupOutput.includes('All emulators ready');
-      if (!isReady) return;
-      if (startupOutput.includes('Failed to load function definition')) rejectWithOutput();
-      else resolve();
-    }
-
-    child.stdout?.on('data', handleOutput);
-    child.stderr?.on('data', handleOutput);
-    child.on('close', rejectWithOutput);
-  });
 }
 
 export async function startEmulators(

@@ -12,6 +12,8 @@ export interface PurchaseAttempt {
   category: Category;
   channel: Channel;
   cardState: CardState;
+  /** For an incremental authorization, what the same purchase has already been charged. */
+  chargedCents?: Cents;
 }
 
 export interface SpendingState {
@@ -30,10 +32,13 @@ export interface SpendingCap {
 }
 
 /** Lists the caps in the order in which they are checked. */
-function listSpendingCaps({ kid, limits, today }: SpendingState): SpendingCap[] {
+function listSpendingCaps(
+  { kid, limits, today }: SpendingState,
+  chargedCents: Cents = 0,
+): SpendingCap[] {
   const caps: SpendingCap[] = [{ reason: 'insufficient_balance', remainingCents: kid.spendCents }];
   if (limits.perTxnCents !== null) {
-    caps.push({ reason: 'per_purchase_limit', remainingCents: limits.perTxnCents });
+    caps.push({ reason: 'per_purchase_limit', remainingCents: limits.perTxnCents - chargedCents });
   }
   if (limits.dailyCents !== null) {
     const remainingCents = limits.dailyCents - getSpentToday(kid.spentCentsByDay, today);
@@ -62,7 +67,7 @@ function findDecline(attempt: PurchaseAttempt, state: SpendingState): Decline | 
   // A $0 card verification holds nothing, so no cap applies.
   if (attempt.amountCents === 0) return undefined;
 
-  const exceededCap = listSpendingCaps(state).find(
+  const exceededCap = listSpendingCaps(state, attempt.chargedCents).find(
     (cap) => attempt.amountCents > cap.remainingCents,
   );
   if (!exceededCap) return undefined;

@@ -79,7 +79,8 @@ export function getPurchaseStatus(purchase: Omit<Purchase, 'status'>): Purchase[
   if (getHoldCents(purchase) > 0) return 'pending';
   if (purchase.clearedCents > purchase.refundedCents) return 'cleared';
   if (purchase.refundedCents > 0) return 'refunded';
-  if (purchase.decline || purchase.holdClosedBy === 'issuer_decline') return 'declined';
+  const isNeverApproved = purchase.decline !== null && purchase.authorizedCents === 0;
+  if (isNeverApproved || purchase.holdClosedBy === 'issuer_decline') return 'declined';
   if (purchase.holdClosedBy === 'expiry') return 'expired';
   return purchase.authorizedCents + purchase.reversedCents > 0 ? 'reversed' : 'verified';
 }

@@ -47,16 +47,23 @@ export function notifyParentsUrgently(
   }
 }
 
+export async function listSubscribedParentIds(
+  transaction: FamilyTransaction,
+  event: AlertEvent,
+): Promise<string[]> {
+  const rules = await transaction.query({ collection: alertRulesCollection });
+  return transaction.family.parentIds.filter((parentId) =>
+    matchesAlertSettings(event, resolveAlertSettings(rules, parentId)),
+  );
+}
+
 /** Notifies, once, each parent who has at least one alert rule that matches `event`. */
 export async function notifySubscribedParents(
   transaction: FamilyTransaction,
   event: AlertEvent,
   content: NotificationContent,
 ): Promise<void> {
-  const rules = await transaction.query({ collection: alertRulesCollection });
-  const parentIds = transaction.family.parentIds.filter((parentId) =>
-    matchesAlertSettings(event, resolveAlertSettings(rules, parentId)),
-  );
+  const parentIds = await listSubscribedParentIds(transaction, event);
   if (event.type === 'declined') notifyParentsUrgently(transaction, content, parentIds);
   else for (const parentId of parentIds) notifyMember(transaction, parentId, content);
 }

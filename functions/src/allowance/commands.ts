@@ -13,7 +13,9 @@ export const setAllowance = defineCommand('setAllowance', {
     const { today } = transaction;
     // Paydays that fell due before this edit are owed under the previous terms.
     const previousAllowance = await transaction.get(allowancesCollection, kidId);
-    if (previousAllowance) await processDuePaydays(transaction, [previousAllowance]);
+    if (previousAllowance?.nextPayday && previousAllowance.nextPayday <= today) {
+      await processDuePaydays(transaction);
+    }
 
     const allowance = transaction.set(allowancesCollection, {
       ...input,

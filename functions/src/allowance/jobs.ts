@@ -12,12 +12,7 @@ export const payAllowancesJob = defineJob({
   name: 'payAllowances',
   collection: allowancesCollection,
   dueField: 'nextRunAt',
-  async process(transaction) {
-    await processDuePaydays(
-      transaction,
-      await transaction.query({ collection: allowancesCollection }),
-    );
-  },
+  process: processDuePaydays,
 });
 
 async function skipPayday(transaction: FamilyTransaction, payday: Payday): Promise<void> {

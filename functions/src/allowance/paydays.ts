@@ -8,7 +8,7 @@ import {
 } from '../../../domain/allowance/payday';
 import { findPaydayFrom, listPaydaysBetween } from '../../../domain/allowance/schedule';
 import { addDays, type Day } from '../../../domain/calendar/days';
-import { kidsCollection } from '../../../domain/family/kid';
+import { activeKidsQuery, kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyMember, notifyParentsUrgently } from '../alerts/notify';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
@@ -36,9 +36,21 @@ export async function settlePayday(transaction: FamilyTransaction, payday: Payda
   });
 }
 
+/** Oldest first. Siblings with the same payday are ordered by when they were added. */
+async function listWaitingPaydays(transaction: FamilyTransaction): Promise<Payday[]> {
+  const paydays = await transaction.query(waitingPaydaysQuery);
+  if (paydays.length < 2) return paydays;
+  const kidIds = (await transaction.query(activeKidsQuery)).map((kid) => kid.id);
+  return paydays.sort(
+    (first, second) =>
+      first.day.localeCompare(second.day) ||
+      kidIds.indexOf(first.kidId) - kidIds.indexOf(second.kidId),
+  );
+}
+
 /** Pays, oldest first, each waiting payday that the family balance covers in full. */
 export async function payWaitingPaydays(transaction: FamilyTransaction): Promise<void> {
-  for (const payday of await transaction.query(waitingPaydaysQuery)) {
+  for (const payday of await listWaitingPaydays(transaction)) {
     if (payday.amountCents <= transaction.family.familyBalanceCents)
       await settlePayday(transaction, payday);
   }
@@ -99,11 +111,9 @@ async function notifyIfWaiting(transaction: FamilyTransaction, paydayId: string)
   });
 }
 
-/** Records the due paydays of all `allowances` before paying any, so the oldest is paid first. */
-export async function processDuePaydays(
-  transaction: FamilyTransaction,
-  allowances: readonly Allowance[],
-): Promise<void> {
+/** Records every kid's due paydays before paying any, so the family's oldest is paid first. */
+export async function processDuePaydays(transaction: FamilyTransaction): Promise<void> {
+  const allowances = await transaction.query({ collection: allowancesCollection });
   const paydayIds: string[] = [];
   for (const allowance of allowances)
     paydayIds.push(...(await recordDuePaydays(transaction, allowance)));

@@ -5,7 +5,12 @@ import type { Decline } from '../../../domain/cards/decline';
 import { getDeclineFix } from '../../../domain/cards/declineFix';
 import { describeDecline } from '../../../domain/cards/declineText';
 import { limitsCollection } from '../../../domain/cards/limits';
-import { getHoldCents, type Purchase, purchasesCollection } from '../../../domain/cards/purchase';
+import {
+  getChargedCents,
+  getHoldCents,
+  type Purchase,
+  purchasesCollection,
+} from '../../../domain/cards/purchase';
 import { kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyMember, notifySubscribedParents } from '../alerts/notify';
@@ -73,6 +78,8 @@ async function authorizePurchase(
   const purchase = await loadOrCreatePurchase(transaction, request);
   const earlierDecision = purchase.decisions.find(({ eventId }) => eventId === request.eventId);
   if (earlierDecision) return earlierDecision;
+  // A closed hold reserves nothing, so an approval would bypass the balance and every limit.
+  if (purchase.holdClosedBy !== null) return { eventId: request.eventId, approved: false };
 
   const card = await transaction.get(cardsCollection, request.cardId);
   const authorizedCents = purchase.authorizedCents + request.amountCents;
@@ -80,11 +87,13 @@ async function authorizePurchase(
     {
       // Less than the requested amount only when a clearing or reversal arrived first.
       amountCents: getHoldCents({ ...purchase, authorizedCents }) - getHoldCents(purchase),
+      chargedCents: getChargedCents(purchase),
       category: purchase.category,
       channel: purchase.channel,
       cardState: card?.kidId === purchase.kidId ? card.state : 'cancelled',
     },
-    await loadSpendingState(transaction, purchase.kidId),
+    // An increment counts toward the purchase's own day, so that day's totals are the ones to check.
+    { ...(await loadSpendingState(transaction, purchase.kidId)), today: purchase.day },
   );
   if (decision.approved) await changePurchaseTotals(transaction, purchase, { authorizedCents });
   else await recordDecline(transaction, purchase, decision.decline);

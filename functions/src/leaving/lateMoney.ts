@@ -24,7 +24,8 @@ export async function settleClosedFamilyBalance(transaction: FamilyTransaction):
   const { id: familyId, status, familyBalanceCents } = transaction.family;
   if (status !== 'closed' || familyBalanceCents === 0) return;
   const closure = await transaction.get(closuresCollection, familyId);
-  if (!closure) return;
+  // TTL deletion is lazy, so an expired closure can outlive the bank token that a withdrawal needs.
+  if (!closure || closure.deleteAt <= transaction.now) return;
 
   const amount = formatCents(Math.abs(familyBalanceCents));
   if (familyBalanceCents < 0) {

@@ -1,14 +1,7 @@
 import { dispatchJob, listJobs } from '../../../functions/src/core/jobs';
+import { FRIDAY_ALLOWANCE } from '../support/inputs';
 import { setUpFamily, takeLoggedErrors } from '../support/setup';
 import { TestFamily } from '../support/TestFamily';
-
-const FRIDAY_ALLOWANCE = {
-  amountCents: 1000,
-  frequency: 'weekly',
-  dayOfPeriod: 5,
-  startDate: '2027-01-11',
-  enabled: true,
-};
 
 test('a job with nothing due enqueues nothing', async () => {
   const { backend, parent, kid } = await setUpFamily();

@@ -20,3 +20,26 @@ export const KID_INPUT = {
   pin: KID_PIN,
   consent: true,
 };
+
+export const FRIDAY_ALLOWANCE = {
+  amountCents: 1000,
+  frequency: 'weekly',
+  dayOfPeriod: 5,
+  startDate: '2027-01-11',
+  enabled: true,
+};
+
+export const CHORE_INPUT = {
+  title: 'Walk the dog',
+  rewardCents: 500,
+  dueDate: '2027-01-11',
+  repeat: 'none',
+};
+
+export const NO_LIMITS = {
+  perTxnCents: null,
+  dailyCents: null,
+  weeklyCents: null,
+  blockedCategories: [],
+  atmAllowed: false,
+};

@@ -31,5 +31,5 @@ export async function setUpFamily({ familyCents = 0, spendCents = 0, now, timeZo
     timeZone,
   });
   const kid = await family.addKid({ spendCents, ...(dob && { dob }) });
-  return { backend, family, parent: family.parent, kid };
+  return { backend, family, parent: family.parent, kid, purchases: backend.issuer.purchases };
 }

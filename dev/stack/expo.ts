@@ -13,6 +13,8 @@ export function getExpoProcessOptions(expoArguments: string[]): ProcessOptions {
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // The root tsconfig.json covers dev/app, so Expo must not generate another.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       // Prevents the DevTools download.
       EXPO_UNSTABLE_HEADLESS: '1',
       // Metro cannot serve lazy chunks from outside the project root.

@@ -1,0 +1,45 @@
+import { type ReactElement, useState } from 'react';
+import { renewPairingFormSchema } from '../../../domain/auth/formSchemas';
+import type { Kid } from '../../../domain/family/kid';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { CodeField } from '../form/CodeField';
+import { SubmitButton } from '../form/SubmitButton';
+import { Sheet } from '../Sheet';
+import { PairingCodePanel } from './PairingCodePanel';
+
+interface RenewPairingSheetProps {
+  kid: Kid;
+  onClose: () => void;
+}
+
+/** Sets a new PIN for `kid`, then shows the new pairing code. */
+export function RenewPairingSheet({ kid, onClose }: RenewPairingSheetProps): ReactElement {
+  const [pairingCode, setPairingCode] = useState<string | null>(null);
+  const form = useCommandForm('renewPairingCode', {
+    schema: renewPairingFormSchema,
+    defaultValues: { kidId: kid.id, pin: '', pinConfirmation: '' },
+    onSuccess: (result) => setPairingCode(result.pairingCode),
+  });
+
+  return (
+    <Sheet title={`New code for ${kid.firstName}`} isDirty={form.isDirty} onClose={onClose}>
+      {pairingCode ? (
+        <>
+          <PairingCodePanel pairingCode={pairingCode} kidName={kid.firstName} />
+          <Button label="Done" onPress={onClose} />
+        </>
+      ) : (
+        <>
+          <AppText tone="muted">
+            Let {kid.firstName} pick a 4-digit PIN. The old PIN and any earlier code stop working.
+          </AppText>
+          <CodeField control={form.control} name="pin" kind="pin" label="New PIN" />
+          <CodeField control={form.control} name="pinConfirmation" kind="pin" label="Confirm PIN" />
+          <SubmitButton form={form} label="Get pairing code" />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,8 +1,9 @@
-import { context, type OutputFile } from 'esbuild';
+import { context, type OutputFile, stop as stopEsbuild } from 'esbuild';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { DEV_HASHING_KEY } from '../functions/hashingKey';
 import { ROOT_DIRECTORY } from './paths';
+import type { Lifecycle } from './runScript';
 
 const FUNCTIONS_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/functions');
 
@@ -13,14 +14,15 @@ function writeIfChanged({ path: filePath, text }: OutputFile): void {
   writeFileSync(filePath, text);
 }
 
-/** Bundles the functions' dev entry now and on each change, until this process exits. */
-export async function watchFunctionsBundle(): Promise<void> {
+/** Bundles the functions' dev entry now and on each change. */
+export async function watchFunctionsBundle(lifecycle: Lifecycle): Promise<void> {
   // For a secret that is missing from this file, the emulator calls the real Secret Manager.
   writeFileSync(
     path.join(FUNCTIONS_DIRECTORY, '.secret.local'),
     `HASHING_KEY=${DEV_HASHING_KEY}\n`,
   );
 
+  lifecycle.addCleanup(stopEsbuild);
   const buildContext = await context({
     absWorkingDir: FUNCTIONS_DIRECTORY,
     entryPoints: ['index.ts'],

@@ -36,7 +36,7 @@ export async function startBackend(
   // The sandbox starts first so that it stops last: functions still call it while they drain.
   const { requestListener, markReady } = createSandboxServer(sandbox);
   await serveOnLoopback(lifecycle, ports.sandbox, requestListener);
-  await watchFunctionsBundle();
+  await watchFunctionsBundle(lifecycle);
   await startEmulators(lifecycle, {
     portOffset,
     emulatorNames: ['auth', 'firestore', 'functions'],

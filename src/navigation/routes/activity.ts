@@ -1,4 +1,5 @@
 import { AlertSettingsScreen } from '../../screens/parent/AlertSettingsScreen';
+import { StatementsScreen } from '../../screens/parent/StatementsScreen';
 import { EntryDetailScreen } from '../../screens/shared/EntryDetailScreen';
 import { InboxScreen } from '../../screens/shared/InboxScreen';
 import type { RouteTable } from './RouteTable';
@@ -7,6 +8,7 @@ export interface ActivityParams {
   EntryDetail: { entryId: string };
   Inbox: undefined;
   AlertSettings: undefined;
+  Statements: undefined;
 }
 
 export const activityRoutes: RouteTable<ActivityParams> = {
@@ -17,4 +19,5 @@ export const activityRoutes: RouteTable<ActivityParams> = {
   },
   Inbox: { component: InboxScreen, path: 'inbox', audiences: ['parent', 'kid'] },
   AlertSettings: { component: AlertSettingsScreen, path: 'alerts', audiences: ['parent'] },
+  Statements: { component: StatementsScreen, path: 'statements', audiences: ['parent'] },
 };

@@ -1,0 +1,37 @@
+import { type ActivityItem, listActivityItems } from '../../../domain/activity/items';
+import { type ActivityScope, buildActivityQuery } from '../../../domain/activity/queries';
+import { buildPendingPurchasesQuery, pendingPurchasesQuery } from '../../../domain/cards/purchase';
+import { kidsCollection } from '../../../domain/family/kid';
+import { combineQueries, mapQuery } from '../queryResult';
+import { useCollection } from '../useCollection';
+import { type PagedResult, usePagedCollection } from './usePagedCollection';
+
+export interface NamedActivityItem extends ActivityItem {
+  /** Set only in the whole family's activity. */
+  kidName?: string;
+}
+
+export function useActivity(
+  scope: ActivityScope,
+  pageSize?: number,
+): PagedResult<NamedActivityItem> {
+  const { kidId, filter } = scope;
+  const ledger = usePagedCollection((limit) => buildActivityQuery(scope, limit), pageSize);
+  const sources = combineQueries({
+    entries: ledger.query,
+    pendingPurchases: useCollection(
+      kidId === null ? pendingPurchasesQuery : buildPendingPurchasesQuery(kidId),
+    ),
+    // Unlike `useKids`, this includes removed kids, whose entries remain.
+    kids: useCollection(kidId === null ? { collection: kidsCollection } : null),
+  });
+
+  const query = mapQuery(sources, ({ entries, pendingPurchases, kids }) => {
+    const pendingPurchaseIds = pendingPurchases.map((purchase) => purchase.id);
+    return listActivityItems(entries, { filter, pendingPurchaseIds }).map((item) => ({
+      ...item,
+      kidName: kids.find((kid) => kid.id === item.entry.kidId)?.firstName,
+    }));
+  });
+  return { query, paging: ledger.paging };
+}

@@ -8,6 +8,7 @@ import type { Feature } from './core/feature';
 import { processJobPageTask } from './core/jobs';
 import { familyFeature } from './family';
 import { leavingFeature } from './leaving';
+import { reconciliationFeature } from './reconciliation';
 import { vaultFeature } from './vault';
 
 export const features: readonly Feature[] = [
@@ -20,5 +21,6 @@ export const features: readonly Feature[] = [
   choresFeature,
   familyFeature,
   leavingFeature,
+  reconciliationFeature,
   vaultFeature,
 ];

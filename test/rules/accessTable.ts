@@ -83,6 +83,7 @@ export const ACCESS_TABLE = {
   idempotencyRecords: SERVER_ONLY,
   kids: KEYED_BY_KID,
   ledger: KID_RECORD,
+  ledgerCheckpoints: SERVER_ONLY,
   limits: KEYED_BY_KID,
   memberSecrets: { ...SERVER_ONLY, id: 'parent' },
   notifications: {
@@ -112,6 +113,7 @@ export const ACCESS_TABLE = {
   },
   purchases: KID_RECORD,
   rateLimits: TOP_LEVEL_SERVER_ONLY,
+  reconciliationRequests: SERVER_ONLY,
   rollups: KID_RECORD,
   transfers: PARENT_RECORD,
   verificationCodes: TOP_LEVEL_SERVER_ONLY,

@@ -11,6 +11,8 @@ import { bankTokensCollection } from '../bank/bankTokens';
 import { defineTask } from '../core/outbox';
 import { idempotencyRecordsCollection } from '../core/idempotency';
 import { paginateQuery } from '../core/pagination';
+import { checkpointsCollection } from '../reconciliation/checkpoints';
+import { reconciliationRequestsCollection } from '../reconciliation/schedule';
 import { closuresCollection } from './closures';
 
 // An allowlist, so that a collection added later is erased by default. Late events need these.
@@ -23,6 +25,8 @@ const RETAINED_COLLECTION_NAMES = [
   idempotencyRecordsCollection,
   closuresCollection,
   bankTokensCollection,
+  checkpointsCollection,
+  reconciliationRequestsCollection,
 ].map((collection) => collection.name);
 
 /** Chore titles and goal names are free text, so they can contain names. */

@@ -1,0 +1,9 @@
+import type { Feature } from '../core/feature';
+import { reconcileLedgerJob, reportDiscrepanciesTask } from './reconcileLedger';
+import { scheduleReconciliation } from './schedule';
+
+export const reconciliationFeature: Feature = {
+  jobs: [reconcileLedgerJob],
+  tasks: [reportDiscrepanciesTask],
+  onFamilyBalanceChange: async (transaction) => scheduleReconciliation(transaction),
+};

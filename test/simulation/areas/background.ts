@@ -1,0 +1,119 @@
+import fc from 'fast-check';
+import { dispatchJob, listJobs, processJobPageTask } from '../../../functions/src/core/jobs';
+import { processOutboxEntry } from '../../../functions/src/core/outbox';
+import { createChanceArbitrary, indexArbitrary, pickItem } from '../harness/choices';
+import { assertInvariants } from '../harness/invariants';
+
+const TRIGGERED_ENTRY_COUNT = 3;
+
+const elapsedHoursArbitrary = fc.oneof(
+  { weight: 20, arbitrary: fc.nat(36) },
+  { weight: 10, arbitrary: fc.nat(10 * 24) },
+  { weight: 1, arbitrary: fc.nat(150 * 24) },
+);
+
+async function processEntries(runtime, entries) {
+  for (const { id } of entries) await processOutboxEntry(runtime, id);
+}
+
+/** Dispatches at once, so the page can be stale by the time that its action processes it. */
+async function planJobRun({ backend: { runtime }, model }, job) {
+  const { listDue, process } = model.areas.find((area) => area.jobs?.[job.name]).jobs[job.name];
+  const dispatchedItems = listDue(model);
+  await dispatchJob(runtime, job);
+  const pages = await runtime.firestore
+    .collection('outbox')
+    .where('taskName', '==', processJobPageTask.name)
+    .where('payload.jobName', '==', job.name)
+    .get();
+  // A concurrent run of the same job has its own, earlier page.
+  const ownPages = pages.docs.filter(
+    (page) => Date.parse(page.get('nextAttemptAt')) === model.clock.nowMs,
+  );
+  if (ownPages.length === 0 && dispatchedItems.length === 0) return null;
+  return {
+    name: job.name,
+    execute: (faultyRuntime) => processEntries(faultyRuntime, ownPages),
+    isLeased: true,
+    apply() {
+      for (const item of dispatchedItems) if (listDue(model).includes(item)) process(model, item);
+    },
+  };
+}
+
+async function* runAllJobs(world) {
+  for (const job of listJobs(world.backend.runtime)) {
+    const action = await planJobRun(world, job);
+    if (action) yield action;
+  }
+  await world.drainOutbox();
+}
+
+/** Newest first. Ids are random, so they must not decide the order. */
+async function listRecentOutboxEntries(backend) {
+  const getSortKey = ({ nextAttemptAt, taskName, payload }) =>
+    `${nextAttemptAt} ${taskName} ${payload.type}`;
+  const entries = await backend.listOutboxEntries();
+  return entries
+    .sort((first, second) => getSortKey(second).localeCompare(getSortKey(first)))
+    .slice(0, TRIGGERED_ENTRY_COUNT);
+}
+
+export const backgroundArea = {
+  operations: {
+    advanceClock: {
+      weight: 18,
+      continuesAfterClosing: true,
+      choices: { elapsedHours: elapsedHoursArbitrary, isSchedulerDown: createChanceArbitrary(40) },
+      async *planSequence(world, { elapsedHours, isSchedulerDown }) {
+        world.clock.advanceMinutes(elapsedHours * 60);
+        world.incrementCount('clock jumps');
+        if (!isSchedulerDown) yield* runAllJobs(world);
+      },
+    },
+    runJob: {
+      weight: 10,
+      choices: { index: indexArbitrary },
+      plan: (world, { index }) =>
+        planJobRun(world, pickItem(listJobs(world.backend.runtime), index)),
+    },
+    triggerOutbox: {
+      weight: 8,
+      continuesAfterClosing: true,
+      async plan({ backend }) {
+        const entries = await listRecentOutboxEntries(backend);
+        if (entries.length === 0) return null;
+        return {
+          name: 'outbox',
+          input: entries.map(({ taskName }) => taskName),
+          execute: (runtime) => processEntries(runtime, entries),
+        };
+      },
+    },
+    deliverDelayedEvent: {
+      weight: 20,
+      continuesAfterClosing: true,
+      choices: { index: indexArbitrary },
+      plan: ({ delayedActions }, { index }) =>
+        delayedActions.splice(index % delayedActions.length, 1)[0],
+    },
+    repeatEarlierRequest: {
+      weight: 8,
+      continuesAfterClosing: true,
+      choices: { index: indexArbitrary },
+      plan: ({ resultsByAction }, { index }) => pickItem([...resultsByAction.keys()], index),
+    },
+    /** The invariants hold once no event or task is in flight. */
+    checkInvariants: {
+      weight: 0,
+      async *planSequence(world) {
+        yield* world.delayedActions.splice(0).reverse();
+        await world.drainOutbox();
+        world.clock.advanceMinutes(3 * 24 * 60);
+        yield* runAllJobs(world);
+        await assertInvariants(world);
+      },
+    },
+  },
+  invariants: { 'the outbox is empty': ({ backend }) => backend.listOutboxEntries() },
+};

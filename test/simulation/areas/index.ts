@@ -1,0 +1,63 @@
+/*
+ * An area is one feature's part of the simulation. All of its fields are optional.
+ *
+ *   createState(), createKidState()   fields to add to the model, and to each kid in it
+ *   operations                        by name; see below
+ *   jobs                              by the product's job name: { listDue(model), process(model, item) }
+ *   invariants                        by name: (world, ledger) => violations; see `checkInvariants`
+ *   on<Event>(model, ...)             hooks that other areas call through `model.runHooks`
+ *
+ * An operation covers the command of the same name, if there is one.
+ *
+ *   weight                            relative frequency; 0 for one that only scenario.ts schedules
+ *   choices                           fast-check arbitraries for its arguments
+ *   plan(world, choices)              returns one action, which may race with others, or null
+ *   *planSequence(world, choices)     instead of `plan`: yields actions that run one at a time
+ *   continuesAfterClosing             also runs on a closed family
+ *
+ * An action is one request to the back end. The harness adds the duplicates, faults and retries.
+ *
+ *   execute(runtime)                  calls the real handler
+ *   isAllowed()                       whether the model accepts it; null when either outcome is valid
+ *   apply(result)                     changes the model
+ *   mayRejectAfterCommit              its response can be an error although it took effect
+ *   isLeased                          a concurrent duplicate would return before the work is done
+ *
+ * `isAllowed` and `apply` run in commit order, after other actions may have changed the model, so
+ * they must read it again instead of using values from `plan`.
+ */
+import { allowanceArea } from './allowance';
+import { authorizationsArea } from './authorizations';
+import { backgroundArea } from './background';
+import { bankAccountsArea } from './bankAccounts';
+import { cardsArea } from './cards';
+import { choreReviewArea } from './choreReview';
+import { choreSeriesArea } from './choreSeries';
+import { declinesArea } from './declines';
+import { familyArea } from './family';
+import { leavingArea } from './leaving';
+import { ledgerArea } from './ledger';
+import { purchasesArea } from './purchases';
+import { transferEventsArea } from './transferEvents';
+import { transfersArea } from './transfers';
+import { vaultArea } from './vault';
+
+export const areas = [
+  allowanceArea,
+  authorizationsArea,
+  backgroundArea,
+  bankAccountsArea,
+  cardsArea,
+  choreReviewArea,
+  choreSeriesArea,
+  declinesArea,
+  familyArea,
+  leavingArea,
+  ledgerArea,
+  purchasesArea,
+  transferEventsArea,
+  transfersArea,
+  vaultArea,
+];
+
+export const operations = Object.assign({}, ...areas.map((area) => area.operations));

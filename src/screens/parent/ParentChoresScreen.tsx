@@ -1,6 +1,64 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { Button } from '../../components/Button';
+import { NewChoreSheet } from '../../components/chores/NewChoreSheet';
+import { ParentChoreList } from '../../components/chores/ParentChoreList';
+import { IconButton } from '../../components/IconButton';
+import { KidPicker } from '../../components/KidPicker';
+import { Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useKids } from '../../hooks/useFamily';
 
 export function ParentChoresScreen(): ReactElement {
-  return <Screen title="Chores" />;
+  const navigation = useAppNavigation();
+  const kidsQuery = useKids();
+  const [selectedKidId, setSelectedKidId] = useState<string | null>(null);
+  const [isCreating, setIsCreating] = useState(false);
+
+  if (kidsQuery.data?.length === 0) {
+    return (
+      <Screen title="Chores">
+        <Placeholder
+          icon="checklist"
+          title="Add a kid first"
+          message="Then give them chores that pay real money."
+        >
+          <Button
+            label="Add kid"
+            icon="person-add"
+            requiresConnection
+            onPress={() => navigation.navigate('AddKid')}
+          />
+        </Placeholder>
+      </Screen>
+    );
+  }
+
+  const kids = kidsQuery.data ?? [];
+  // The lookup drops a selection whose kid has since been removed.
+  const selectedKid = kids.length === 1 ? kids[0] : kids.find(({ id }) => id === selectedKidId);
+  const kidId = selectedKid?.id ?? null;
+  return (
+    <Screen
+      title="Chores"
+      actions={
+        <IconButton
+          icon="add"
+          label="New chore"
+          requiresConnection
+          onPress={() => setIsCreating(true)}
+        />
+      }
+      header={
+        kids.length > 1 && (
+          <KidPicker kids={kids} kidId={kidId} allLabel="Everyone" onChange={setSelectedKidId} />
+        )
+      }
+    >
+      <ParentChoreList kidId={kidId} />
+      {isCreating && kidsQuery.data && (
+        <NewChoreSheet initialKidId={kidId} onClose={() => setIsCreating(false)} />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,42 @@
+import { formatInlineDay } from '../calendar/dayLabels';
+import type { Day } from '../calendar/days';
+import { formatCents } from '../money/cents';
+import type { Chore, ChoreRepeat } from './chore';
+import { type ChoreDisplayStatus, getDisplayStatus } from './displayStatus';
+
+export const REPEAT_LABELS: Record<ChoreRepeat, string> = {
+  none: 'Once',
+  daily: 'Daily',
+  weekly: 'Weekly',
+};
+
+/** A row's subtitle for a kid. It includes the reward whenever that can be or was earned. */
+export function describeChoreForKid(chore: Chore, today: Day): string {
+  const reward = formatCents(chore.rewardCents);
+  const deadline = formatInlineDay(chore.lastDay, today);
+  const descriptions: Record<ChoreDisplayStatus, string> = {
+    upcoming: `Earn ${reward} · starts ${formatInlineDay(chore.firstDay, today)}`,
+    open: `Earn ${reward} · due ${deadline}`,
+    rejected: `Try again by ${deadline} for ${reward}`,
+    submitted: 'Waiting for a parent',
+    approved: `You earned ${reward}`,
+    expired: `Expired · was due ${deadline}`,
+  };
+  return descriptions[getDisplayStatus(chore, today)];
+}
+
+/** A row's subtitle for a parent, without the kid's name or the reward. */
+export function describeChoreForParent(chore: Chore, today: Day): string {
+  const dueDate = formatInlineDay(chore.dueDate, today);
+  const schedule =
+    chore.repeat === 'none' ? `Due ${dueDate}` : `${REPEAT_LABELS[chore.repeat]}, due ${dueDate}`;
+  const descriptions: Record<ChoreDisplayStatus, string> = {
+    upcoming: schedule,
+    open: schedule,
+    rejected: `Sent back, due ${formatInlineDay(chore.lastDay, today)}`,
+    submitted: 'Waiting for you',
+    approved: `Paid, was due ${dueDate}`,
+    expired: `Expired, was due ${dueDate}`,
+  };
+  return descriptions[getDisplayStatus(chore, today)];
+}

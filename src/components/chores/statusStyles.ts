@@ -1,0 +1,18 @@
+import type { ChoreDisplayStatus } from '../../../domain/chores/displayStatus';
+import type { Tone } from '../../theme/tones';
+import type { IconName } from '../Icon';
+
+interface StatusStyle {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+export const CHORE_STATUS_STYLES: Record<ChoreDisplayStatus, StatusStyle> = {
+  upcoming: { label: 'Coming up', icon: 'event', tone: 'muted' },
+  open: { label: 'To do', icon: 'radio-button-unchecked', tone: 'brand' },
+  rejected: { label: 'Sent back', icon: 'replay', tone: 'danger' },
+  submitted: { label: 'Waiting for a parent', icon: 'hourglass-top', tone: 'warning' },
+  approved: { label: 'Approved and paid', icon: 'check-circle', tone: 'success' },
+  expired: { label: 'Expired', icon: 'event-busy', tone: 'muted' },
+};

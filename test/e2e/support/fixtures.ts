@@ -52,6 +52,7 @@ async function setClock(now: string | null) {
 
 export const test = baseTest.extend<Fixtures>({
   // Playwright requires a destructuring pattern, even an empty one.
+  // eslint-disable-next-line no-empty-pattern
   async consoleErrors({}, provideFixture) {
     const messages: string[] = [];
     const allowedPatterns = [...EXPECTED_ERROR_PATTERNS];
@@ -92,6 +93,7 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   stackClock: [
+    // eslint-disable-next-line no-empty-pattern
     async ({}, provideFixture) => {
       // An interrupted run can leave a reused stack's clock moved.
       await setClock(null);

@@ -1,0 +1,19 @@
+import { addDays, type Day } from '../calendar/days';
+import type { CollectionQuery } from '../data/query';
+import { type Purchase, purchasesCollection } from './purchase';
+
+const DECLINE_WINDOW_DAYS = 7;
+const MAX_DECLINE_COUNT = 10;
+
+/** Recent declines that no parent has fixed or dismissed. For parents only. */
+export function buildUnresolvedDeclinesQuery(today: Day): CollectionQuery<Purchase> {
+  return {
+    collection: purchasesCollection,
+    where: [
+      ['needsAttention', '==', true],
+      ['day', '>=', addDays(today, -DECLINE_WINDOW_DAYS)],
+    ],
+    orderBy: ['day', 'desc'],
+    limit: MAX_DECLINE_COUNT,
+  };
+}

@@ -1,0 +1,39 @@
+import { type ReactElement, useState } from 'react';
+import { allowancesCollection } from '../../../domain/allowance/allowance';
+import type { Kid } from '../../../domain/family/kid';
+import { useDocument } from '../../hooks/useDocument';
+import { Button } from '../Button';
+import { Placeholder } from '../Placeholder';
+import { QueryFallback } from '../QueryView';
+import { AllowanceSheet } from './AllowanceSheet';
+import { AllowanceSummary } from './AllowanceSummary';
+import { PaydayHistorySection } from './PaydayHistorySection';
+
+export function KidAllowanceTab({ kid }: { kid: Kid }): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  const query = useDocument(allowancesCollection, kid.id);
+  const allowance = query.data;
+  if (allowance === undefined) return <QueryFallback query={query} />;
+
+  return (
+    <>
+      {allowance ? (
+        <>
+          <AllowanceSummary allowance={allowance} onEdit={() => setIsEditing(true)} />
+          <PaydayHistorySection kid={kid} />
+        </>
+      ) : (
+        <Placeholder
+          icon="event-repeat"
+          title="No allowance yet"
+          message={`Pick an amount and a day, and ${kid.firstName} is paid automatically.`}
+        >
+          <Button label="Set up allowance" requiresConnection onPress={() => setIsEditing(true)} />
+        </Placeholder>
+      )}
+      {isEditing && (
+        <AllowanceSheet kid={kid} allowance={allowance} onClose={() => setIsEditing(false)} />
+      )}
+    </>
+  );
+}

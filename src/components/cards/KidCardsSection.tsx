@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import type { Kid } from '../../../domain/family/kid';
+import { useCurrentCards } from '../../hooks/cards/useCurrentCards';
+import { Panel } from '../Panel';
+import { QueryView } from '../QueryView';
+import { Section } from '../Section';
+import { CardRow } from './CardRow';
+
+export function KidCardsSection({ kid }: { kid: Kid }): ReactElement {
+  const query = useCurrentCards(kid.id);
+  return (
+    <Section title="Cards">
+      <QueryView query={query} loadingRowCount={2}>
+        {(cards) => (
+          <Panel>
+            {cards.map((card) => (
+              <CardRow key={card.id} card={card} />
+            ))}
+          </Panel>
+        )}
+      </QueryView>
+    </Section>
+  );
+}

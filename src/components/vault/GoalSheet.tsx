@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { commandContracts } from '../../../domain/commands';
+import { createTypedAmountSchema, formatAmountInput } from '../../../domain/input/amount';
+import type { Goal } from '../../../domain/vault/goal';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { AmountField } from '../form/AmountField';
+import { SubmitButton } from '../form/SubmitButton';
+import { TextField } from '../form/TextField';
+import { Sheet } from '../Sheet';
+import { GoalIconField } from './GoalIconField';
+
+const { input } = commandContracts.saveGoal;
+const goalFormSchema = input.extend({
+  targetCents: createTypedAmountSchema(input.shape.targetCents),
+});
+
+interface GoalSheetProps {
+  kidId: string;
+  /** The goal to edit. Omit it to create one. */
+  goal?: Goal;
+  onClose: () => void;
+}
+
+export function GoalSheet({ kidId, goal, onClose }: GoalSheetProps): ReactElement {
+  const form = useCommandForm('saveGoal', {
+    schema: goalFormSchema,
+    defaultValues: {
+      kidId,
+      ...(goal && { goalId: goal.id }),
+      name: goal?.name ?? '',
+      targetCents: formatAmountInput(goal?.targetCents ?? null),
+      icon: goal?.icon ?? 'star',
+    },
+    getSuccessMessage: () => (goal ? 'Goal saved' : 'Goal added'),
+    onSuccess: onClose,
+  });
+  return (
+    <Sheet title={goal ? 'Edit goal' : 'New goal'} isDirty={form.isDirty} onClose={onClose}>
+      <TextField control={form.control} name="name" label="What is it?" />
+      <AmountField control={form.control} name="targetCents" label="How much does it cost?" />
+      <GoalIconField control={form.control} name="icon" label="Pick a picture" />
+      <SubmitButton form={form} label={goal ? 'Save goal' : 'Add goal'} />
+    </Sheet>
+  );
+}

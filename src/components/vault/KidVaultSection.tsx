@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import type { Kid } from '../../../domain/family/kid';
+import { formatCents } from '../../../domain/money/cents';
+import { budgetsCollection } from '../../../domain/vault/budget';
+import { buildGoalsQuery } from '../../../domain/vault/goal';
+import { describeUnassignedMoney } from '../../../domain/vault/vaultText';
+import { useCollection } from '../../hooks/useCollection';
+import { useDocument } from '../../hooks/useDocument';
+import { ListRow } from '../ListRow';
+import { Panel } from '../Panel';
+import { Section } from '../Section';
+import { BudgetRow } from './BudgetRow';
+import { GoalList } from './GoalList';
+import { GoalSheet } from './GoalSheet';
+import { VaultMoveButtons } from './VaultMoveButtons';
+
+/** A parent's view of a kid's vault, goals and budget. */
+export function KidVaultSection({ kid }: { kid: Kid }): ReactElement {
+  const [isAddingGoal, setIsAddingGoal] = useState(false);
+  const { data: goals = [] } = useCollection(buildGoalsQuery(kid.id));
+  const { data: budget } = useDocument(budgetsCollection, kid.id);
+  return (
+    <>
+      <Section title="Vault" action={{ label: 'New goal', onPress: () => setIsAddingGoal(true) }}>
+        <Panel>
+          <ListRow
+            icon="savings"
+            tone="saving"
+            title="Saved so far"
+            subtitle={describeUnassignedMoney(kid.vaultCents, goals)}
+            value={formatCents(kid.vaultCents)}
+            footer={
+              <View className="flex-row flex-wrap gap-2">
+                <VaultMoveButtons kid={kid} goals={goals} size="compact" variant="secondary" />
+              </View>
+            }
+          />
+        </Panel>
+        <GoalList kid={kid} />
+      </Section>
+      {budget && (
+        <Section title={`${kid.firstName}'s own budget`}>
+          <Panel>
+            <BudgetRow kid={kid} budget={budget} />
+          </Panel>
+        </Section>
+      )}
+      {isAddingGoal && <GoalSheet kidId={kid.id} onClose={() => setIsAddingGoal(false)} />}
+    </>
+  );
+}

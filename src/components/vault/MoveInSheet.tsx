@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import type { Kid } from '../../../domain/family/kid';
+import { formatCents } from '../../../domain/money/cents';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { LargeAmountField } from '../form/LargeAmountField';
+import { SubmitButton } from '../form/SubmitButton';
+import { Sheet } from '../Sheet';
+import { listMovePresets, moveFormSchema } from './moveForm';
+import { ParentMoveNotice } from './ParentMoveNotice';
+
+interface MoveInSheetProps {
+  kid: Kid;
+  onClose: () => void;
+}
+
+export function MoveInSheet({ kid, onClose }: MoveInSheetProps): ReactElement {
+  const form = useCommandForm('moveVault', {
+    schema: moveFormSchema,
+    defaultValues: { kidId: kid.id, direction: 'in', amountCents: '' },
+    getSuccessMessage: ({ amountCents }) => `Moved ${formatCents(amountCents)} into the vault`,
+    onSuccess: onClose,
+  });
+  return (
+    <Sheet title="Move into the vault" isDirty={form.isDirty} onClose={onClose}>
+      <LargeAmountField
+        control={form.control}
+        name="amountCents"
+        label="Amount"
+        hint={`From ${formatCents(kid.spendCents)} of spending money`}
+        presets={listMovePresets(kid.spendCents)}
+      />
+      <ParentMoveNotice kidName={kid.firstName} />
+      <SubmitButton form={form} label="Move in" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from 'react';
+import type { Kid } from '../../../domain/family/kid';
+import { type Cents, formatCents } from '../../../domain/money/cents';
+import type { Goal } from '../../../domain/vault/goal';
+import { getRemainingGoalCents } from '../../../domain/vault/goalForecast';
+import { useCommandForm } from '../../hooks/useCommandForm';
+import { Button } from '../Button';
+import type { ChoiceOption } from '../ChoiceChips';
+import { LargeAmountField } from '../form/LargeAmountField';
+import { SubmitButton } from '../form/SubmitButton';
+import { SegmentedTabs } from '../SegmentedTabs';
+import { Sheet } from '../Sheet';
+import { GoalCelebration } from './GoalCelebration';
+import { listMovePresets, moveFormSchema } from './moveForm';
+
+type SavingsSource = 'spend' | 'vault';
+
+const SOURCE_OPTIONS: ChoiceOption<SavingsSource>[] = [
+  { value: 'spend', label: 'From spending' },
+  { value: 'vault', label: 'From the vault' },
+];
+
+interface SaveToGoalSheetProps {
+  kid: Kid;
+  goal: Goal;
+  unassignedCents: Cents;
+  onClose: () => void;
+}
+
+export function SaveToGoalSheet({
+  kid,
+  goal,
+  unassignedCents,
+  onClose,
+}: SaveToGoalSheetProps): ReactElement {
+  const [source, setSource] = useState<SavingsSource>(
+    kid.spendCents === 0 && unassignedCents > 0 ? 'vault' : 'spend',
+  );
+  const isFromVault = source === 'vault';
+  const availableCents = isFromVault ? unassignedCents : kid.spendCents;
+  const remainingCents = getRemainingGoalCents(goal);
+  const presets =
+    availableCents >= remainingCents
+      ? listMovePresets(remainingCents, 'Finish it')
+      : listMovePresets(availableCents);
+
+  const form = useCommandForm(isFromVault ? 'assignToGoal' : 'moveVault', {
+    schema: moveFormSchema,
+    defaultValues: { kidId: kid.id, goalId: goal.id, direction: 'in', amountCents: '' },
+    getSuccessMessage: ({ amountCents }) => `Saved ${formatCents(amountCents)}`,
+    onSuccess: (_result, { amountCents }) => {
+      // The sheet stays open to show `GoalCelebration` when this amount completes the goal.
+      if (amountCents < remainingCents) onClose();
+    },
+  });
+
+  if (goal.done) {
+    return (
+      <Sheet title={goal.name} onClose={onClose}>
+        <GoalCelebration goal={goal} />
+        <Button label="Hooray!" onPress={onClose} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={goal.name} isDirty={form.isDirty} onClose={onClose}>
+      {(isFromVault || unassignedCents > 0) && (
+        <SegmentedTabs
+          label="Where the money comes from"
+          options={SOURCE_OPTIONS}
+          value={source}
+          onChange={setSource}
+        />
+      )}
+      <LargeAmountField
+        control={form.control}
+        name="amountCents"
+        label="Amount"
+        hint={`${formatCents(remainingCents)} to go · ${formatCents(availableCents)} ${isFromVault ? 'is not in a goal' : 'to spend'}`}
+        presets={presets}
+      />
+      <SubmitButton form={form} label="Save it" />
+    </Sheet>
+  );
+}

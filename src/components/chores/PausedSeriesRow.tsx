@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { REPEAT_LABELS } from '../../../domain/chores/choreText';
-import { type ChoreSeries, findDueDateFrom } from '../../../domain/chores/series';
+import { getEditableFields } from '../../../domain/chores/editableFields';
+import type { ChoreSeries } from '../../../domain/chores/series';
 import { formatCents } from '../../../domain/money/cents';
 import { useSeriesActions } from '../../hooks/chores/useSeriesActions';
 import { useToday } from '../../hooks/useClock';
@@ -42,7 +43,7 @@ export function PausedSeriesRow({ series }: { series: ChoreSeries }): ReactEleme
       {isEditing && (
         <EditChoreSheet
           seriesId={seriesId}
-          initialFields={{ ...series, dueDate: findDueDateFrom(series, today) ?? today }}
+          initialFields={getEditableFields(series, today)}
           onClose={() => setIsEditing(false)}
         >
           <Button

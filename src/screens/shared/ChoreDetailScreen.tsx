@@ -1,6 +1,40 @@
 import type { ReactElement } from 'react';
+import { isChoreSubmittable } from '../../../domain/chores/displayStatus';
+import { ChoreDetailPanel } from '../../components/chores/ChoreDetailPanel';
+import { ChoreSummary } from '../../components/chores/ChoreSummary';
+import { KidChoreActions } from '../../components/chores/KidChoreActions';
+import { ParentChoreActions } from '../../components/chores/ParentChoreActions';
+import { RejectionNotice } from '../../components/chores/RejectionNotice';
+import { SubmissionSection } from '../../components/chores/SubmissionSection';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { useSession } from '../../context/SessionContext';
+import { useChoreDetail } from '../../hooks/chores/useChoreDetail';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useClock';
 
-export function ChoreDetailScreen(): ReactElement {
-  return <Screen title="Chore" />;
+export function ChoreDetailScreen({ route }: ScreenProps<'ChoreDetail'>): ReactElement {
+  const { role } = useSession();
+  const today = useToday();
+  const query = useChoreDetail(route.params.choreId);
+  return (
+    <Screen title="Chore">
+      <QueryView query={query} missingTitle="This chore is gone">
+        {({ chore, kid }) => (
+          <>
+            <ChoreSummary chore={chore} />
+            {chore.rejectReason !== null && chore.status !== 'approved' && (
+              <RejectionNotice reason={chore.rejectReason} />
+            )}
+            <SubmissionSection chore={chore} kid={kid} />
+            <ChoreDetailPanel chore={chore} kid={kid} />
+            {role === 'parent' && <ParentChoreActions chore={chore} kid={kid} />}
+            {role === 'kid' && isChoreSubmittable(chore, today) && (
+              <KidChoreActions chore={chore} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import type { Chore } from '../../../domain/chores/chore';
+import type { ChoreFields } from '../../../domain/chores/commands';
+import { getEditableFields } from '../../../domain/chores/editableFields';
+import type { ChoreSeries } from '../../../domain/chores/series';
+import { useSeriesActions } from '../../hooks/chores/useSeriesActions';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useToday } from '../../hooks/useClock';
+import { Button } from '../Button';
+import { EditChoreSheet } from './EditChoreSheet';
+
+const BUTTON_PROPS = { size: 'compact', className: 'grow', requiresConnection: true } as const;
+
+/** Edit, pause and delete on the detail screen. An action that deletes `chore` leaves the screen. */
+export function SeriesButtons({
+  chore,
+  series,
+}: {
+  chore: Chore;
+  series: ChoreSeries;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const actions = useSeriesActions({ ...series, seriesId: series.id });
+  const [isEditing, setIsEditing] = useState(false);
+  const isOpen = chore.status === 'open';
+  const isRepeating = series.repeat !== 'none';
+
+  function leaveScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function handleSaved({ dueDate, repeat }: ChoreFields): void {
+    if (isOpen && (dueDate !== chore.dueDate || repeat !== chore.repeat)) leaveScreen();
+  }
+
+  async function togglePaused(): Promise<void> {
+    if ((await actions.setPaused(!series.isPaused)) && isOpen) leaveScreen();
+  }
+
+  async function deleteSeries(): Promise<void> {
+    if (await actions.deleteSeries()) leaveScreen();
+  }
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {(isOpen || isRepeating) && (
+        <Button
+          {...BUTTON_PROPS}
+          label="Edit"
+          variant="secondary"
+          onPress={() => setIsEditing(true)}
+        />
+      )}
+      {isRepeating && (
+        <Button
+          {...BUTTON_PROPS}
+          label={series.isPaused ? 'Resume' : 'Pause'}
+          variant="secondary"
+          isPending={actions.isPausePending}
+          onPress={togglePaused}
+        />
+      )}
+      <Button
+        {...BUTTON_PROPS}
+        label="Delete"
+        variant="danger"
+        isPending={actions.isDeletePending}
+        onPress={deleteSeries}
+      />
+      {isEditing && (
+        <EditChoreSheet
+          seriesId={series.id}
+          initialFields={isOpen ? chore : getEditableFields(series, today)}
+          onClose={() => setIsEditing(false)}
+          onSaved={handleSaved}
+        />
+      )}
+    </View>
+  );
+}

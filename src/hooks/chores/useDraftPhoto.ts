@@ -1,0 +1,36 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import type { ChorePhotoKey } from '../../services/ChorePhotoKey';
+import { deleteChorePhoto, saveChorePhoto } from '../../services/chorePhotos';
+
+export interface DraftPhoto {
+  photoKey: ChorePhotoKey | null;
+  savePhoto: (capturedUri: string) => Promise<void>;
+  discardPhoto: () => void;
+}
+
+/** The stored photo of a submission that has not been sent. `onChange` receives its file name. */
+export function useDraftPhoto(
+  kidId: string,
+  onChange: (fileName: string | undefined) => void,
+): DraftPhoto {
+  const { crashReporter } = useServices();
+  const [photoKey, setPhotoKey] = useState<ChorePhotoKey | null>(null);
+
+  async function savePhoto(capturedUri: string): Promise<void> {
+    const newKey = { kidId, fileName: `${randomUUID()}.jpg` };
+    await saveChorePhoto(newKey, capturedUri);
+    setPhotoKey(newKey);
+    onChange(newKey.fileName);
+  }
+
+  function discardPhoto(): void {
+    if (!photoKey) return;
+    deleteChorePhoto(photoKey).catch((error) => crashReporter?.recordError(error));
+    setPhotoKey(null);
+    onChange(undefined);
+  }
+
+  return { photoKey, savePhoto, discardPhoto };
+}

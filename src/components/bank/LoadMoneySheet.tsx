@@ -26,12 +26,14 @@ interface LoadMoneySheetProps {
   initialCents?: Cents;
   /** What a refused command lacked. The sheet explains it above the form. */
   shortfallCents?: Cents;
+  onSuccess?: () => void;
   onClose: () => void;
 }
 
 export function LoadMoneySheet({
   shortfallCents,
   initialCents = shortfallCents,
+  onSuccess,
   onClose,
 }: LoadMoneySheetProps): ReactElement {
   const lastLoadCents = useFamily().data?.lastLoadCents ?? null;
@@ -43,7 +45,10 @@ export function LoadMoneySheet({
       amountCents: formatAmountInput(suggestLoadCents(lastLoadCents, initialCents)),
     },
     getSuccessMessage: ({ amountCents }) => `${formatCents(amountCents)} is on its way`,
-    onSuccess: onClose,
+    onSuccess: () => {
+      onSuccess?.();
+      onClose();
+    },
   });
   const { control } = form;
 

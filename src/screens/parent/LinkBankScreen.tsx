@@ -1,6 +1,41 @@
 import type { ReactElement } from 'react';
+import { activeBankAccountsQuery } from '../../../domain/bank/bankAccount';
+import { BankAccountGuard } from '../../components/bank/BankAccountGuard';
+import { BankAccountList } from '../../components/bank/BankAccountList';
+import { LinkBankButton } from '../../components/bank/LinkBankButton';
+import { TransferButtons } from '../../components/bank/TransferButtons';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCollection } from '../../hooks/useCollection';
 
 export function LinkBankScreen(): ReactElement {
-  return <Screen title="Bank accounts" />;
+  const navigation = useAppNavigation();
+  const accountsQuery = useCollection(activeBankAccountsQuery);
+
+  return (
+    <Screen title="Bank accounts">
+      <BankAccountGuard query={accountsQuery}>
+        {(accounts) => (
+          <>
+            <BankAccountList accounts={accounts} />
+            <LinkBankButton label="Link another account" icon="add" variant="secondary" />
+            <Section title="Move money">
+              <TransferButtons />
+              <Panel>
+                <ListRow
+                  icon="history"
+                  title="Transfer history"
+                  subtitle="Everything to and from your bank"
+                  onPress={() => navigation.navigate('Transfers')}
+                />
+              </Panel>
+            </Section>
+          </>
+        )}
+      </BankAccountGuard>
+    </Screen>
+  );
 }

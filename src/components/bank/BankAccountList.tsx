@@ -1,0 +1,35 @@
+import { type ReactElement, useState } from 'react';
+import { describeAccount } from '../../../domain/bank/accountSelection';
+import type { BankAccount } from '../../../domain/bank/bankAccount';
+import { ListRow } from '../ListRow';
+import { Panel } from '../Panel';
+import { StatusPill } from '../StatusPill';
+import { BankAccountSheet } from './BankAccountSheet';
+
+export function BankAccountList({ accounts }: { accounts: readonly BankAccount[] }): ReactElement {
+  const [selectedAccountId, setSelectedAccountId] = useState<string | null>(null);
+  const selectedAccount = accounts.find(({ id }) => id === selectedAccountId);
+
+  return (
+    <Panel>
+      {accounts.map((account) => (
+        <ListRow
+          key={account.id}
+          icon="account-balance"
+          tone={account.needsRelink ? 'warning' : 'brand'}
+          title={account.nickname}
+          subtitle={describeAccount(account)}
+          footer={
+            account.needsRelink && (
+              <StatusPill tone="warning" icon="link-off" label="Needs to be linked again" />
+            )
+          }
+          onPress={() => setSelectedAccountId(account.id)}
+        />
+      ))}
+      {selectedAccount && (
+        <BankAccountSheet account={selectedAccount} onClose={() => setSelectedAccountId(null)} />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { bankAccountsCollection } from '../../../domain/bank/bankAccount';
+import type { Transfer } from '../../../domain/bank/transfer';
+import { formatCents } from '../../../domain/money/cents';
+import { useDocument } from '../../hooks/useDocument';
+import type { ButtonProps } from '../Button';
+import { CommandButton } from '../CommandButton';
+
+interface RetryLoadButtonProps extends Pick<ButtonProps, 'size' | 'variant'> {
+  load: Transfer;
+  /** Rendered instead when the load's account was removed or must be linked again. */
+  fallback: ReactElement;
+}
+
+export function RetryLoadButton({
+  load,
+  fallback,
+  ...buttonProps
+}: RetryLoadButtonProps): ReactNode {
+  const account = useDocument(bankAccountsCollection, load.bankAccountId).data;
+  const amount = formatCents(load.amountCents);
+
+  if (account?.status === 'removed' || account?.needsRelink) return fallback;
+  return (
+    <CommandButton
+      {...buttonProps}
+      command="retryLoad"
+      input={{ transferId: load.id }}
+      label="Retry"
+      accessibilityLabel={`Retry the ${amount} load`}
+      successMessage={`${amount} is on its way`}
+    />
+  );
+}

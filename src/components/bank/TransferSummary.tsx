@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { bankAccountsCollection } from '../../../domain/bank/bankAccount';
+import type { Transfer } from '../../../domain/bank/transfer';
+import {
+  describeFailureEffect,
+  formatTransferAmount,
+  getTransferStatusLabel,
+  TRANSFER_TITLES,
+} from '../../../domain/bank/transferLabels';
+import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
+import { getDayInTimeZone, type Instant } from '../../../domain/calendar/timeZones';
+import { useTimeZone, useToday } from '../../hooks/useClock';
+import { useDocument } from '../../hooks/useDocument';
+import { DetailRow } from '../DetailRow';
+import { DetailSummary } from '../DetailSummary';
+import { Notice } from '../Notice';
+import { Panel } from '../Panel';
+import { StatusPill } from '../StatusPill';
+import { TRANSFER_ICONS, TRANSFER_TONES } from './transferStyles';
+
+export function TransferSummary({ transfer }: { transfer: Transfer }): ReactElement {
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const account = useDocument(bankAccountsCollection, transfer.bankAccountId).data;
+  const { direction, status, failureReason } = transfer;
+  const accountLabel = account ? `${account.nickname} •••• ${account.last4}` : 'Bank account';
+  const statusLabel = getTransferStatusLabel(transfer);
+
+  function formatInstant(instant: Instant): string {
+    return formatRelativeDay(getDayInTimeZone(instant, timeZone), today);
+  }
+
+  return (
+    <>
+      <DetailSummary
+        icon={TRANSFER_ICONS[direction]}
+        tone={TRANSFER_TONES[status]}
+        title={TRANSFER_TITLES[direction]}
+        amount={formatTransferAmount(transfer)}
+      >
+        <StatusPill label={statusLabel} tone={TRANSFER_TONES[status]} />
+      </DetailSummary>
+      {failureReason !== null && (
+        <Notice tone="danger" title={failureReason} message={describeFailureEffect(transfer)} />
+      )}
+      <Panel>
+        <DetailRow label="From" value={direction === 'in' ? accountLabel : 'Family balance'} />
+        <DetailRow label="To" value={direction === 'in' ? 'Family balance' : accountLabel} />
+        <DetailRow label="Started" value={formatInstant(transfer.createdAt)} />
+        {status === 'pending' ? (
+          <DetailRow label="Expected" value={formatRelativeDay(transfer.expectedAt, today)} />
+        ) : (
+          <DetailRow label={statusLabel} value={formatInstant(transfer.updatedAt)} />
+        )}
+      </Panel>
+    </>
+  );
+}

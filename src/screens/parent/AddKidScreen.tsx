@@ -1,6 +1,30 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { type AddedKid, AddedKidSummary } from '../../components/family/AddedKidSummary';
+import { AddKidForm } from '../../components/family/AddKidForm';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { combineQueries } from '../../hooks/queryResult';
+import { useCurrentParent, useKids } from '../../hooks/useFamily';
 
 export function AddKidScreen(): ReactElement {
-  return <Screen title="Add kid" />;
+  const query = combineQueries({ parent: useCurrentParent(), kids: useKids() });
+  const [addedKid, setAddedKid] = useState<AddedKid | null>(null);
+
+  // The keys reset the scroll offset between the two steps.
+  if (addedKid) {
+    return (
+      <Screen key="summary" title="Kid added">
+        <AddedKidSummary addedKid={addedKid} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen key="form" title="Add kid">
+      <QueryView query={query}>
+        {({ parent, kids }) => (
+          <AddKidForm homeAddress={parent.address} siblings={kids} onSuccess={setAddedKid} />
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

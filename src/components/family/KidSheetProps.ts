@@ -1,0 +1,6 @@
+import type { Kid } from '../../../domain/family/kid';
+
+export interface KidSheetProps {
+  kid: Kid;
+  onClose: () => void;
+}

@@ -4,9 +4,9 @@ import type { Kid } from '../../../domain/family/kid';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { CodeField } from '../form/CodeField';
 import { SubmitButton } from '../form/SubmitButton';
 import { Sheet } from '../Sheet';
+import { NewPinFields } from './NewPinFields';
 import { PairingCodePanel } from './PairingCodePanel';
 
 interface RenewPairingSheetProps {
@@ -35,8 +35,7 @@ export function RenewPairingSheet({ kid, onClose }: RenewPairingSheetProps): Rea
           <AppText tone="muted">
             Let {kid.firstName} pick a 4-digit PIN. The old PIN and any earlier code stop working.
           </AppText>
-          <CodeField control={form.control} name="pin" kind="pin" label="New PIN" />
-          <CodeField control={form.control} name="pinConfirmation" kind="pin" label="Confirm PIN" />
+          <NewPinFields form={form} name="pin" />
           <SubmitButton form={form} label="Get pairing code" />
         </>
       )}

@@ -1,19 +1,43 @@
+import { KidSettingsScreen } from '../../screens/kid/KidSettingsScreen';
+import { CloseFamilyScreen } from '../../screens/parent/CloseFamilyScreen';
 import { DevicesScreen } from '../../screens/parent/DevicesScreen';
 import { OnboardingScreen } from '../../screens/parent/OnboardingScreen';
+import { ProfileScreen } from '../../screens/parent/ProfileScreen';
 import { RemoveKidScreen } from '../../screens/parent/RemoveKidScreen';
+import { PrivacyNoticeScreen } from '../../screens/shared/PrivacyNoticeScreen';
+import { KidSignInScreen } from '../../screens/welcome/KidSignInScreen';
+import { ParentSignInScreen } from '../../screens/welcome/ParentSignInScreen';
 import { WelcomeScreen } from '../../screens/welcome/WelcomeScreen';
 import type { RouteTable } from './RouteTable';
 
 export interface AccountParams {
   Welcome: undefined;
+  ParentSignIn: undefined;
+  ParentSignUp: undefined;
+  KidSignIn: undefined;
   Onboarding: undefined;
+  PrivacyNotice: undefined;
+  Profile: undefined;
   Devices: undefined;
+  KidSettings: undefined;
   RemoveKid: { kidId: string };
+  CloseFamily: undefined;
 }
 
 export const accountRoutes: RouteTable<AccountParams> = {
   Welcome: { component: WelcomeScreen, path: 'welcome', audiences: ['signedOut'] },
+  ParentSignIn: { component: ParentSignInScreen, path: 'sign-in', audiences: ['signedOut'] },
+  ParentSignUp: { component: ParentSignInScreen, path: 'sign-up', audiences: ['signedOut'] },
+  KidSignIn: { component: KidSignInScreen, path: 'pair', audiences: ['signedOut'] },
   Onboarding: { component: OnboardingScreen, path: 'onboarding', audiences: ['onboarding'] },
+  PrivacyNotice: {
+    component: PrivacyNoticeScreen,
+    path: 'privacy',
+    audiences: ['signedOut', 'onboarding', 'parent', 'kid'],
+  },
+  Profile: { component: ProfileScreen, path: 'profile', audiences: ['parent'] },
   Devices: { component: DevicesScreen, path: 'devices', audiences: ['parent'] },
+  KidSettings: { component: KidSettingsScreen, path: 'settings', audiences: ['kid'] },
   RemoveKid: { component: RemoveKidScreen, path: 'kids/:kidId/remove', audiences: ['parent'] },
+  CloseFamily: { component: CloseFamilyScreen, path: 'close-family', audiences: ['parent'] },
 };

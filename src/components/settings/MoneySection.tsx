@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ListRow } from '../ListRow';
+import { Panel } from '../Panel';
+import { Section } from '../Section';
+
+export function MoneySection(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Section title="Money">
+      <Panel>
+        <ListRow
+          icon="account-balance"
+          title="Bank accounts"
+          subtitle="Link or remove an account"
+          onPress={() => navigation.navigate('LinkBank')}
+        />
+        <ListRow
+          icon="swap-horiz"
+          title="Transfers"
+          subtitle="To and from your bank"
+          onPress={() => navigation.navigate('Transfers')}
+        />
+        <ListRow
+          icon="description"
+          title="Statements"
+          subtitle="By month, or export all data"
+          onPress={() => navigation.navigate('Statements')}
+        />
+      </Panel>
+    </Section>
+  );
+}

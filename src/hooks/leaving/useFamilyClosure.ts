@@ -1,0 +1,44 @@
+import { pendingTransfersQuery, type Transfer } from '../../../domain/bank/transfer';
+import { pendingPurchasesQuery, type Purchase } from '../../../domain/cards/purchase';
+import type { Kid } from '../../../domain/family/kid';
+import { listClosingBlockers } from '../../../domain/family/leaving';
+import type { Cents } from '../../../domain/money/cents';
+import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
+import { useCollection } from '../useCollection';
+import { useFamily, useKids } from '../useFamily';
+
+export interface FamilyClosure {
+  familyBalanceCents: Cents;
+  kids: Kid[];
+  pendingPurchases: Purchase[];
+  pendingTransfers: Transfer[];
+  canClose: boolean;
+}
+
+export function useFamilyClosure(): QueryResult<FamilyClosure> {
+  const query = combineQueries({
+    family: useFamily(),
+    kids: useKids(),
+    pendingPurchases: useCollection(pendingPurchasesQuery),
+    pendingTransfers: useCollection(pendingTransfersQuery),
+  });
+
+  return mapQuery(
+    query,
+    ({ family: { familyBalanceCents }, kids, pendingPurchases, pendingTransfers }) => {
+      const blockers = listClosingBlockers({
+        familyBalanceCents,
+        kids,
+        pendingPurchaseCount: pendingPurchases.length,
+        pendingTransferCount: pendingTransfers.length,
+      });
+      return {
+        familyBalanceCents,
+        kids,
+        pendingPurchases,
+        pendingTransfers,
+        canClose: blockers.length === 0,
+      };
+    },
+  );
+}

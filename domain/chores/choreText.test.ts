@@ -1,0 +1,34 @@
+import { describeChoreForKid, describeChoreForParent } from './choreText';
+
+const TODAY = '2027-01-11';
+const TOMORROW = '2027-01-12';
+const CHORE = {
+  status: 'open',
+  repeat: 'daily',
+  rewardCents: 50,
+  firstDay: TODAY,
+  dueDate: TODAY,
+  lastDay: TODAY,
+};
+
+describe('describeChoreForKid', () => {
+  test.each([
+    ['Earn $0.50 · due today', {}],
+    ['Earn $0.50 · starts tomorrow', { firstDay: TOMORROW, dueDate: TOMORROW, lastDay: TOMORROW }],
+    ['Try again by tomorrow for $0.50', { status: 'rejected', lastDay: TOMORROW }],
+    ['Waiting for a parent', { status: 'submitted' }],
+    ['You earned $0.50', { status: 'approved' }],
+  ])('returns "%s"', (expectedText, overrides) => {
+    expect(describeChoreForKid({ ...CHORE, ...overrides }, TODAY)).toBe(expectedText);
+  });
+});
+
+describe('describeChoreForParent', () => {
+  test.each([
+    ['Daily, due today', {}],
+    ['Due today', { repeat: 'none' }],
+    ['Sent back, due tomorrow', { status: 'rejected', lastDay: TOMORROW }],
+  ])('returns "%s"', (expectedText, overrides) => {
+    expect(describeChoreForParent({ ...CHORE, ...overrides }, TODAY)).toBe(expectedText);
+  });
+});

@@ -15,6 +15,8 @@ interface ScreenLayoutProps extends Partial<TitleBarProps> {
   header?: ReactNode;
   /** Pass false when the content is a FlashList, and pad that with `useBottomClearance`. */
   isScrollable?: boolean;
+  /** The scroll offset resets when this changes, such as between tabs. */
+  scrollKey?: string;
   children?: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function Screen({
   onBack,
   header,
   isScrollable = true,
+  scrollKey,
   children,
 }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -41,6 +44,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <KeyboardAwareScrollView
+          key={scrollKey}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}

@@ -10,16 +10,15 @@ export function AddKidScreen(): ReactElement {
   const query = combineQueries({ parent: useCurrentParent(), kids: useKids() });
   const [addedKid, setAddedKid] = useState<AddedKid | null>(null);
 
-  // The keys reset the scroll offset between the two steps.
   if (addedKid) {
     return (
-      <Screen key="summary" title="Kid added">
+      <Screen title="Kid added" scrollKey="summary">
         <AddedKidSummary addedKid={addedKid} />
       </Screen>
     );
   }
   return (
-    <Screen key="form" title="Add kid">
+    <Screen title="Add kid" scrollKey="form">
       <QueryView query={query}>
         {({ parent, kids }) => (
           <AddKidForm homeAddress={parent.address} siblings={kids} onSuccess={setAddedKid} />

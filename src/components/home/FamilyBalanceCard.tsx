@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import type { Transfer } from '../../../domain/bank/transfer';
+import type { Family } from '../../../domain/family/family';
+import { KID_LIMIT_MESSAGE, MAX_KID_COUNT } from '../../../domain/family/kid';
+import { formatCents } from '../../../domain/money/cents';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { BalanceCard } from '../BalanceCard';
+import { LoadMoneyButton } from '../bank/LoadMoneyButton';
+import { Button } from '../Button';
+import { PendingLoadsNote } from './PendingLoadsNote';
+
+interface FamilyBalanceCardProps {
+  family: Family;
+  pendingLoads: Transfer[];
+}
+
+export function FamilyBalanceCard({ family, pendingLoads }: FamilyBalanceCardProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <BalanceCard
+      label="Family balance"
+      amount={formatCents(family.familyBalanceCents)}
+      notes={<PendingLoadsNote pendingLoads={pendingLoads} />}
+    >
+      <LoadMoneyButton label="Load money" icon="add" />
+      <Button
+        label="Add kid"
+        icon="person-add"
+        variant="secondary"
+        requiresConnection
+        disabledReason={family.kidCount >= MAX_KID_COUNT ? KID_LIMIT_MESSAGE : null}
+        onPress={() => navigation.navigate('AddKid')}
+      />
+    </BalanceCard>
+  );
+}

@@ -9,7 +9,7 @@ export interface DeclineText {
   remedy: string;
 }
 
-const BLOCK_NAMES: Record<Block, string> = {
+export const BLOCK_NAMES: Record<Block, string> = {
   gambling: 'gambling',
   adult: 'adults-only places',
   atm: 'getting cash',

@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { buildRecentPaydaysQuery } from '../../../domain/allowance/queries';
 import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
 import type { Kid } from '../../../domain/family/kid';
+import { usePagedCollection } from '../../hooks/activity/usePagedCollection';
 import { useToday } from '../../hooks/useClock';
-import { useCollection } from '../../hooks/useCollection';
 import { Button } from '../Button';
 import { Panel } from '../Panel';
 import { QueryView } from '../QueryView';
@@ -14,9 +14,10 @@ const PAGE_SIZE = 8;
 
 export function PaydayHistorySection({ kid }: { kid: Kid }): ReactElement | null {
   const today = useToday();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  // The extra document shows whether another page exists.
-  const query = useCollection(buildRecentPaydaysQuery(kid.id, rowCount + 1));
+  const { query, paging } = usePagedCollection(
+    (limit) => buildRecentPaydaysQuery(kid.id, limit),
+    PAGE_SIZE,
+  );
   if (query.data?.length === 0) return null;
 
   return (
@@ -24,7 +25,7 @@ export function PaydayHistorySection({ kid }: { kid: Kid }): ReactElement | null
       <QueryView query={query}>
         {(paydays) => (
           <Panel>
-            {paydays.slice(0, rowCount).map((payday) => (
+            {paydays.map((payday) => (
               <PaydayRow
                 key={payday.id}
                 payday={payday}
@@ -32,11 +33,12 @@ export function PaydayHistorySection({ kid }: { kid: Kid }): ReactElement | null
                 title={formatRelativeDay(payday.day, today)}
               />
             ))}
-            {paydays.length > rowCount && (
+            {paging.hasNextPage && (
               <Button
                 label="Show earlier paydays"
                 variant="plain"
-                onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+                isPending={paging.isLoadingNextPage}
+                onPress={paging.loadNextPage}
               />
             )}
           </Panel>

@@ -26,7 +26,7 @@ export function GoalSheet({ kidId, goal, onClose }: GoalSheetProps): ReactElemen
     schema: goalFormSchema,
     defaultValues: {
       kidId,
-      ...(goal && { goalId: goal.id }),
+      goalId: goal?.id,
       name: goal?.name ?? '',
       targetCents: formatAmountInput(goal?.targetCents ?? null),
       icon: goal?.icon ?? 'star',

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { useCommandForm } from '../../hooks/useCommandForm';
+import { AmountSubmitButton } from '../form/AmountSubmitButton';
 import { LargeAmountField } from '../form/LargeAmountField';
-import { SubmitButton } from '../form/SubmitButton';
 import { Sheet } from '../Sheet';
 import { listMovePresets, moveFormSchema } from './moveForm';
 import { ParentMoveNotice } from './ParentMoveNotice';
@@ -30,7 +30,7 @@ export function MoveInSheet({ kid, onClose }: MoveInSheetProps): ReactElement {
         presets={listMovePresets(kid.spendCents)}
       />
       <ParentMoveNotice kidName={kid.firstName} />
-      <SubmitButton form={form} label="Move in" />
+      <AmountSubmitButton form={form} name="amountCents" verb="Move in" />
     </Sheet>
   );
 }

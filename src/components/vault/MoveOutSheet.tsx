@@ -6,9 +6,9 @@ import { idSchema } from '../../../domain/input/text';
 import { formatCents, formatCompactCents } from '../../../domain/money/cents';
 import { getUnassignedCents, type Goal } from '../../../domain/vault/goal';
 import { useCommandForm } from '../../hooks/useCommandForm';
+import { AmountSubmitButton } from '../form/AmountSubmitButton';
 import { RadioField } from '../form/ChoiceFields';
 import { LargeAmountField } from '../form/LargeAmountField';
-import { SubmitButton } from '../form/SubmitButton';
 import { Sheet } from '../Sheet';
 import { GOAL_ICONS } from './goalIcons';
 import { listMovePresets, moveFormSchema } from './moveForm';
@@ -85,7 +85,7 @@ export function MoveOutSheet({
         />
       )}
       <ParentMoveNotice kidName={kid.firstName} />
-      <SubmitButton form={form} label="Move out" />
+      <AmountSubmitButton form={form} name="amountCents" verb="Move out" />
     </Sheet>
   );
 }

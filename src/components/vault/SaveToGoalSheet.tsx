@@ -6,8 +6,8 @@ import { getRemainingGoalCents } from '../../../domain/vault/goalForecast';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { Button } from '../Button';
 import type { ChoiceOption } from '../ChoiceChips';
+import { AmountSubmitButton } from '../form/AmountSubmitButton';
 import { LargeAmountField } from '../form/LargeAmountField';
-import { SubmitButton } from '../form/SubmitButton';
 import { SegmentedTabs } from '../SegmentedTabs';
 import { Sheet } from '../Sheet';
 import { GoalCelebration } from './GoalCelebration';
@@ -79,7 +79,7 @@ export function SaveToGoalSheet({
         hint={`${formatCents(remainingCents)} to go · ${formatCents(availableCents)} ${isFromVault ? 'is not in a goal' : 'to spend'}`}
         presets={presets}
       />
-      <SubmitButton form={form} label="Save it" />
+      <AmountSubmitButton form={form} name="amountCents" verb="Save" />
     </Sheet>
   );
 }

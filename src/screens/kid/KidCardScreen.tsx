@@ -1,6 +1,22 @@
 import type { ReactElement } from 'react';
+import { KidWallet } from '../../components/cards/KidWallet';
+import { OwnLimitsSection } from '../../components/cards/OwnLimitsSection';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { useCurrentKid } from '../../hooks/useFamily';
 
 export function KidCardScreen(): ReactElement {
-  return <Screen title="Card" />;
+  const query = useCurrentKid();
+  return (
+    <Screen title="Card">
+      <QueryView query={query}>
+        {(kid) => (
+          <>
+            <KidWallet kid={kid} />
+            <OwnLimitsSection kid={kid} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,6 +1,18 @@
 import type { ReactElement } from 'react';
+import { paydaysCollection } from '../../../domain/allowance/payday';
+import { PaydayDetails } from '../../components/allowance/PaydayDetails';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useKidRecord } from '../../hooks/useKidRecord';
 
-export function PaydayDetailScreen(): ReactElement {
-  return <Screen title="Payday" />;
+export function PaydayDetailScreen({ route }: ScreenProps<'PaydayDetail'>): ReactElement {
+  const query = useKidRecord(paydaysCollection, route.params.paydayId);
+  return (
+    <Screen title="Payday">
+      <QueryView query={query} missingTitle="This payday is gone">
+        {({ record: payday, kid }) => <PaydayDetails payday={payday} kid={kid} />}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,6 +1,34 @@
 import type { ReactElement } from 'react';
+import { purchasesCollection } from '../../../domain/cards/purchase';
+import { DeclineNotice } from '../../components/cards/DeclineNotice';
+import { DisputeButton } from '../../components/cards/DisputeButton';
+import { DisputeNotice } from '../../components/cards/DisputeNotice';
+import { PurchaseFacts } from '../../components/cards/PurchaseFacts';
+import { PurchaseHistory } from '../../components/cards/PurchaseHistory';
+import { PurchaseSummary } from '../../components/cards/PurchaseSummary';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useKidRecord } from '../../hooks/useKidRecord';
 
-export function PurchaseDetailScreen(): ReactElement {
-  return <Screen title="Purchase" />;
+export function PurchaseDetailScreen({ route }: ScreenProps<'PurchaseDetail'>): ReactElement {
+  const query = useKidRecord(purchasesCollection, route.params.purchaseId);
+  return (
+    <Screen title="Purchase">
+      <QueryView query={query} missingTitle="This purchase is gone">
+        {({ record: purchase, kid }) => (
+          <>
+            <PurchaseSummary purchase={purchase} />
+            {purchase.decline && (
+              <DeclineNotice purchase={purchase} decline={purchase.decline} kid={kid} />
+            )}
+            {purchase.disputeStatus && <DisputeNotice status={purchase.disputeStatus} />}
+            <PurchaseFacts purchase={purchase} kid={kid} />
+            <PurchaseHistory purchase={purchase} />
+            <DisputeButton purchase={purchase} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { type Payday, PAYDAY_RETRY_DAYS } from '../../../domain/allowance/payday';
+import { formatInlineDay } from '../../../domain/calendar/dayLabels';
+import type { Kid } from '../../../domain/family/kid';
+import { useSession } from '../../context/SessionContext';
+import { useToday } from '../../hooks/useClock';
+import { Notice } from '../Notice';
+import { PayNowButton } from './PayNowButton';
+
+interface UnpaidPaydayNoticeProps {
+  payday: Payday;
+  kid: Kid;
+}
+
+/** Explains a waiting or skipped payday, and offers a parent "Pay now". */
+export function UnpaidPaydayNotice({ payday, kid }: UnpaidPaydayNoticeProps): ReactElement {
+  const { role } = useSession();
+  const today = useToday();
+  if (role === 'kid')
+    return <Notice message="This allowance hasn't been paid. You can ask a parent about it." />;
+
+  const message =
+    payday.status === 'waiting'
+      ? `The family balance was too low. We try again when a load arrives, and every day until ${formatInlineDay(payday.lastRetryDay, today)}.`
+      : `The family balance was too low for ${PAYDAY_RETRY_DAYS} days, so we stopped trying. You can still pay it.`;
+  return (
+    <>
+      <Notice tone="warning" message={message} />
+      <PayNowButton payday={payday} kid={kid} />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
+import { cardsCollection } from '../../../domain/cards/card';
+import { CATEGORY_LABELS, type Channel } from '../../../domain/cards/categories';
+import type { Purchase } from '../../../domain/cards/purchase';
+import type { Kid } from '../../../domain/family/kid';
+import { formatTime } from '../../hooks/timeLabels';
+import { useToday } from '../../hooks/useClock';
+import { useDocument } from '../../hooks/useDocument';
+import { DetailRow } from '../DetailRow';
+import { Panel } from '../Panel';
+import { getVisibleLast4 } from './cardLabels';
+
+const CHANNEL_LABELS: Record<Channel, string> = {
+  in_person: 'In person',
+  online: 'Online',
+  atm: 'At an ATM',
+};
+
+interface PurchaseFactsProps {
+  purchase: Purchase;
+  kid: Kid;
+}
+
+export function PurchaseFacts({ purchase, kid }: PurchaseFactsProps): ReactElement {
+  const today = useToday();
+  const { data: card } = useDocument(cardsCollection, purchase.cardId);
+  const last4 = card && getVisibleLast4(card);
+  return (
+    <Panel>
+      <DetailRow
+        label="When"
+        value={`${formatRelativeDay(purchase.day, today)}, ${formatTime(purchase.createdAt, kid.timeZone)}`}
+      />
+      <DetailRow label="Where" value={CHANNEL_LABELS[purchase.channel]} />
+      <DetailRow label="Category" value={CATEGORY_LABELS[purchase.category]} />
+      <DetailRow label="Card" value={last4 ? `${kid.firstName} •••• ${last4}` : kid.firstName} />
+    </Panel>
+  );
+}

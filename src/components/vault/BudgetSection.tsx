@@ -1,0 +1,40 @@
+import { type ReactElement, useState } from 'react';
+import type { Kid } from '../../../domain/family/kid';
+import { budgetsCollection } from '../../../domain/vault/budget';
+import { useDocument } from '../../hooks/useDocument';
+import { ListRow } from '../ListRow';
+import { Panel } from '../Panel';
+import { QueryFallback } from '../QueryView';
+import { Section } from '../Section';
+import { BudgetRow } from './BudgetRow';
+import { BudgetSheet } from './BudgetSheet';
+
+/** The signed-in kid's own budget, which only they can edit. */
+export function BudgetSection({ kid }: { kid: Kid }): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  const query = useDocument(budgetsCollection, kid.id);
+  const budget = query.data;
+  return (
+    <Section title="Weekly budget">
+      {budget === undefined ? (
+        <QueryFallback query={query} loadingRowCount={1} />
+      ) : (
+        <Panel>
+          {budget ? (
+            <BudgetRow kid={kid} budget={budget} onPress={() => setIsEditing(true)} />
+          ) : (
+            <ListRow
+              icon="pie-chart"
+              title="Make a budget"
+              subtitle="Plan what to spend each week"
+              onPress={() => setIsEditing(true)}
+            />
+          )}
+          {isEditing && (
+            <BudgetSheet kidId={kid.id} budget={budget} onClose={() => setIsEditing(false)} />
+          )}
+        </Panel>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { Kid } from '../../../domain/family/kid';
+import { useGoals } from '../../hooks/vault/useGoals';
+import { QueryFallback } from '../QueryView';
+import { GoalActions } from './GoalActions';
+import { GoalCelebration } from './GoalCelebration';
+import { GoalProgress } from './GoalProgress';
+
+interface GoalDetailsProps {
+  kid: Kid;
+  goalId: string;
+}
+
+/** Loads all of the kid's goals, since one goal's forecast and moves depend on the others. */
+export function GoalDetails({ kid, goalId }: GoalDetailsProps): ReactElement {
+  const query = useGoals(kid.id);
+  const goals = query.data ?? [];
+  const goal = goals.find(({ id }) => id === goalId);
+  if (!goal) return <QueryFallback query={query} />;
+
+  return (
+    <>
+      {goal.done ? <GoalCelebration goal={goal} /> : <GoalProgress goal={goal} />}
+      <GoalActions kid={kid} goal={goal} goals={goals} />
+    </>
+  );
+}

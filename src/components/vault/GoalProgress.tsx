@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
+import { formatCents } from '../../../domain/money/cents';
+import { type ForecastedGoal, getRemainingGoalCents } from '../../../domain/vault/goalForecast';
+import { useToday } from '../../hooks/useClock';
+import { AppText } from '../AppText';
+import { DetailRow } from '../DetailRow';
+import { DetailSummary } from '../DetailSummary';
+import { Panel } from '../Panel';
+import { ProgressBar } from '../ProgressBar';
+import { GOAL_ICONS } from './goalIcons';
+
+/** The summary and forecast of an unfinished goal. */
+export function GoalProgress({ goal }: { goal: ForecastedGoal }): ReactElement {
+  const today = useToday();
+  const { name, savedCents, targetCents, forecast } = goal;
+  return (
+    <>
+      <DetailSummary
+        icon={GOAL_ICONS[goal.icon].name}
+        tone="saving"
+        title={name}
+        amount={formatCents(savedCents)}
+      />
+      <Panel>
+        <View className="px-1 pb-1 pt-3.5">
+          <ProgressBar label={name} value={savedCents} max={targetCents} tone="saving" />
+        </View>
+        <DetailRow label="It costs" value={formatCents(targetCents)} />
+        <DetailRow label="Still to save" value={formatCents(getRemainingGoalCents(goal))} />
+        {forecast && (
+          <>
+            <DetailRow label="Paydays to go" value={String(forecast.paydayCount)} />
+            <DetailRow label="Ready" value={formatRelativeDay(forecast.expectedDay, today)} />
+          </>
+        )}
+        <AppText variant="caption" className="px-1 pb-2.5">
+          {forecast
+            ? "That's if the allowance's vault share goes to goals, oldest first."
+            : 'A ready date shows here when enough allowance goes to the vault.'}
+        </AppText>
+      </Panel>
+    </>
+  );
+}

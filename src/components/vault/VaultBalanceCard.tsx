@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import type { Kid } from '../../../domain/family/kid';
+import { formatCents } from '../../../domain/money/cents';
+import { buildGoalsQuery } from '../../../domain/vault/goal';
+import { describeUnassignedMoney } from '../../../domain/vault/vaultText';
+import { useCollection } from '../../hooks/useCollection';
+import { BalanceCard } from '../BalanceCard';
+import { BalanceNote } from '../BalanceCardParts';
+import { VaultMoveButtons } from './VaultMoveButtons';
+
+export function VaultBalanceCard({ kid }: { kid: Kid }): ReactElement {
+  const { data: goals = [] } = useCollection(buildGoalsQuery(kid.id));
+  const note = describeUnassignedMoney(kid.vaultCents, goals);
+  return (
+    <BalanceCard
+      label="Saved so far"
+      amount={formatCents(kid.vaultCents)}
+      gradient="saving"
+      notes={note !== null && <BalanceNote text={note} />}
+    >
+      <VaultMoveButtons kid={kid} goals={goals} />
+    </BalanceCard>
+  );
+}

@@ -1,6 +1,6 @@
 import type { EntryKind, LedgerEntry } from '../ledger/entry';
 
-export const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
+const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
   load: 'Loaded from bank',
   load_return: 'Load returned',
   withdrawal: 'Sent to bank',
@@ -25,16 +25,31 @@ const TRIGGER_LABELS: Record<NonNullable<LedgerEntry['trigger']>, string> = {
   purchase_refund: 'Refund passed to family',
 };
 
-export interface EntryText {
+interface EntryText {
   title: string;
   /** What `title` leaves unsaid, if anything. */
   detail?: string;
 }
 
-/** Describes `entry` in words that suit a kid, a parent and a statement. */
-export function describeEntry({ kind, trigger, merchant, description }: LedgerEntry): EntryText {
-  const subject = merchant ?? description;
-  if (trigger) return { title: TRIGGER_LABELS[trigger], detail: subject };
-  if (subject) return { title: subject, detail: ENTRY_KIND_LABELS[kind] };
-  return { title: ENTRY_KIND_LABELS[kind] };
+function getEntryLabel({ kind, trigger }: LedgerEntry): string {
+  return trigger ? TRIGGER_LABELS[trigger] : ENTRY_KIND_LABELS[kind];
+}
+
+/** The merchant, the chore's title or the goal's name. */
+function getEntrySubject({ merchant, description }: LedgerEntry): string | undefined {
+  return merchant ?? description;
+}
+
+/** Describes `entry` in words that suit both a kid and a parent. */
+export function describeEntry(entry: LedgerEntry): EntryText {
+  const label = getEntryLabel(entry);
+  const subject = getEntrySubject(entry);
+  if (entry.trigger || !subject) return { title: label, detail: subject };
+  return { title: subject, detail: label };
+}
+
+/** "Purchase: Corner Deli". The label comes first, so a spreadsheet reads any subject as text. */
+export function formatEntryDescription(entry: LedgerEntry): string {
+  const subject = getEntrySubject(entry);
+  return subject ? `${getEntryLabel(entry)}: ${subject}` : getEntryLabel(entry);
 }

@@ -1,12 +1,13 @@
 import { getBalanceChange, type LedgerEntry } from '../ledger/entry';
 import { type Cents, sumCents } from '../money/cents';
+import type { EntryStatus } from './entryDetail';
 import type { ActivityFilter } from './queries';
 
 export interface ActivityItem {
   entry: LedgerEntry;
   /** Signed. For a purchase it includes the later adjustments. */
   amountCents: Cents;
-  status: 'completed' | 'pending' | 'canceled' | 'declined';
+  status: EntryStatus;
 }
 
 interface ActivityContext {

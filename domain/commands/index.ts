@@ -6,6 +6,7 @@ import { bankCommands } from '../bank/commands';
 import { cardCommands } from '../cards/commands';
 import { choreCommands } from '../chores/commands';
 import { familyCommands } from '../family/commands';
+import { reportCommands } from '../statements/commands';
 import { vaultCommands } from '../vault/commands';
 
 /** Every command. The `signIn` callable carries `signInCommands`; `family` carries the rest. */
@@ -18,6 +19,7 @@ export const commandContracts = {
   ...cardCommands,
   ...choreCommands,
   ...familyCommands,
+  ...reportCommands,
   ...vaultCommands,
 };
 

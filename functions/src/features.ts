@@ -9,6 +9,7 @@ import { processJobPageTask } from './core/jobs';
 import { familyFeature } from './family';
 import { leavingFeature } from './leaving';
 import { reconciliationFeature } from './reconciliation';
+import { reportsFeature } from './reports';
 import { vaultFeature } from './vault';
 
 export const features: readonly Feature[] = [
@@ -22,5 +23,6 @@ export const features: readonly Feature[] = [
   familyFeature,
   leavingFeature,
   reconciliationFeature,
+  reportsFeature,
   vaultFeature,
 ];

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ENTRY_STATUS_LABELS } from '../../../domain/activity/entryDetail';
 import { describeEntry } from '../../../domain/activity/entryText';
 import type { ActivityItem } from '../../../domain/activity/items';
 import { CATEGORY_LABELS } from '../../../domain/cards/categories';
@@ -9,10 +10,8 @@ import type { TextTone } from '../../theme/tones';
 import { ListRow } from '../ListRow';
 import { getEntryIcon } from './entryIcons';
 
-const STATUS_LABELS = { pending: 'Pending', canceled: 'Canceled', declined: 'Declined' };
-
 function getDetail({ entry, status }: ActivityItem): string | undefined {
-  if (status !== 'completed') return STATUS_LABELS[status];
+  if (status !== 'completed') return ENTRY_STATUS_LABELS[status];
   if (entry.kind === 'purchase' && entry.category) return CATEGORY_LABELS[entry.category];
   return describeEntry(entry).detail;
 }

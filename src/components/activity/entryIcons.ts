@@ -1,8 +1,9 @@
 import type { EntryKind, LedgerEntry } from '../../../domain/ledger/entry';
 import type { Tone } from '../../theme/tones';
+import { CATEGORY_ICONS } from '../cards/categoryIcons';
 import type { IconName } from '../Icon';
 
-export interface TonedIcon {
+interface TonedIcon {
   icon: IconName;
   tone: Tone;
 }
@@ -25,6 +26,7 @@ const ICONS_BY_KIND: Record<EntryKind, TonedIcon> = {
   decline: { icon: 'credit-card-off', tone: 'danger' },
 };
 
-export function getEntryIcon({ kind }: LedgerEntry): TonedIcon {
+export function getEntryIcon({ kind, category }: LedgerEntry): TonedIcon {
+  if (kind === 'purchase' && category) return { icon: CATEGORY_ICONS[category], tone: 'brand' };
   return ICONS_BY_KIND[kind];
 }

@@ -1,9 +1,9 @@
 import { type ActivityItem, listActivityItems } from '../../../domain/activity/items';
 import { type ActivityScope, buildActivityQuery } from '../../../domain/activity/queries';
 import { buildPendingPurchasesQuery, pendingPurchasesQuery } from '../../../domain/cards/purchase';
-import { kidsCollection } from '../../../domain/family/kid';
 import { combineQueries, mapQuery } from '../queryResult';
 import { useCollection } from '../useCollection';
+import { useKidNames } from './useKidNames';
 import { type PagedResult, usePagedCollection } from './usePagedCollection';
 
 export interface NamedActivityItem extends ActivityItem {
@@ -22,15 +22,14 @@ export function useActivity(
     pendingPurchases: useCollection(
       kidId === null ? pendingPurchasesQuery : buildPendingPurchasesQuery(kidId),
     ),
-    // Unlike `useKids`, this includes removed kids, whose entries remain.
-    kids: useCollection(kidId === null ? { collection: kidsCollection } : null),
+    kidNames: useKidNames(kidId),
   });
 
-  const query = mapQuery(sources, ({ entries, pendingPurchases, kids }) => {
+  const query = mapQuery(sources, ({ entries, pendingPurchases, kidNames }) => {
     const pendingPurchaseIds = pendingPurchases.map((purchase) => purchase.id);
     return listActivityItems(entries, { filter, pendingPurchaseIds }).map((item) => ({
       ...item,
-      kidName: kids.find((kid) => kid.id === item.entry.kidId)?.firstName,
+      kidName: kidNames.get(item.entry.kidId),
     }));
   });
   return { query, paging: ledger.paging };

@@ -1,0 +1,23 @@
+import type { RecordReference } from '../../../domain/activity/entrySource';
+import type { RefType } from '../../../domain/alerts/notification';
+import { useAppNavigation, useOpenTab } from '../useAppNavigation';
+
+/** Returns a function that opens the screen of a notification's or an entry's record. */
+export function useOpenRecord(): (reference: RecordReference) => void {
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+
+  const openersByType: Record<RefType, (refId: string) => void> = {
+    card: (cardId) => navigation.navigate('CardDetail', { cardId }),
+    chore: (choreId) => navigation.navigate('ChoreDetail', { choreId }),
+    device: () => navigation.navigate('Devices'),
+    family: () => openTab('Home'),
+    goal: (goalId) => navigation.navigate('GoalDetail', { goalId }),
+    kid: (kidId) => navigation.navigate('KidDetail', { kidId }),
+    ledger: (entryId) => navigation.navigate('EntryDetail', { entryId }),
+    payday: (paydayId) => navigation.navigate('PaydayDetail', { paydayId }),
+    purchase: (purchaseId) => navigation.navigate('PurchaseDetail', { purchaseId }),
+    transfer: (transferId) => navigation.navigate('TransferDetail', { transferId }),
+  };
+  return ({ refType, refId }) => openersByType[refType](refId);
+}

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { UNREAD_QUERY_LIMIT, useUnreadNotifications } from '../hooks/useUnreadNotifications';
+import { formatUnreadCount, useUnreadNotifications } from '../hooks/useUnreadNotifications';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 export function InboxButton(): ReactElement {
   const navigation = useAppNavigation();
   const unreadCount = useUnreadNotifications().data?.length ?? 0;
-  const countText = unreadCount < UNREAD_QUERY_LIMIT ? unreadCount : `${UNREAD_QUERY_LIMIT - 1}+`;
+  const countText = formatUnreadCount(unreadCount);
 
   return (
     <View>

@@ -1,18 +1,17 @@
-import { type Notification, notificationsCollection } from '../../domain/alerts/notification';
+import type { Notification } from '../../domain/alerts/notification';
+import { buildUnreadQuery } from '../../domain/alerts/queries';
 import { useSession } from '../context/SessionContext';
 import type { QueryResult } from './queryResult';
 import { useCollection } from './useCollection';
 
-export const UNREAD_QUERY_LIMIT = 100;
+const UNREAD_QUERY_LIMIT = 100;
+
+/** Gives "99+" once `unreadCount` reaches the query's limit. */
+export function formatUnreadCount(unreadCount: number): string {
+  return unreadCount < UNREAD_QUERY_LIMIT ? String(unreadCount) : `${UNREAD_QUERY_LIMIT - 1}+`;
+}
 
 export function useUnreadNotifications(): QueryResult<Notification[]> {
   const { memberId } = useSession();
-  return useCollection({
-    collection: notificationsCollection,
-    where: [
-      ['recipientId', '==', memberId],
-      ['read', '==', false],
-    ],
-    limit: UNREAD_QUERY_LIMIT,
-  });
+  return useCollection(buildUnreadQuery(memberId, UNREAD_QUERY_LIMIT));
 }

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { usePushPermission } from '../../hooks/usePermission';
+import { openPermissionSettings } from '../../services/permissions';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+
+export function PushPermissionNotice(): ReactElement | null {
+  const { state, request } = usePushPermission();
+  if (state !== 'requestable' && state !== 'blocked') return null;
+
+  const isBlocked = state === 'blocked';
+  const enablePush = isBlocked ? openPermissionSettings : request;
+  const suggestion = isBlocked
+    ? 'Allow notifications in your device settings'
+    : 'Turn notifications on';
+  return (
+    <Notice
+      icon="notifications-off"
+      title="Notifications are off"
+      message={`Alerts still reach your inbox. ${suggestion} to hear right away.`}
+    >
+      {enablePush && (
+        <Button
+          label={isBlocked ? 'Open settings' : 'Turn on'}
+          size="compact"
+          onPress={enablePush}
+        />
+      )}
+    </Notice>
+  );
+}

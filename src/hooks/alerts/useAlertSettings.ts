@@ -1,0 +1,45 @@
+import {
+  type AlertKind,
+  alertRulesCollection,
+  type AlertSettings,
+  resolveAlertSettings,
+} from '../../../domain/alerts/alertRule';
+import { type Preferences, preferencesCollection } from '../../../domain/alerts/preferences';
+import type { Parent } from '../../../domain/family/parent';
+import { useSession } from '../../context/SessionContext';
+import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
+import { useCollection } from '../useCollection';
+import { useDocument } from '../useDocument';
+import { useDocumentWriter } from '../useDocumentWriter';
+import { useCurrentParent } from '../useFamily';
+
+export type AlertSetting = AlertSettings[AlertKind];
+
+interface ParentAlertSettings {
+  parent: Parent;
+  settings: AlertSettings;
+  preferences: Preferences;
+}
+
+/** The signed-in parent's rules and delivery preferences, with the defaults filled in. */
+export function useAlertSettings(): QueryResult<ParentAlertSettings> {
+  const { memberId } = useSession();
+  const documents = combineQueries({
+    parent: useCurrentParent(),
+    rules: useCollection({ collection: alertRulesCollection }),
+    preferences: useDocument(preferencesCollection, memberId),
+  });
+  return mapQuery(documents, ({ parent, rules, preferences }) => ({
+    parent,
+    settings: resolveAlertSettings(rules, memberId),
+    preferences: preferences ?? preferencesCollection.schema.parse({ id: memberId }),
+  }));
+}
+
+/** Returns a function that saves the parent's rule of `kind`, and resolves to whether it did. */
+export function useSaveAlertRule(kind: AlertKind): (setting: AlertSetting) => Promise<boolean> {
+  const { familyId, memberId: parentId } = useSession();
+  const { saveDocument } = useDocumentWriter(alertRulesCollection);
+  return ({ enabled, thresholdCents }) =>
+    saveDocument({ id: `${parentId}_${kind}`, familyId, parentId, kind, enabled, thresholdCents });
+}

@@ -1,0 +1,9 @@
+import type { Notification } from '../../../domain/alerts/notification';
+import { buildInboxQuery } from '../../../domain/alerts/queries';
+import { useSession } from '../../context/SessionContext';
+import { type PagedResult, usePagedCollection } from '../activity/usePagedCollection';
+
+export function useInbox(): PagedResult<Notification> {
+  const { memberId } = useSession();
+  return usePagedCollection((limit) => buildInboxQuery(memberId, limit));
+}

@@ -1,3 +1,4 @@
+import { MoneySummaryScreen } from '../../screens/kid/MoneySummaryScreen';
 import { AlertSettingsScreen } from '../../screens/parent/AlertSettingsScreen';
 import { StatementsScreen } from '../../screens/parent/StatementsScreen';
 import { EntryDetailScreen } from '../../screens/shared/EntryDetailScreen';
@@ -9,6 +10,7 @@ export interface ActivityParams {
   Inbox: undefined;
   AlertSettings: undefined;
   Statements: undefined;
+  MoneySummary: undefined;
 }
 
 export const activityRoutes: RouteTable<ActivityParams> = {
@@ -20,4 +22,5 @@ export const activityRoutes: RouteTable<ActivityParams> = {
   Inbox: { component: InboxScreen, path: 'inbox', audiences: ['parent', 'kid'] },
   AlertSettings: { component: AlertSettingsScreen, path: 'alerts', audiences: ['parent'] },
   Statements: { component: StatementsScreen, path: 'statements', audiences: ['parent'] },
+  MoneySummary: { component: MoneySummaryScreen, path: 'my-money', audiences: ['kid'] },
 };

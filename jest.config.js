@@ -22,7 +22,15 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'unit',
-      testMatch: ['<rootDir>/{src,functions/src,dev,test/contracts}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/{src,functions/src,dev,test/contracts}/**/*.test.ts',
+        '<rootDir>/test/release/*.test.ts',
+      ],
+    },
+    {
+      ...nodeProject,
+      displayName: 'artifacts',
+      testMatch: ['<rootDir>/test/release/artifacts/*.test.ts'],
     },
     {
       ...nodeProject,

@@ -13,6 +13,7 @@ const QUERY_EXECUTOR_FILES = [
   'functions/src/core/jobs.ts',
   'functions/src/core/queries.ts',
   'src/hooks/useCollection.ts',
+  'src/hooks/useLiveBalances.ts',
   'src/services/watchDocuments.ts',
 ];
 const SDK_QUERY_FUNCTIONS = ['where', 'orderBy', 'collectionGroup'];

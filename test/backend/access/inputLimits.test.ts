@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { commandContracts } from '../../../domain/commands';
+import { bankEventSchema } from '../../../functions/src/providers/BankLink';
+import {
+  authorizationRequestSchema,
+  issuerEventSchema,
+} from '../../../functions/src/providers/issuerEvents';
+
+/** True for an anchored pattern without an open-ended quantifier. */
+function isBoundedPattern(pattern = '') {
+  const patternWithoutClasses = pattern.replace(/\\.|\[[^\]]*\]/g, 'x');
+  return /^\^.*\$$/.test(pattern) && !/[*+]|,\}/.test(patternWithoutClasses);
+}
+
+function isBounded(jsonSchema) {
+  if ('enum' in jsonSchema || 'const' in jsonSchema) return true;
+  switch (jsonSchema.type) {
+    case 'string':
+      return 'maxLength' in jsonSchema || isBoundedPattern(jsonSchema.pattern);
+    case 'array':
+      return 'maxItems' in jsonSchema;
+    case 'integer':
+    case 'number':
+      return (
+        jsonSchema.minimum > Number.MIN_SAFE_INTEGER && jsonSchema.maximum < Number.MAX_SAFE_INTEGER
+      );
+    case 'object':
+      return !jsonSchema.propertyNames || 'enum' in jsonSchema.propertyNames;
+    default:
+      return true;
+  }
+}
+
+function listUnboundedPaths(schema) {
+  const unboundedPaths = [];
+  z.toJSONSchema(schema, {
+    io: 'input',
+    override({ jsonSchema, path }) {
+      if (!isBounded(jsonSchema)) unboundedPaths.push(path.join('.'));
+    },
+  });
+  return unboundedPaths;
+}
+
+test.each([
+  ...Object.entries(commandContracts).map(([name, { input }]) => [name, input]),
+  ['an authorization request', authorizationRequestSchema],
+  ['an issuer event', issuerEventSchema],
+  ['a bank event', bankEventSchema],
+])('every string, list and number in %s has a limit', (_name, schema) => {
+  expect(listUnboundedPaths(schema)).toEqual([]);
+});
+
+test.each([
+  ['string', z.string().min(1).optional()],
+  ['pattern', z.string().regex(/^\d+$/)],
+  ['list', z.array(z.boolean())],
+  ['list item', z.array(z.string()).max(5)],
+  ['number', z.int().min(0)],
+  ['record', z.record(z.string().max(5), z.boolean())],
+])('the limit check finds an unbounded %s', (_type, field) => {
+  expect(listUnboundedPaths(z.object({ field }))).toContainEqual(expect.stringContaining('field'));
+});

@@ -31,15 +31,23 @@ function isBounded(jsonSchema) {
   }
 }
 
+/** Returns `[path, jsonSchema]` for `jsonSchema` and every schema nested in it. */
+function flattenJsonSchema(jsonSchema, path) {
+  const { properties = {}, items, anyOf = [], oneOf = [], allOf = [] } = jsonSchema;
+  const unnamedChildren = [items, ...anyOf, ...oneOf, ...allOf].filter(Boolean);
+  return [
+    [path, jsonSchema],
+    ...unnamedChildren.flatMap((child) => flattenJsonSchema(child, path)),
+    ...Object.entries(properties).flatMap(([name, child]) =>
+      flattenJsonSchema(child, `${path}.${name}`),
+    ),
+  ];
+}
+
 function listUnboundedPaths(schema) {
-  const unboundedPaths = [];
-  z.toJSONSchema(schema, {
-    io: 'input',
-    override({ jsonSchema, path }) {
-      if (!isBounded(jsonSchema)) unboundedPaths.push(path.join('.'));
-    },
-  });
-  return unboundedPaths;
+  return flattenJsonSchema(z.toJSONSchema(schema, { io: 'input' }), 'input')
+    .filter(([, jsonSchema]) => !isBounded(jsonSchema))
+    .map(([path]) => path);
 }
 
 test.each([

@@ -15,9 +15,10 @@ describe('describeChoreForKid', () => {
   test.each([
     ['Earn $0.50 · due today', {}],
     ['Earn $0.50 · starts tomorrow', { firstDay: TOMORROW, dueDate: TOMORROW, lastDay: TOMORROW }],
-    ['Try again by tomorrow for $0.50', { status: 'rejected', lastDay: TOMORROW }],
+    ['Try again by tomorrow', { status: 'rejected', lastDay: TOMORROW }],
     ['Waiting for a parent', { status: 'submitted' }],
     ['You earned $0.50', { status: 'approved' }],
+    ['You earned $0.50 · Fri, Jan 8', { status: 'approved', dueDate: '2027-01-08' }],
   ])('returns "%s"', (expectedText, overrides) => {
     expect(describeChoreForKid({ ...CHORE, ...overrides }, TODAY)).toBe(expectedText);
   });

@@ -10,16 +10,17 @@ export const REPEAT_LABELS: Record<ChoreRepeat, string> = {
   weekly: 'Weekly',
 };
 
-/** A row's subtitle for a kid. It includes the reward whenever that can be or was earned. */
+/** A row's subtitle for a kid. */
 export function describeChoreForKid(chore: Chore, today: Day): string {
   const reward = formatCents(chore.rewardCents);
   const deadline = formatInlineDay(chore.lastDay, today);
+  const dueDateSuffix = chore.dueDate < today ? ` · ${formatInlineDay(chore.dueDate, today)}` : '';
   const descriptions: Record<ChoreDisplayStatus, string> = {
     upcoming: `Earn ${reward} · starts ${formatInlineDay(chore.firstDay, today)}`,
     open: `Earn ${reward} · due ${deadline}`,
-    rejected: `Try again by ${deadline} for ${reward}`,
+    rejected: `Try again by ${deadline}`,
     submitted: 'Waiting for a parent',
-    approved: `You earned ${reward}`,
+    approved: `You earned ${reward}${dueDateSuffix}`,
     expired: `Expired · was due ${deadline}`,
   };
   return descriptions[getDisplayStatus(chore, today)];

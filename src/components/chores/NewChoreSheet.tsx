@@ -72,6 +72,7 @@ export function NewChoreSheet({
       <SubmitButton
         form={form}
         label={kidIds.length > 1 ? `Assign to ${kidIds.length} kids` : 'Assign chore'}
+        disabledReason={kidIds.length === 0 ? 'Pick who does it first' : undefined}
       />
     </Sheet>
   );

@@ -12,7 +12,6 @@ export function PhotoFrame({ uri }: { uri?: string | null }): ReactElement {
           accessible
           accessibilityLabel="Photo of the chore"
           source={{ uri }}
-          resizeMode="contain"
           style={{ flex: 1 }}
         />
       ) : null}

@@ -18,7 +18,7 @@ export function SubmittedChoreRow({ chore, kid }: { chore: Chore; kid: Kid }): R
   const rejectAction: SwipeAction = {
     label: 'Send back',
     icon: 'replay',
-    tone: 'danger',
+    tone: 'warning',
     requiresConnection: true,
     onPress: () => setIsRejecting(true),
   };

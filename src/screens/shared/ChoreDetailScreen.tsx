@@ -5,6 +5,7 @@ import { ChoreSummary } from '../../components/chores/ChoreSummary';
 import { KidChoreActions } from '../../components/chores/KidChoreActions';
 import { ParentChoreActions } from '../../components/chores/ParentChoreActions';
 import { RejectionNotice } from '../../components/chores/RejectionNotice';
+import { SeriesSection } from '../../components/chores/SeriesSection';
 import { SubmissionSection } from '../../components/chores/SubmissionSection';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -27,11 +28,12 @@ export function ChoreDetailScreen({ route }: ScreenProps<'ChoreDetail'>): ReactE
               <RejectionNotice reason={chore.rejectReason} />
             )}
             <SubmissionSection chore={chore} kid={kid} />
-            <ChoreDetailPanel chore={chore} kid={kid} />
             {role === 'parent' && <ParentChoreActions chore={chore} kid={kid} />}
             {role === 'kid' && isChoreSubmittable(chore, today) && (
               <KidChoreActions chore={chore} />
             )}
+            <ChoreDetailPanel chore={chore} kid={kid} />
+            {role === 'parent' && <SeriesSection chore={chore} />}
           </>
         )}
       </QueryView>

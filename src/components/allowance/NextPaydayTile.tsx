@@ -1,11 +1,17 @@
 import type { ReactElement } from 'react';
 import { allowancesCollection } from '../../../domain/allowance/allowance';
 import { formatInlineDay } from '../../../domain/calendar/dayLabels';
+import { addDays, type Day, formatDay } from '../../../domain/calendar/days';
 import type { Kid } from '../../../domain/family/kid';
 import { formatSignedCents } from '../../../domain/money/cents';
 import { useToday } from '../../hooks/useClock';
 import { useDocument } from '../../hooks/useDocument';
 import { BalanceTile } from '../BalanceCardParts';
+
+/** Omits the weekday, so that two tiles fit side by side on a narrow screen. */
+function formatShortDay(day: Day, today: Day): string {
+  return day <= addDays(today, 1) ? formatInlineDay(day, today) : formatDay(day, 'MMM D');
+}
 
 /** A balance card tile. It renders nothing while the kid has no enabled allowance. */
 export function NextPaydayTile({ kid }: { kid: Kid }): ReactElement | null {
@@ -14,7 +20,7 @@ export function NextPaydayTile({ kid }: { kid: Kid }): ReactElement | null {
   if (!allowance?.nextPayday) return null;
   return (
     <BalanceTile
-      label={`Payday ${formatInlineDay(allowance.nextPayday, today)}`}
+      label={`Payday ${formatShortDay(allowance.nextPayday, today)}`}
       value={formatSignedCents(allowance.amountCents)}
     />
   );

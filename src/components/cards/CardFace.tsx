@@ -27,7 +27,7 @@ function groupDigits(cardNumber: string): string {
 
 export function CardFace({ card, kid, credentials }: CardFaceProps): ReactElement {
   const status = getCardStatus(card);
-  const last4 = getVisibleLast4(card);
+  const maskedNumber = `•••• •••• •••• ${getVisibleLast4(card) ?? '••••'}`;
   const color = card.state === 'cancelled' ? PALETTES.light.muted : AVATAR_COLORS[kid.avatarColor];
 
   return (
@@ -49,20 +49,14 @@ export function CardFace({ card, kid, credentials }: CardFaceProps): ReactElemen
           <BalanceBadge text={status.label} icon={status.icon} />
         </View>
         <View className="gap-1.5">
-          {credentials ? (
-            <AppText
-              {...TEXT_PROPS}
-              variant="heading"
-              className="tracking-[2px]"
-              adjustsFontSizeToFit
-            >
-              {groupDigits(credentials.number)}
-            </AppText>
-          ) : (
-            <AppText {...TEXT_PROPS} variant="heading" className="tracking-[2px]">
-              •••• •••• •••• {last4 ?? '••••'}
-            </AppText>
-          )}
+          <AppText
+            {...TEXT_PROPS}
+            variant="heading"
+            className="tracking-[2px]"
+            adjustsFontSizeToFit
+          >
+            {credentials ? groupDigits(credentials.number) : maskedNumber}
+          </AppText>
           <View className="flex-row items-center gap-3">
             <AppText {...TEXT_PROPS} variant="label" className="flex-1">
               {kid.firstName}

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import type { Kid } from '../../../domain/family/kid';
-import { useCommandAction } from '../../hooks/useCommandAction';
+import { useCardLock } from '../../hooks/family/useCardLock';
 import { ToggleRow } from '../ToggleRow';
 
 /** A parent's switch for the lock that covers both of a kid's cards. */
 export function CardLockToggle({ kid }: { kid: Kid }): ReactElement {
-  const { run, isPending } = useCommandAction('setCardLock');
+  const { toggleLock, isPending } = useCardLock(kid);
   return (
     <ToggleRow
       icon={kid.cardLocked ? 'lock' : 'lock-open'}
       tone={kid.cardLocked ? 'danger' : 'brand'}
       title="Lock card"
-      subtitle="One lock covers both cards"
+      subtitle={kid.cardLocked ? 'Every purchase is declined' : 'Stops both cards right away'}
       value={kid.cardLocked}
       isPending={isPending}
-      onChange={(locked) => run({ kidId: kid.id, locked })}
+      onChange={toggleLock}
     />
   );
 }

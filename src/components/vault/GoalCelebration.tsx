@@ -17,7 +17,7 @@ export function GoalCelebration({ goal }: { goal: Goal }): ReactElement {
         Goal reached!
       </AppText>
       <AppText tone="muted" className="max-w-full text-center">
-        {formatCents(goal.savedCents)} is saved for {goal.name}.
+        {formatCents(goal.targetCents)} is saved for {goal.name}.
       </AppText>
     </View>
   );

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import type { Kid } from '../../../domain/family/kid';
-import { getUnassignedCents } from '../../../domain/vault/goal';
+import { getUnassignedCents, type Goal } from '../../../domain/vault/goal';
 import { useGoals } from '../../hooks/vault/useGoals';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { QueryFallback } from '../QueryView';
+import { GoalReachedSheet } from './GoalReachedSheet';
 import { GoalRow } from './GoalRow';
 import { GoalSheet } from './GoalSheet';
 import { SaveToGoalSheet } from './SaveToGoalSheet';
@@ -17,6 +18,7 @@ interface GoalListProps {
 /** The kid's goals, unfinished ones first, with the sheets that its rows open. */
 export function GoalList({ kid, maxRowCount }: GoalListProps): ReactElement {
   const [selectedGoalId, setSelectedGoalId] = useState<string | null>(null);
+  const [reachedGoal, setReachedGoal] = useState<Goal | null>(null);
   const [isAdding, setIsAdding] = useState(false);
   const query = useGoals(kid.id);
   const goals = query.data;
@@ -43,9 +45,11 @@ export function GoalList({ kid, maxRowCount }: GoalListProps): ReactElement {
           kid={kid}
           goal={selectedGoal}
           unassignedCents={getUnassignedCents(kid.vaultCents, goals)}
+          onGoalReached={() => setReachedGoal(selectedGoal)}
           onClose={() => setSelectedGoalId(null)}
         />
       )}
+      {reachedGoal && <GoalReachedSheet goal={reachedGoal} onClose={() => setReachedGoal(null)} />}
       {isAdding && <GoalSheet kidId={kid.id} onClose={() => setIsAdding(false)} />}
     </Panel>
   );

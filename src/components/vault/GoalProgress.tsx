@@ -37,7 +37,7 @@ export function GoalProgress({ goal }: { goal: ForecastedGoal }): ReactElement {
         )}
         <AppText variant="caption" className="px-1 pb-2.5">
           {forecast
-            ? "That's if the allowance's vault share goes to goals, oldest first."
+            ? "That's if you put your saved allowance into your goals, oldest goal first."
             : 'A ready date shows here when enough allowance goes to the vault.'}
         </AppText>
       </Panel>

@@ -4,13 +4,11 @@ import { type Cents, formatCents } from '../../../domain/money/cents';
 import type { Goal } from '../../../domain/vault/goal';
 import { getRemainingGoalCents } from '../../../domain/vault/goalForecast';
 import { useCommandForm } from '../../hooks/useCommandForm';
-import { Button } from '../Button';
 import type { ChoiceOption } from '../ChoiceChips';
 import { AmountSubmitButton } from '../form/AmountSubmitButton';
 import { LargeAmountField } from '../form/LargeAmountField';
 import { SegmentedTabs } from '../SegmentedTabs';
 import { Sheet } from '../Sheet';
-import { GoalCelebration } from './GoalCelebration';
 import { listMovePresets, moveFormSchema } from './moveForm';
 
 type SavingsSource = 'spend' | 'vault';
@@ -24,6 +22,7 @@ interface SaveToGoalSheetProps {
   kid: Kid;
   goal: Goal;
   unassignedCents: Cents;
+  onGoalReached?: () => void;
   onClose: () => void;
 }
 
@@ -31,6 +30,7 @@ export function SaveToGoalSheet({
   kid,
   goal,
   unassignedCents,
+  onGoalReached,
   onClose,
 }: SaveToGoalSheetProps): ReactElement {
   const [source, setSource] = useState<SavingsSource>(
@@ -49,19 +49,11 @@ export function SaveToGoalSheet({
     defaultValues: { kidId: kid.id, goalId: goal.id, direction: 'in', amountCents: '' },
     getSuccessMessage: ({ amountCents }) => `Saved ${formatCents(amountCents)}`,
     onSuccess: (_result, { amountCents }) => {
-      // The sheet stays open to show `GoalCelebration` when this amount completes the goal.
-      if (amountCents < remainingCents) onClose();
+      onClose();
+      if (amountCents >= remainingCents) onGoalReached?.();
     },
   });
 
-  if (goal.done) {
-    return (
-      <Sheet title={goal.name} onClose={onClose}>
-        <GoalCelebration goal={goal} />
-        <Button label="Hooray!" onPress={onClose} />
-      </Sheet>
-    );
-  }
   return (
     <Sheet title={goal.name} isDirty={form.isDirty} onClose={onClose}>
       {(isFromVault || unassignedCents > 0) && (

@@ -8,6 +8,8 @@ const COMMANDS_THAT_MOVE_NO_MONEY = [
   'changePin',
   'checkPurchase',
   'confirmPhone',
+  'exportFamilyData',
+  'exportStatement',
   'pairKid',
   'removePhone',
   'renewPairingCode',

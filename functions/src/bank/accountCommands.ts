@@ -37,8 +37,13 @@ export const finishBankLink = defineCommand('finishBankLink', {
       throw createStateError(`Families can link up to ${MAX_BANK_ACCOUNT_COUNT} bank accounts`);
     }
 
+    // A removed account keeps its id, so that its failed loads can be retried once it is linked again.
+    const [knownAccount] = await transaction.query({
+      collection: bankAccountsCollection,
+      where: [['providerRef', '==', providerRef]],
+    });
     const { id } = transaction.set(bankAccountsCollection, {
-      id: existingAccount?.id ?? generateId(),
+      id: knownAccount?.id ?? generateId(),
       familyId: transaction.familyId,
       providerRef,
       nickname,

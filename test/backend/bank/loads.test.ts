@@ -55,6 +55,16 @@ describe('a failed load', () => {
     expect(await family.listDocuments('transfers', { status: 'pending' })).toHaveLength(1);
   });
 
+  test('can be retried after its account is removed and linked again', async () => {
+    const { family, parent, transferId } = await setUpFailedLoad('R02');
+    await parent.run('removeBankAccount', { bankAccountId: family.bankAccountId });
+    await family.linkBankAccount();
+
+    await parent.run('retryLoad', { transferId });
+
+    expect(await family.listDocuments('transfers', { status: 'pending' })).toHaveLength(1);
+  });
+
   test('blocks the account after R02', async () => {
     const { family } = await setUpFailedLoad('R02');
 

@@ -2,8 +2,12 @@
 
 const DAY_MS = 86_400_000;
 
+const formattersByTimeZone = {};
+
+/** Swedish dates are written as YYYY-MM-DD. */
 export function getLocalDay(instant, timeZone) {
-  return new Date(instant).toLocaleDateString('sv-SE', { timeZone });
+  formattersByTimeZone[timeZone] ??= new Intl.DateTimeFormat('sv-SE', { timeZone });
+  return formattersByTimeZone[timeZone].format(new Date(instant));
 }
 
 export function shiftDay(day, dayCount) {

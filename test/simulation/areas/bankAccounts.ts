@@ -7,7 +7,7 @@ export function isAccountUsable(account) {
 
 function linkAccount(model, id) {
   const account = model.bankAccounts.find((candidate) => candidate.id === id);
-  if (account) account.needsRelink = false;
+  if (account) Object.assign(account, { isRemoved: false, needsRelink: false });
   else model.bankAccounts.push({ id, isRemoved: false, needsRelink: false });
 }
 

@@ -2,11 +2,11 @@ import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { type Cents, formatCompactCents, sumCents } from '../../../domain/money/cents';
+import { type Cents, formatCents, formatCompactCents, sumCents } from '../../../domain/money/cents';
 import { AppText } from '../AppText';
 import { LegendSwatch } from './LegendSwatch';
 
-export interface DonutSlice {
+interface DonutSlice {
   label: string;
   /** A negative amount appears in the legend and the total, but has no arc. */
   amountCents: Cents;
@@ -34,7 +34,7 @@ function LegendRow({ label, amountCents, color }: DonutSlice): ReactElement {
       <AppText variant="caption" tone="foreground" weight="medium" className="flex-1">
         {label}
       </AppText>
-      <AppText variant="label">{formatCompactCents(amountCents)}</AppText>
+      <AppText variant="label">{formatCents(amountCents)}</AppText>
     </View>
   );
 }

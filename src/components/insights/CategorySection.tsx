@@ -29,7 +29,7 @@ export function CategorySection({ title, categories }: CategorySectionProps): Re
         {slices.length > 0 ? (
           <DonutChart slices={slices} />
         ) : (
-          <AppText tone="muted">No card spending in this time.</AppText>
+          <AppText tone="muted">No card spending to show.</AppText>
         )}
       </Panel>
     </Section>

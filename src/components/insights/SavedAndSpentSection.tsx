@@ -70,7 +70,7 @@ export function SavedAndSpentSection({ report }: { report: InsightReport }): Rea
         {hasBars ? (
           <SavedAndSpentChart report={report} />
         ) : (
-          <AppText tone="muted">Nothing saved or spent in this time.</AppText>
+          <AppText tone="muted">No saving or spending to show.</AppText>
         )}
       </Panel>
     </Section>

@@ -27,7 +27,7 @@ export function StatTiles({ totals }: { totals: PeriodTotals }): ReactElement {
       ) : (
         <StatTile
           value={`${completionPercent}%`}
-          label={`Chores done, ${totals.approvedChoreCount} of ${totals.finishedChoreCount}`}
+          label={`${totals.approvedChoreCount} of ${totals.finishedChoreCount} chores done`}
         />
       )}
       <StatTile value={formatCompactCents(totals.allowanceCents)} label="Allowance paid" />

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { type Notification, notificationsCollection } from '../../../domain/alerts/notification';
+import { notificationsCollection } from '../../../domain/alerts/notification';
 import { buildUnreadQuery } from '../../../domain/alerts/queries';
 import { useSession } from '../../context/SessionContext';
 import { useCollection } from '../useCollection';
@@ -18,17 +18,13 @@ export function useMarkAllRead(): MarkAllRead {
   const unreadQuery = useCollection(isRequested ? buildUnreadQuery(memberId) : null);
   const isLoaded = isRequested && unreadQuery.data !== undefined;
 
-  const markLoadedRead = useEffectEvent(async () => {
-    const notifications: Notification[] = unreadQuery.data ?? [];
-    await updateDocuments(
-      notifications.map(({ id }) => id),
-      { read: true },
-    );
-    setIsRequested(false);
+  const markLoadedRead = useEffectEvent(() => {
+    const unreadIds = (unreadQuery.data ?? []).map(({ id }) => id);
+    return updateDocuments(unreadIds, { read: true });
   });
 
   useEffect(() => {
-    if (isLoaded) void markLoadedRead();
+    if (isLoaded) void markLoadedRead().then(() => setIsRequested(false));
   }, [isLoaded]);
 
   return {

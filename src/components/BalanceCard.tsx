@@ -43,7 +43,13 @@ export function BalanceCard({
             </AppText>
             {badge}
           </View>
-          <AppText variant="display" tone="white" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            testID="balance-amount"
+            variant="display"
+            tone="white"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {amount}
           </AppText>
           {notes}

@@ -59,7 +59,7 @@ export function SendToBankSheet({ initialCents, onClose }: SendToBankSheetProps)
               label="To"
               accounts={accounts}
             />
-            <SettlementNote prefix="Leaves now and arrives" />
+            <SettlementNote prefix="Arrives" />
             <CodeField control={control} name="pin" kind="pin" label="Your PIN" />
             <AmountSubmitButton
               form={form}

@@ -23,7 +23,7 @@ export function TransferSummary({ transfer }: { transfer: Transfer }): ReactElem
   const timeZone = useTimeZone();
   const account = useDocument(bankAccountsCollection, transfer.bankAccountId).data;
   const { direction, status, failureReason } = transfer;
-  const accountLabel = account ? `${account.nickname} •••• ${account.last4}` : 'Bank account';
+  const accountLabel = account ? `${account.nickname} ••••\u00A0${account.last4}` : 'Bank account';
   const statusLabel = getTransferStatusLabel(transfer);
 
   function formatInstant(instant: Instant): string {

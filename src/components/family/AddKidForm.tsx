@@ -16,10 +16,10 @@ import type { Address } from '../../../domain/input/address';
 import { useToday } from '../../hooks/useClock';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { NewPinFields } from '../account/NewPinFields';
 import { AppText } from '../AppText';
 import { EMPTY_ADDRESS } from '../form/AddressFields';
 import { BirthDateField } from '../form/BirthDateField';
-import { CodeField } from '../form/CodeField';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';
 import { Notice } from '../Notice';
@@ -79,8 +79,7 @@ export function AddKidForm({ homeAddress, siblings, onSuccess }: AddKidFormProps
         <AppText tone="muted" className="px-1">
           Hand over your phone so your kid can pick 4 secret digits to sign in with.
         </AppText>
-        <CodeField control={control} name="pin" kind="pin" label="Kid's PIN" />
-        <CodeField control={control} name="pinConfirmation" kind="pin" label="Confirm PIN" />
+        <NewPinFields form={form} name="pin" />
       </Section>
       {needsConsent && (
         <ConsentField

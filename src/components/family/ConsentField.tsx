@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TEEN_AGE } from '../../../domain/family/kid';
+import { PrivacyNoticeButton } from '../account/PrivacyNoticeButton';
 import { CheckboxField } from '../form/BooleanFields';
 import type { FieldProps } from '../form/FieldFrame';
 import { ListRow } from '../ListRow';
@@ -29,6 +30,7 @@ export function ConsentField<Values extends FieldValues, Output>(
           title="Which devices they use"
           subtitle="To keep them signed in and send their alerts"
         />
+        <PrivacyNoticeButton />
       </Panel>
       <CheckboxField
         hint="You can export or erase your family's data in Settings."

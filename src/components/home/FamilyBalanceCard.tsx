@@ -4,6 +4,7 @@ import type { Family } from '../../../domain/family/family';
 import { KID_LIMIT_MESSAGE, MAX_KID_COUNT } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { AppText } from '../AppText';
 import { BalanceCard } from '../BalanceCard';
 import { LoadMoneyButton } from '../bank/LoadMoneyButton';
 import { Button } from '../Button';
@@ -16,6 +17,8 @@ interface FamilyBalanceCardProps {
 
 export function FamilyBalanceCard({ family, pendingLoads }: FamilyBalanceCardProps): ReactElement {
   const navigation = useAppNavigation();
+  const isAtKidLimit = family.kidCount >= MAX_KID_COUNT;
+
   return (
     <BalanceCard
       label="Family balance"
@@ -27,10 +30,16 @@ export function FamilyBalanceCard({ family, pendingLoads }: FamilyBalanceCardPro
         label="Add kid"
         icon="person-add"
         variant="secondary"
+        size="compact"
         requiresConnection
-        disabledReason={family.kidCount >= MAX_KID_COUNT ? KID_LIMIT_MESSAGE : null}
+        disabledReason={isAtKidLimit ? KID_LIMIT_MESSAGE : null}
         onPress={() => navigation.navigate('AddKid')}
       />
+      {isAtKidLimit && (
+        <AppText variant="caption" tone="white" className="w-full text-right">
+          {KID_LIMIT_MESSAGE}
+        </AppText>
+      )}
     </BalanceCard>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents, formatCompactCents } from '../../../domain/money/cents';
-import { useCardLock } from '../../hooks/family/useCardLock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
+import { CommandIconButton } from '../CommandButton';
 import { ListRow } from '../ListRow';
 import { MemberAvatar } from '../MemberAvatar';
 import { Panel } from '../Panel';
@@ -12,12 +12,16 @@ import { Section } from '../Section';
 
 function KidRow({ kid }: { kid: Kid }): ReactElement {
   const navigation = useAppNavigation();
-  const { toggleLock, isPending } = useCardLock(kid);
   const { firstName, cardLocked } = kid;
 
   return (
     <ListRow
-      leading={<MemberAvatar name={firstName} color={kid.avatarColor} />}
+      leading={
+        // The narrowest phones need this width for the name.
+        <View className="hidden xs:flex">
+          <MemberAvatar name={firstName} color={kid.avatarColor} />
+        </View>
+      }
       title={firstName}
       subtitle={
         <>
@@ -34,13 +38,13 @@ function KidRow({ kid }: { kid: Kid }): ReactElement {
       value={formatCents(kid.spendCents)}
       onPress={() => navigation.navigate('KidDetail', { kidId: kid.id })}
       trailing={
-        <IconButton
+        <CommandIconButton
+          command="setCardLock"
+          input={{ kidId: kid.id, locked: !cardLocked }}
           icon={cardLocked ? 'lock' : 'lock-open'}
           tone={cardLocked ? 'danger' : 'brand'}
           label={`${cardLocked ? 'Unlock' : 'Lock'} ${firstName}'s card`}
-          requiresConnection
-          isPending={isPending}
-          onPress={toggleLock}
+          successMessage={`${firstName}'s card is ${cardLocked ? 'on again' : 'locked'}`}
         />
       }
     />

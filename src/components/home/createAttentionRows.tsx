@@ -16,9 +16,6 @@ function joinKids<Item extends { kidId: string }>(items: Item[], kids: Kid[]): [
 
 export function createAttentionRows(items: AttentionItems, kids: Kid[]): ReactElement[] {
   return [
-    ...joinKids(items.chores.visibleDocuments, kids).map(([chore, kid]) => (
-      <SubmittedChoreRow key={chore.id} chore={chore} kid={kid} />
-    )),
     ...joinKids(items.declines.visibleDocuments, kids).map(([purchase, kid]) => (
       <DeclineRow key={purchase.id} purchase={purchase} kid={kid} />
     )),
@@ -27,6 +24,10 @@ export function createAttentionRows(items: AttentionItems, kids: Kid[]): ReactEl
     )),
     ...items.failedLoads.visibleDocuments.map((load) => (
       <FailedLoadRow key={load.id} load={load} />
+    )),
+    // Last, so that "Approve all" directly follows them.
+    ...joinKids(items.chores.visibleDocuments, kids).map(([chore, kid]) => (
+      <SubmittedChoreRow key={chore.id} chore={chore} kid={kid} />
     )),
   ];
 }

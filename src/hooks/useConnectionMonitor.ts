@@ -5,19 +5,22 @@ import { endSession } from '../services/session';
 import { watchDevice } from '../services/watchDevice';
 import { watchNetwork } from '../services/watchNetwork';
 import { updateConnection } from '../store/connectionSlice';
-import { useAppDispatch } from '../store/store';
+import { useAppDispatch, useAppSelector } from '../store/store';
 
 /** Keeps the connection state current, and signs out when this device is unlinked. */
 export function useConnectionMonitor(): void {
   const { auth, firestore } = useFirebase();
   const session = useOptionalSession();
   const dispatch = useAppDispatch();
+  const hasBalanceError = useAppSelector((state) => state.connection.hasBalanceError);
 
   useEffect(
     () => watchNetwork(firestore, (hasNetwork) => dispatch(updateConnection({ hasNetwork }))),
     [firestore, dispatch],
   );
 
+  // An unlink can fail the other listeners without delivering the device's deletion to this one,
+  // so `hasBalanceError` resubscribes it.
   useEffect(() => {
     if (!session) return;
     return watchDevice(firestore, session, {
@@ -25,5 +28,5 @@ export function useConnectionMonitor(): void {
         dispatch(updateConnection({ isFirestoreReachable })),
       onUnlinked: () => void endSession(auth, session),
     });
-  }, [auth, firestore, session, dispatch]);
+  }, [auth, firestore, session, dispatch, hasBalanceError]);
 }

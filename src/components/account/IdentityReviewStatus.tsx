@@ -10,7 +10,7 @@ import { Spinner } from '../Spinner';
 function PendingReview(): ReactElement {
   return (
     <Placeholder
-      icon="verified-user"
+      icon="hourglass-top"
       title="We're checking your details"
       message="This screen moves on as soon as we hear back. It's fine to close the app. Next, you'll link your bank."
     >

@@ -27,7 +27,7 @@ const STEP_INTROS: Record<OnboardingStepName, FormIntroProps> = {
   },
   timeZone: {
     title: 'Your time zone',
-    message: "Paydays, chores and daily limits follow it. We've suggested this device's.",
+    message: 'Paydays, chores and daily limits follow it. We picked the one this device uses.',
   },
 };
 

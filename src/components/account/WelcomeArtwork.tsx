@@ -6,7 +6,8 @@ import { AppText } from '../AppText';
 import { ListRow, type RowLabelProps } from '../ListRow';
 
 // Below this window height, the feature cards would push the sign-in buttons off the screen.
-const MIN_HEIGHT_FOR_FEATURES = 780;
+const MIN_HEIGHT_FOR_FEATURES = 800;
+const MASCOT_TRANSPARENT_MARGIN = 24;
 
 const FEATURES: readonly (RowLabelProps & { layoutClasses: string })[] = [
   {
@@ -49,6 +50,8 @@ function FeatureCards(): ReactElement {
 
 export function WelcomeArtwork(): ReactElement {
   const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = height / fontScale >= MIN_HEIGHT_FOR_FEATURES;
+  const mascotSize = isTallWindow ? 190 : 160;
   return (
     <LinearGradient
       colors={GRADIENTS.brand}
@@ -63,13 +66,17 @@ export function WelcomeArtwork(): ReactElement {
           <Image
             aria-hidden
             source={require('../../../assets/splash-icon.png')}
-            style={{ width: 132, height: 132 }}
+            style={{
+              width: mascotSize,
+              height: mascotSize,
+              marginVertical: -MASCOT_TRANSPARENT_MARGIN,
+            }}
           />
           <AppText role="heading" variant="title" tone="white">
             Pennyburrow
           </AppText>
         </View>
-        {height / fontScale >= MIN_HEIGHT_FOR_FEATURES && <FeatureCards />}
+        {isTallWindow && <FeatureCards />}
       </View>
     </LinearGradient>
   );

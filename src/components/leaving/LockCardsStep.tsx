@@ -10,7 +10,7 @@ export function LockCardsStep({ kids }: { kids: Kid[] }): ReactElement {
   return (
     <ChecklistStep
       title="Lock the cards"
-      explanation="Optional. It stops a new purchase from holding things up."
+      explanation="Optional. It stops new purchases."
       isComplete={unlockedKids.length === 0}
       completedTitle="No card can be used"
     >

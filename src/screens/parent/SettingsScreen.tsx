@@ -27,7 +27,7 @@ export function SettingsScreen(): ReactElement {
           icon="no-accounts"
           tone="danger"
           title="Close family account"
-          subtitle="Get your money back and erase your data"
+          subtitle="Your money comes back first"
           onPress={() => navigation.navigate('CloseFamily')}
         />
       </Panel>

@@ -4,9 +4,10 @@ import { useSession } from '../context/SessionContext';
 import type { QueryResult } from './queryResult';
 import { useCollection } from './useCollection';
 
-const UNREAD_QUERY_LIMIT = 100;
+// Each unread notification is a document read whenever Home opens.
+const UNREAD_QUERY_LIMIT = 6;
 
-/** Gives "99+" once `unreadCount` reaches the query's limit. */
+/** Gives "5+" once `unreadCount` reaches the query's limit. */
 export function formatUnreadCount(unreadCount: number): string {
   return unreadCount < UNREAD_QUERY_LIMIT ? String(unreadCount) : `${UNREAD_QUERY_LIMIT - 1}+`;
 }

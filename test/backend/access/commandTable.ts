@@ -50,6 +50,8 @@ export const FAMILY_COMMAND_TABLE = {
   dismissDecline: [PARENTS, { purchaseId: '$purchaseId' }],
   dismissFailedLoad: [PARENTS, { transferId: '$transferId' }],
   disputePurchase: [PARENTS_AND_KID, { purchaseId: '$purchaseId' }],
+  exportFamilyData: [PARENTS, {}],
+  exportStatement: [PARENTS, { kidId, month: '2027-01' }],
   finishBankLink: [OWNER, { publicToken: 'expired-token' }],
   fixDecline: [PARENTS, { purchaseId: '$purchaseId' }],
   moveVault: [PARENTS_AND_KID, { kidId, direction: 'in', amountCents: 100, goalId: '$goalId' }],

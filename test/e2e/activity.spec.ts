@@ -12,6 +12,11 @@ async function setUpFamily() {
   return { parent, ava: kids[0] };
 }
 
+async function authorizePurchase({ familyId, kidId }, amountCents) {
+  const purchase = { familyId, kidId, amountCents, merchant: 'Corner Deli', mcc: '5812' };
+  return (await sandbox.post('/card/purchase', purchase)).purchaseId;
+}
+
 function getButton(page, name) {
   return page.getByRole('button', { name });
 }
@@ -24,19 +29,36 @@ async function downloadText(page, buttonName) {
 
 test('a pending purchase and its tip become one row', async ({ openApp }) => {
   const { ava } = await setUpFamily();
-  const { purchaseId } = await sandbox.post('/card/purchase', {
-    familyId: ava.familyId,
-    kidId: ava.kidId,
-    amountCents: 1000,
-    merchant: 'Corner Deli',
-    mcc: '5812',
-  });
+  const purchaseId = await authorizePurchase(ava, 1000);
   const page = await openApp(ava, { path: '/activity' });
   await expect(getButton(page, 'Corner Deli')).toHaveText(/Pending−\$10\.00/);
 
   await sandbox.post('/card/event', { purchaseId, event: 'clear', amountCents: 1200 });
 
   await expect(getButton(page, 'Corner Deli')).toHaveText([/Food−\$12\.00/]);
+});
+
+test('Home lists purchases when the newest entries are all adjustments', async ({ openApp }) => {
+  const { parent, ava } = await setUpFamily();
+  const purchaseIds = [];
+  for (let index = 0; index < 6; index++) purchaseIds.push(await authorizePurchase(ava, 100));
+  for (const purchaseId of purchaseIds) {
+    await sandbox.post('/card/event', { purchaseId, event: 'clear', amountCents: 120 });
+  }
+
+  const page = await openApp(parent);
+
+  await expect(getButton(page, /Corner Deli.*−\$1\.20/)).toHaveCount(4);
+});
+
+test('a purchase row opens the purchase', async ({ openApp }) => {
+  const { ava } = await setUpFamily();
+  const purchaseId = await authorizePurchase(ava, 1000);
+  const page = await openApp(ava, { path: '/activity' });
+
+  await getButton(page, 'Corner Deli').click();
+
+  await expect(page).toHaveURL((url) => url.pathname === `/purchases/${purchaseId}`);
 });
 
 test('a parent filters activity by kid and kind', async ({ openApp }) => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
-import { useActivity } from '../../hooks/activity/useActivity';
+import { useLatestActivity } from '../../hooks/activity/useLatestActivity';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import { ListRow } from '../ListRow';
@@ -9,10 +9,6 @@ import { QueryView } from '../QueryView';
 import { Section } from '../Section';
 import { EMPTY_ACTIVITY_MESSAGES } from './ActivityFeed';
 import { ActivityRow } from './ActivityRow';
-
-const ROW_COUNT = 4;
-// Exceeds ROW_COUNT because adjustment entries have no row of their own.
-const ENTRY_LIMIT = 12;
 
 interface LatestActivitySectionProps {
   /** Null shows the whole family. */
@@ -24,7 +20,7 @@ export function LatestActivitySection({
   kidId,
   filter = 'all',
 }: LatestActivitySectionProps): ReactElement {
-  const { query } = useActivity({ kidId, filter }, ENTRY_LIMIT);
+  const query = useLatestActivity({ kidId, filter });
   const today = useToday();
   const openTab = useOpenTab();
 
@@ -33,7 +29,7 @@ export function LatestActivitySection({
       <QueryView query={query} loadingRowCount={2}>
         {(items) => (
           <Panel>
-            {items.slice(0, ROW_COUNT).map((item) => (
+            {items.map((item) => (
               <ActivityRow
                 key={item.entry.id}
                 item={item}

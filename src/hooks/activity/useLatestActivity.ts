@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import type { ActivityScope } from '../../../domain/activity/queries';
+import { type QueryResult, replaceQueryData } from '../queryResult';
+import { type NamedActivityItem, useActivity } from './useActivity';
+
+const ITEM_COUNT = 4;
+const PAGE_SIZE = 6;
+
+export function useLatestActivity(scope: ActivityScope): QueryResult<NamedActivityItem[]> {
+  const { query, paging } = useActivity(scope, PAGE_SIZE);
+  const { hasNextPage, loadNextPage } = paging;
+  const itemCount = query.data?.length ?? 0;
+
+  // Adjustment entries have no item of their own, so a full page can give too few items.
+  const needsNextPage = hasNextPage && itemCount < ITEM_COUNT && query.error === null;
+  useEffect(() => {
+    if (needsNextPage) loadNextPage();
+  }, [needsNextPage, loadNextPage]);
+
+  const isAwaitingFirstItem = hasNextPage && itemCount === 0;
+  return replaceQueryData(
+    query,
+    isAwaitingFirstItem ? undefined : query.data?.slice(0, ITEM_COUNT),
+  );
+}

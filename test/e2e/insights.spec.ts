@@ -30,7 +30,7 @@ test('the period decides which spending is charted', async ({ openApp, stackCloc
 
   await page.getByRole('tab', { name: '90 days' }).click();
 
-  await expect(page.getByRole('listitem')).toHaveText(['Books$14', 'Food$8.50']);
+  await expect(page.getByRole('listitem')).toHaveText(['Books$14.00', 'Food$8.50']);
 });
 
 test('a kid with no history has no insights', async ({ openApp }) => {

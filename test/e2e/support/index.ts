@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
+export * from './chores';
 export * from './families';
 export { test } from './fixtures';
 export * from './pageChecks';

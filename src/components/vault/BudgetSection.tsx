@@ -6,7 +6,7 @@ import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { QueryFallback } from '../QueryView';
 import { Section } from '../Section';
-import { BudgetRow } from './BudgetRow';
+import { BudgetPanel } from './BudgetPanel';
 import { BudgetSheet } from './BudgetSheet';
 
 /** The signed-in kid's own budget, which only they can edit. */
@@ -16,24 +16,20 @@ export function BudgetSection({ kid }: { kid: Kid }): ReactElement {
   const budget = query.data;
   return (
     <Section title="Weekly budget">
-      {budget === undefined ? (
-        <QueryFallback query={query} loadingRowCount={1} />
-      ) : (
+      {budget === undefined && <QueryFallback query={query} loadingRowCount={1} />}
+      {budget === null && (
         <Panel>
-          {budget ? (
-            <BudgetRow kid={kid} budget={budget} onPress={() => setIsEditing(true)} />
-          ) : (
-            <ListRow
-              icon="pie-chart"
-              title="Make a budget"
-              subtitle="Plan what to spend each week"
-              onPress={() => setIsEditing(true)}
-            />
-          )}
-          {isEditing && (
-            <BudgetSheet kidId={kid.id} budget={budget} onClose={() => setIsEditing(false)} />
-          )}
+          <ListRow
+            icon="pie-chart"
+            title="Make a budget"
+            subtitle="Plan what to spend each week"
+            onPress={() => setIsEditing(true)}
+          />
         </Panel>
+      )}
+      {budget && <BudgetPanel budget={budget} onPress={() => setIsEditing(true)} />}
+      {isEditing && (
+        <BudgetSheet kidId={kid.id} budget={budget ?? null} onClose={() => setIsEditing(false)} />
       )}
     </Section>
   );

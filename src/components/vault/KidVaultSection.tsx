@@ -10,7 +10,7 @@ import { useDocument } from '../../hooks/useDocument';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { Section } from '../Section';
-import { BudgetRow } from './BudgetRow';
+import { BudgetPanel } from './BudgetPanel';
 import { GoalList } from './GoalList';
 import { GoalSheet } from './GoalSheet';
 import { VaultMoveButtons } from './VaultMoveButtons';
@@ -41,9 +41,7 @@ export function KidVaultSection({ kid }: { kid: Kid }): ReactElement {
       </Section>
       {budget && (
         <Section title={`${kid.firstName}'s own budget`}>
-          <Panel>
-            <BudgetRow kid={kid} budget={budget} />
-          </Panel>
+          <BudgetPanel budget={budget} />
         </Section>
       )}
       {isAddingGoal && <GoalSheet kidId={kid.id} onClose={() => setIsAddingGoal(false)} />}

@@ -3,5 +3,6 @@ export * from './chores';
 export * from './families';
 export { test } from './fixtures';
 export * from './pageChecks';
+export * from './purchases';
 export { sandbox, urls } from './testStack';
 export * from './wireClient';

@@ -49,12 +49,13 @@ async function* runAllJobs(world) {
   await world.drainOutbox();
 }
 
-/** Newest first. Ids are random, so they must not decide the order. */
+/** Newest first, without job pages. Ids are random, so they must not decide the order. */
 async function listRecentOutboxEntries(backend) {
   const getSortKey = ({ nextAttemptAt, taskName, payload }) =>
     `${nextAttemptAt} ${taskName} ${payload.type}`;
   const entries = await backend.listOutboxEntries();
   return entries
+    .filter(({ taskName }) => taskName !== processJobPageTask.name)
     .sort((first, second) => getSortKey(second).localeCompare(getSortKey(first)))
     .slice(0, TRIGGERED_ENTRY_COUNT);
 }

@@ -40,6 +40,7 @@ import { ledgerArea } from './ledger';
 import { purchasesArea } from './purchases';
 import { transferEventsArea } from './transferEvents';
 import { transfersArea } from './transfers';
+import { unfundedPaydaysArea } from './unfundedPaydays';
 import { vaultArea } from './vault';
 
 export const areas = [
@@ -57,6 +58,7 @@ export const areas = [
   purchasesArea,
   transferEventsArea,
   transfersArea,
+  unfundedPaydaysArea,
   vaultArea,
 ];
 

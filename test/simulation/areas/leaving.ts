@@ -107,19 +107,22 @@ function defineKidOperation(weight, planForKid) {
   };
 }
 
+/** A closed family's late credit is forwarded for as long as its bank reference is retained. */
+function forwardLateCredit(model, { previousFamilyCents }) {
+  const { closedAtMs, familyCents } = model;
+  const isRetained = closedAtMs !== null && model.clock.nowMs < closedAtMs + RETENTION_MS;
+  if (isRetained && familyCents > 0 && familyCents !== previousFamilyCents) {
+    addTransfer(model, {
+      account: model.bankAccounts.at(-1),
+      direction: 'out',
+      amountCents: familyCents,
+    });
+  }
+}
+
 export const leavingArea = {
-  /** A closed family's late credit is forwarded for as long as its bank reference is retained. */
-  onPurchaseEvent(model, { previousFamilyCents }) {
-    const { closedAtMs, familyCents } = model;
-    const isRetained = closedAtMs !== null && model.clock.nowMs < closedAtMs + RETENTION_MS;
-    if (isRetained && familyCents > 0 && familyCents !== previousFamilyCents) {
-      addTransfer(model, {
-        account: model.bankAccounts.at(-1),
-        direction: 'out',
-        amountCents: familyCents,
-      });
-    }
-  },
+  onPurchaseEvent: forwardLateCredit,
+  onLoadFailed: forwardLateCredit,
   operations: {
     returnKidFunds: defineKidOperation(1, planFundsReturn),
     removeKid: defineKidOperation(1, (world, kid) =>

@@ -1,3 +1,4 @@
+import { shiftDay } from '../../backend/support/referenceCalendar';
 import { listDifferences, sumBy } from '../harness/invariants';
 
 /** A source record, such as a chore or a transfer, has at most one entry of each of these kinds. */
@@ -79,11 +80,12 @@ export const ledgerArea = {
       { family, model },
       ledger,
     ) => {
+      // A midnight can pass between the last job run and this check.
+      const yesterday = shiftDay(model.today, -1);
       const { sequence, discrepancies } = await family.getDocument('ledgerCheckpoints', family.id);
       return [
         ...ledger.filter(
-          (entry) =>
-            entry.sequence > sequence && entry.amountCents !== 0 && entry.day < model.today,
+          (entry) => entry.sequence > sequence && entry.amountCents !== 0 && entry.day < yesterday,
         ),
         ...discrepancies.filter((discrepancy) => !discrepancy.startsWith('The family is closed')),
       ];

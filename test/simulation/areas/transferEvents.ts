@@ -11,12 +11,14 @@ function applySettlement(model, transfer) {
 }
 
 function applyFailure(model, transfer, { type, returnCode }) {
+  const previousFamilyCents = model.familyCents;
   const wasSettled = transfer.status === 'settled';
   if (transfer.direction === 'out') model.familyCents += transfer.amountCents;
   else if (wasSettled) model.familyCents -= transfer.amountCents;
   transfer.status = wasSettled ? 'returned' : type;
   transfer.needsAttention = transfer.direction === 'in';
   if (returnCode !== 'R01') transfer.account.needsRelink = true;
+  if (transfer.direction === 'in') model.runHooks('onLoadFailed', { previousFamilyCents });
 }
 
 export function createBankEventAction({ backend, model }, event) {

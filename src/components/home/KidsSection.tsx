@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents, formatCompactCents } from '../../../domain/money/cents';
+import { useCardLock } from '../../hooks/family/useCardLock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AppText } from '../AppText';
-import { CommandIconButton } from '../CommandButton';
+import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { MemberAvatar } from '../MemberAvatar';
 import { Panel } from '../Panel';
@@ -12,6 +13,7 @@ import { Section } from '../Section';
 
 function KidRow({ kid }: { kid: Kid }): ReactElement {
   const navigation = useAppNavigation();
+  const { toggleLock, isPending } = useCardLock(kid);
   const { firstName, cardLocked } = kid;
 
   return (
@@ -38,13 +40,13 @@ function KidRow({ kid }: { kid: Kid }): ReactElement {
       value={formatCents(kid.spendCents)}
       onPress={() => navigation.navigate('KidDetail', { kidId: kid.id })}
       trailing={
-        <CommandIconButton
-          command="setCardLock"
-          input={{ kidId: kid.id, locked: !cardLocked }}
+        <IconButton
           icon={cardLocked ? 'lock' : 'lock-open'}
           tone={cardLocked ? 'danger' : 'brand'}
           label={`${cardLocked ? 'Unlock' : 'Lock'} ${firstName}'s card`}
-          successMessage={`${firstName}'s card is ${cardLocked ? 'on again' : 'locked'}`}
+          requiresConnection
+          isPending={isPending}
+          onPress={toggleLock}
         />
       }
     />

@@ -19,7 +19,7 @@ interface PreviewSize {
 
 const DEFAULT_PREVIEW_SIZE: PreviewSize = { rowCount: 1, limit: 2 };
 // The higher limit lets "Approve all" include chores that have no row.
-const CHORE_PREVIEW_SIZE: PreviewSize = { rowCount: 2, limit: 6 };
+const CHORE_PREVIEW_SIZE: PreviewSize = { rowCount: 2, limit: 10 };
 const EXPANDED_LIMIT = 25;
 
 interface Preview<Document> {

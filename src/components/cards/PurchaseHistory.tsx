@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { describeEntry } from '../../../domain/activity/entryText';
 import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
 import type { Purchase } from '../../../domain/cards/purchase';
+import { buildPurchaseEntriesQuery } from '../../../domain/cards/queries';
 import type { LedgerEntry } from '../../../domain/ledger/entry';
-import { buildSourceEntriesQuery } from '../../../domain/ledger/sourceEntries';
 import { formatCents, formatSignedCents } from '../../../domain/money/cents';
 import { mapQuery } from '../../hooks/queryResult';
 import { useToday } from '../../hooks/useClock';
@@ -31,7 +31,7 @@ function PurchaseEntryRow({ entry }: { entry: LedgerEntry }): ReactElement {
 
 /** Every entry of the purchase that moved money, oldest first, with the spend balance after it. */
 export function PurchaseHistory({ purchase }: { purchase: Purchase }): ReactElement | null {
-  const query = mapQuery(useCollection(buildSourceEntriesQuery(purchase)), (entries) =>
+  const query = mapQuery(useCollection(buildPurchaseEntriesQuery(purchase)), (entries) =>
     entries.filter((entry) => entry.kind !== 'decline').reverse(),
   );
   if (query.data?.length === 0) return null;

@@ -22,6 +22,8 @@ export const familySchema = z.object({
   overdraftCause: z.enum(['returned_load', 'covered_purchase']).nullable(),
   /** The `sequence` of the latest ledger entry. */
   ledgerSequence: z.int(),
+  /** True from the first ledger entry after a reconciliation until the next one runs. */
+  isReconciliationPending: z.boolean().optional(),
   /** The amount of the latest manual load, which pre-fills the next one. */
   lastLoadCents: centsSchema.nullable(),
   /** The commands committed in `epochMinute`. Stored here because every commit writes the family. */

@@ -11,7 +11,6 @@ import { type Cents, formatCents } from '../../../domain/money/cents';
 import { notifyParentsUrgently, notifySubscribedParents } from '../alerts/notify';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { type EntryDetails, postEntry } from '../core/ledger';
-import { scheduleReconciliation } from '../reconciliation/schedule';
 import type { AuthorizationRequest } from '../providers/issuerEvents';
 
 /** Any event can be the first that we see of a purchase, so any event can create its record. */
@@ -125,7 +124,6 @@ export async function changePurchaseTotals(
 ): Promise<void> {
   const updatedPurchase = updatePurchase(transaction, purchase.id, changes);
   const differenceCents = getChargedCents(updatedPurchase) - getChargedCents(purchase);
-  if (differenceCents !== 0) scheduleReconciliation(transaction);
   if (differenceCents > 0) await debitPurchase(transaction, updatedPurchase, differenceCents);
   if (differenceCents < 0) {
     await postEntry(transaction, {

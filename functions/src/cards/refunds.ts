@@ -4,7 +4,6 @@ import { type Cents, formatCents } from '../../../domain/money/cents';
 import { notifyMember } from '../alerts/notify';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
-import { scheduleReconciliation } from '../reconciliation/schedule';
 import { getEntryFields, updatePurchase } from './purchaseLedger';
 
 /** Repays what the family covered first. A removed kid's whole refund goes to the family. */
@@ -23,7 +22,6 @@ export async function refundPurchase(
     coveredCents: purchase.coveredCents - repaidCents,
   });
   await postEntry(transaction, { ...getEntryFields(purchase), kind: 'refund', amountCents });
-  scheduleReconciliation(transaction);
   if (familyShareCents > 0) {
     await postEntry(transaction, {
       ...getEntryFields(purchase),

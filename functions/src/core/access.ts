@@ -50,15 +50,20 @@ function assertKidAccess({ session, command, targetKidId }: AccessRequest): void
 
 /** Checks that the device is still signed in, and that its member may run the command on the kid. */
 export async function assertAccess(reader: FamilyReader, request: AccessRequest): Promise<void> {
-  const { session, targetKidId } = request;
+  const { session } = request;
   const device = await reader.get(devicesCollection, session.deviceId);
   if (device?.memberId !== session.memberId) throw createSignedOutError();
 
   if (session.role === 'parent') await assertParentAccess(reader, request);
   else assertKidAccess(request);
+}
 
-  if (targetKidId) {
-    const kid = await reader.require(kidsCollection, targetKidId);
-    if (kid.status !== 'active') throw createNotFoundError();
-  }
+/** Separate from `assertAccess`, because a replay succeeds even after the kid's removal. */
+export async function assertTargetKidActive(
+  reader: FamilyReader,
+  { targetKidId }: AccessRequest,
+): Promise<void> {
+  if (!targetKidId) return;
+  const kid = await reader.require(kidsCollection, targetKidId);
+  if (kid.status !== 'active') throw createNotFoundError();
 }

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { sessionSchema } from '../../../domain/auth/session';
 import { commandContracts } from '../../../domain/commands';
-import { type AccessRequest, assertAccess, listAccessDocuments } from './access';
+import {
+  type AccessRequest,
+  assertAccess,
+  assertTargetKidActive,
+  listAccessDocuments,
+} from './access';
 import { assertCommandRate, consumeCommandRate } from './commandRateLimit';
 import { commitFamilyChange, type DocumentKey, readFamily } from './commit';
 import { createFieldError, createSignedOutError } from './errors';
@@ -71,8 +76,10 @@ function commitCommand(
     { familyId, refId, session, prefetch },
     async (transaction) => {
       await assertAccess(transaction, invocation);
-      const execute = async (): Promise<unknown> =>
-        command.execute?.(transaction, input, { session, prepared });
+      const execute = async (): Promise<unknown> => {
+        await assertTargetKidActive(transaction, invocation);
+        return command.execute?.(transaction, input, { session, prepared });
+      };
       if (command.isReadOnly) return execute();
       return runOnce(transaction, { recordId, inputHash }, () => {
         consumeCommandRate(transaction, session.memberId);
@@ -99,6 +106,7 @@ async function prepareAndCommitCommand(runtime: Runtime, invocation: Invocation)
     );
   }
 
+  await assertTargetKidActive(reader, invocation);
   assertCommandRate(reader, session.memberId);
   const prepared = await command.prepare({ runtime, session, refId, reader }, input);
   return commitCommand(runtime, invocation, prepared);

@@ -45,10 +45,17 @@ async function beginTransaction(
   return { transaction, lastUpdateTime: familySnapshot.updateTime };
 }
 
-async function runBalanceHooks(runtime: Runtime, transaction: FamilyTransaction): Promise<void> {
-  if (transaction.family.familyBalanceCents === transaction.initialFamily.familyBalanceCents)
-    return;
-  for (const feature of runtime.features) await feature.onFamilyBalanceChange?.(transaction);
+async function runCommitHooks(
+  { features }: Runtime,
+  transaction: FamilyTransaction,
+): Promise<void> {
+  const { familyBalanceCents, ledgerSequence } = transaction.initialFamily;
+  if (transaction.family.familyBalanceCents !== familyBalanceCents) {
+    for (const feature of features) await feature.onFamilyBalanceChange?.(transaction);
+  }
+  if (transaction.family.ledgerSequence !== ledgerSequence) {
+    for (const feature of features) feature.onLedgerChange?.(transaction);
+  }
 }
 
 /**
@@ -64,7 +71,7 @@ export async function commitFamilyChange<Result>(
   const committed = await retryOnConflict(async () => {
     const { transaction, lastUpdateTime } = await beginTransaction(runtime, options);
     const result = await change(transaction);
-    await runBalanceHooks(runtime, transaction);
+    await runCommitHooks(runtime, transaction);
 
     if (transaction.hasChanges()) {
       const { family } = transaction;

@@ -10,4 +10,6 @@ export interface Feature {
   jobs?: readonly Job[];
   /** Runs before the write of every commit that changes the family balance. */
   onFamilyBalanceChange?(transaction: FamilyTransaction): Promise<void>;
+  /** Runs last before the write of every commit that posts a ledger entry. */
+  onLedgerChange?(transaction: FamilyTransaction): void;
 }

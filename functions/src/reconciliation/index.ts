@@ -5,5 +5,5 @@ import { scheduleReconciliation } from './schedule';
 export const reconciliationFeature: Feature = {
   jobs: [reconcileLedgerJob],
   tasks: [reportDiscrepanciesTask],
-  onFamilyBalanceChange: async (transaction) => scheduleReconciliation(transaction),
+  onLedgerChange: scheduleReconciliation,
 };

@@ -26,14 +26,13 @@ export const reconcileLedgerJob = defineJob({
     const { family, familyId } = transaction;
     const lastCheckpoint =
       (await transaction.get(checkpointsCollection, familyId)) ?? createEmptyCheckpoint(familyId);
-    const [entries, kids, requests] = await Promise.all([
+    const [entries, kids] = await Promise.all([
       transaction.query({
         collection: ledgerCollection,
         where: [['sequence', '>=', lastCheckpoint.sequence + 1]],
         orderBy: ['sequence', 'asc'],
       }),
       transaction.query({ collection: kidsCollection }),
-      transaction.query({ collection: reconciliationRequestsCollection }),
     ]);
 
     const checkpoint = replayEntries(lastCheckpoint, entries);
@@ -41,6 +40,7 @@ export const reconcileLedgerJob = defineJob({
     if (discrepancies.length > 0)
       transaction.enqueue(reportDiscrepanciesTask, { familyId, discrepancies });
     transaction.set(checkpointsCollection, { ...checkpoint, discrepancies });
-    for (const { id } of requests) transaction.delete(reconciliationRequestsCollection, id);
+    transaction.delete(reconciliationRequestsCollection, familyId);
+    transaction.updateFamily({ isReconciliationPending: false });
   },
 });

@@ -4,19 +4,18 @@ import { instantSchema } from '../../../domain/calendar/timeZones';
 import { defineCollection } from '../../../domain/data/collection';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 
-/** Server-only. The id is the day of the change, so a later change cannot postpone a due request. */
+/** Server-only. The document id is the family's id. */
 export const reconciliationRequestsCollection = defineCollection(
   'reconciliationRequests',
   z.object({ id: z.string(), dueAt: instantSchema }),
 );
 
-/**
- * Requests a reconciliation at the family's next midnight, without a read. A change to the family
- * balance does this by itself; call it when a commit may change only a kid's balances.
- */
+/** Requests a reconciliation at the family's next midnight, unless one is already pending. */
 export function scheduleReconciliation(transaction: FamilyTransaction): void {
+  if (transaction.family.isReconciliationPending) return;
+  transaction.updateFamily({ isReconciliationPending: true });
   transaction.set(reconciliationRequestsCollection, {
-    id: transaction.today,
+    id: transaction.familyId,
     dueAt: transaction.getStartOfDay(addDays(transaction.today, 1)),
   });
 }

@@ -1,7 +1,6 @@
 import { type Cents, formatCents, splitEarnings } from '../../../domain/money/cents';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
-import { scheduleReconciliation } from '../reconciliation/schedule';
 
 interface Earnings {
   kind: 'chore' | 'allowance';
@@ -18,7 +17,6 @@ export async function payEarnings(
   { vaultPercent, ...entry }: Earnings,
 ): Promise<void> {
   await postEntry(transaction, entry);
-  scheduleReconciliation(transaction);
   const { vaultCents } = splitEarnings(entry.amountCents, vaultPercent);
   if (vaultCents > 0) {
     await postEntry(transaction, {

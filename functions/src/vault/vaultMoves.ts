@@ -6,7 +6,6 @@ import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
-import { scheduleReconciliation } from '../reconciliation/schedule';
 import { changeGoalSavings, listGoalDocuments, loadUnassignedCents, requireKidGoal } from './goals';
 
 function assertGoalHolds(goal: Goal, amountCents: Cents): void {
@@ -35,7 +34,6 @@ export const moveVault = defineCommand('moveVault', {
       sourceId: goal?.id,
       description: goal?.name,
     });
-    scheduleReconciliation(transaction);
 
     if (goal) {
       if (direction === 'out') assertGoalHolds(goal, amountCents);

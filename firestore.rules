@@ -4,11 +4,18 @@ rules_version = '2';
 service cloud.firestore {
   match /databases/{database}/documents {
     match /families/{familyId} {
+      function getDevicePath() {
+        return /databases/$(database)/documents/families/$(familyId)/devices/$(request.auth.token.deviceId);
+      }
       // An ID token outlives revocation, so its device document must still exist.
-      function isMember() {
+      function isSignedIn() {
         return request.auth != null
           && request.auth.token.get('familyId', null) == familyId
-          && exists(/databases/$(database)/documents/families/$(familyId)/devices/$(request.auth.token.deviceId));
+          && exists(getDevicePath());
+      }
+      // A second parent is signed in during onboarding, but is a member only once verified.
+      function isMember() {
+        return isSignedIn() && get(getDevicePath()).data.hasFamilyAccess;
       }
       function isParent() {
         return isMember() && request.auth.token.role == 'parent';
@@ -35,8 +42,14 @@ service cloud.firestore {
 
       allow get: if isParent();
 
+      match /parents/{parentId} {
+        allow read: if isParent();
+        allow get: if isSignedIn() && request.auth.uid == parentId;
+      }
+
       // Read by parents only.
-      match /parents/{parentId} { allow read: if isParent(); }
+      match /invitations/{invitationId} { allow read: if isParent(); }
+      match /sharedDevices/{sharedDeviceId} { allow read: if isParent(); }
       match /bankAccounts/{bankAccountId} { allow read: if isParent(); }
       match /transfers/{transferId} { allow read: if isParent(); }
 

@@ -11,8 +11,10 @@ export const refTypeSchema = z.enum([
   'goal',
   'kid',
   'ledger',
+  'member',
   'payday',
   'purchase',
+  'sharedDevice',
   'transfer',
 ]);
 export type RefType = z.infer<typeof refTypeSchema>;

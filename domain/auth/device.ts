@@ -9,6 +9,10 @@ const deviceSchema = z.object({
   memberId: z.string(),
   role: roleSchema,
   name: z.string(),
+  /** False for an unverified second parent. Stored here because the rules already read this document. */
+  hasFamilyAccess: z.boolean(),
+  /** Set for a session on a shared device, which lasts only until that device locks. */
+  sharedDeviceId: z.string().optional(),
   createdAt: instantSchema,
 });
 export type Device = z.infer<typeof deviceSchema>;

@@ -6,6 +6,7 @@ import { bankCommands } from '../bank/commands';
 import { cardCommands } from '../cards/commands';
 import { choreCommands } from '../chores/commands';
 import { familyCommands } from '../family/commands';
+import { householdCommands } from '../household/commands';
 import { reportCommands } from '../statements/commands';
 import { vaultCommands } from '../vault/commands';
 
@@ -19,6 +20,7 @@ export const commandContracts = {
   ...cardCommands,
   ...choreCommands,
   ...familyCommands,
+  ...householdCommands,
   ...reportCommands,
   ...vaultCommands,
 };

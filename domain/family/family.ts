@@ -15,6 +15,8 @@ export const familySchema = z.object({
   ownerParentId: z.string(),
   /** The parents who receive alerts and whose PIN a kid's device accepts. Empty once closed. */
   parentIds: z.array(z.string()),
+  /** The first name of each of `parentIds`, so that Activity names them without another read. */
+  parentNamesById: z.record(z.string(), z.string()),
   timeZone: z.string(),
   kidCount: z.int(),
   familyBalanceCents: centsSchema,

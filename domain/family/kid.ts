@@ -30,6 +30,8 @@ const kidSchema = z.object({
   shippingAddress: addressSchema.nullable(),
   /** A copy of the family's time zone, since a kid cannot read the family document. */
   timeZone: z.string(),
+  /** A copy of the family's `parentNamesById`, for the same reason. Empty once the kid is removed. */
+  parentNamesById: z.record(z.string(), z.string()),
   spendCents: centsSchema,
   vaultCents: centsSchema,
   /** Running totals of recent card spending, holds included, keyed by day. */

@@ -10,6 +10,8 @@ const parentSchema = z.object({
   id: z.string(),
   authUserId: z.string(),
   familyId: z.string(),
+  /** False for the second parent, who cannot read `ownerParentId` until verified. */
+  isOwner: z.boolean(),
   email: z.string(),
   /** A confirmed mobile number in E.164. */
   phone: z.string().nullable(),
@@ -24,3 +26,12 @@ export type Parent = z.infer<typeof parentSchema>;
 export const parentsCollection = defineCollection('parents', parentSchema);
 
 export const IDENTITY_REJECTED_MESSAGE = 'We could not verify you; contact support';
+
+/** The owner has access from sign-up, when the family is still empty. */
+export function hasFamilyAccess({ isOwner, kycStatus }: Parent): boolean {
+  return isOwner || kycStatus === 'verified';
+}
+
+export function getFirstName({ legalName }: Parent): string {
+  return legalName?.split(' ')[0] ?? 'Parent';
+}

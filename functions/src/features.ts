@@ -7,6 +7,7 @@ import { choresFeature } from './chores';
 import type { Feature } from './core/feature';
 import { processJobPageTask } from './core/jobs';
 import { familyFeature } from './family';
+import { householdFeature } from './household';
 import { leavingFeature } from './leaving';
 import { reconciliationFeature } from './reconciliation';
 import { reportsFeature } from './reports';
@@ -21,6 +22,7 @@ export const features: readonly Feature[] = [
   cardsFeature,
   choresFeature,
   familyFeature,
+  householdFeature,
   leavingFeature,
   reconciliationFeature,
   reportsFeature,

@@ -81,6 +81,7 @@ export const ACCESS_TABLE = {
   families: { isTopLevel: true, id: FAMILY_ID, get: PARENTS, getMissing: PARENTS },
   goals: KID_RECORD,
   idempotencyRecords: SERVER_ONLY,
+  invitations: PARENT_RECORD,
   kids: KEYED_BY_KID,
   ledger: KID_RECORD,
   ledgerCheckpoints: SERVER_ONLY,
@@ -115,6 +116,7 @@ export const ACCESS_TABLE = {
   rateLimits: TOP_LEVEL_SERVER_ONLY,
   reconciliationRequests: SERVER_ONLY,
   rollups: KID_RECORD,
+  sharedDevices: PARENT_RECORD,
   transfers: PARENT_RECORD,
   verificationCodes: TOP_LEVEL_SERVER_ONLY,
 };

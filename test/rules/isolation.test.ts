@@ -31,11 +31,31 @@ test.each([
   expect(await isAllowed(clients.parent.doc(documentPath).set({ plan: 'premium' }))).toBe(false);
 });
 
+describe('an unverified second parent', () => {
+  const parentPath = `${FAMILY_PATH}/parents/unverifiedCoParent`;
+
+  beforeEach(() => adminFirestore.doc(parentPath).set({ isOwner: false, kycStatus: 'pending' }));
+
+  test('can get their own parent document', async () => {
+    expect(await isAllowed(clients.unverifiedCoParent.doc(parentPath).get())).toBe(true);
+  });
+
+  test.each([
+    [parentPath, { kycStatus: 'verified' }],
+    [parentPath, { isOwner: true }],
+    [getDevicePath(CALLERS.unverifiedCoParent), { hasFamilyAccess: true }],
+  ])('cannot update %s with %j', async (documentPath, changes) => {
+    const request = clients.unverifiedCoParent.doc(documentPath).update(changes);
+
+    expect(await isAllowed(request)).toBe(false);
+  });
+});
+
 describe('unlinking a device', () => {
   const devicePath = getDevicePath(CALLERS.kid);
   const kidPath = `${FAMILY_PATH}/kids/kid`;
 
-  afterEach(() => adminFirestore.doc(devicePath).set({ memberId: 'kid' }));
+  afterEach(() => adminFirestore.doc(devicePath).set({ memberId: 'kid', hasFamilyAccess: true }));
 
   test('denies the next read with the same token', async () => {
     await clients.kid.doc(kidPath).get();

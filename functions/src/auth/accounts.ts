@@ -1,3 +1,4 @@
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { DEFAULT_TIME_ZONE, type Instant } from '../../../domain/calendar/timeZones';
 import {
@@ -17,6 +18,10 @@ type Account = z.infer<typeof accountSchema>;
 
 export const accountsCollection = defineCollection('accounts', accountSchema);
 
+export function getAccountReference(firestore: Firestore, email: string): DocumentReference {
+  return firestore.collection(accountsCollection.name).doc(deriveId(email));
+}
+
 function buildFamily({ familyId, parentId }: Account, now: Instant): Family {
   return {
     id: familyId,
@@ -26,6 +31,7 @@ function buildFamily({ familyId, parentId }: Account, now: Instant): Family {
     name: 'Your family',
     ownerParentId: parentId,
     parentIds: [parentId],
+    parentNamesById: {},
     timeZone: DEFAULT_TIME_ZONE,
     kidCount: 0,
     familyBalanceCents: 0,
@@ -36,12 +42,10 @@ function buildFamily({ familyId, parentId }: Account, now: Instant): Family {
   };
 }
 
-function buildParent({ familyId, parentId }: Account, email: string): Parent {
+export function buildParent(fields: Pick<Parent, 'id' | 'familyId' | 'email' | 'isOwner'>): Parent {
   return {
-    id: parentId,
-    authUserId: parentId,
-    familyId,
-    email,
+    ...fields,
+    authUserId: fields.id,
     phone: null,
     legalName: null,
     dob: null,
@@ -57,19 +61,25 @@ export function findOrCreateAccount(
   email: string,
 ): Promise<{ account: Account; isNew: boolean }> {
   const { firestore } = runtime;
-  const accountReference = firestore.collection(accountsCollection.name).doc(deriveId(email));
+  const accountReference = getAccountReference(firestore, email);
 
   return retryOnConflict(async () => {
     const snapshot = await accountReference.get();
     if (snapshot.exists) return { account: accountSchema.parse(snapshot.data()), isNew: false };
 
     const account = { id: accountReference.id, familyId: generateId(), parentId: generateId() };
+    const owner = buildParent({
+      id: account.parentId,
+      familyId: account.familyId,
+      email,
+      isOwner: true,
+    });
     const parentsPath = getCollectionPath(account.familyId, parentsCollection);
     const batch = firestore
       .batch()
       .create(accountReference, account)
       .create(firestore.doc(getFamilyPath(account.familyId)), buildFamily(account, getNow(runtime)))
-      .create(firestore.collection(parentsPath).doc(account.parentId), buildParent(account, email));
+      .create(firestore.collection(parentsPath).doc(owner.id), owner);
     await awaitConditionalWrite(batch.commit());
     return { account, isNew: true };
   });

@@ -8,7 +8,10 @@ import type { Runtime } from '../core/runtime';
 
 const MAX_DEVICES_PER_MEMBER = 20;
 
-function listMemberDevices(transaction: FamilyTransaction, memberId: string): Promise<Device[]> {
+export function listMemberDevices(
+  transaction: FamilyTransaction,
+  memberId: string,
+): Promise<Device[]> {
   return transaction.query({
     collection: devicesCollection,
     where: [['memberId', '==', memberId]],
@@ -19,7 +22,7 @@ function listMemberDevices(transaction: FamilyTransaction, memberId: string): Pr
 /** Past `MAX_DEVICES_PER_MEMBER` the oldest is signed out, so a lost phone never blocks a new one. */
 export async function registerDevice(
   transaction: FamilyTransaction,
-  fields: Pick<Device, 'memberId' | 'role' | 'name'>,
+  fields: Pick<Device, 'memberId' | 'role' | 'name' | 'sharedDeviceId'>,
 ): Promise<Device> {
   const existingDevices = await listMemberDevices(transaction, fields.memberId);
   for (const { id } of existingDevices.slice(MAX_DEVICES_PER_MEMBER - 1)) {
@@ -28,6 +31,8 @@ export async function registerDevice(
   return transaction.set(devicesCollection, {
     ...fields,
     id: generateId(),
+    hasFamilyAccess:
+      fields.role === 'kid' || transaction.family.parentIds.includes(fields.memberId),
     createdAt: transaction.now,
   });
 }
@@ -57,7 +62,8 @@ async function deleteDevice(transaction: FamilyTransaction, deviceId: string): P
 
   await transaction.require(kidsCollection, memberId);
   const remainingDevices = await listMemberDevices(transaction, memberId);
-  transaction.update(kidsCollection, memberId, { deviceLinked: remainingDevices.length > 0 });
+  const deviceLinked = remainingDevices.some((device) => !device.sharedDeviceId);
+  transaction.update(kidsCollection, memberId, { deviceLinked });
 }
 
 export const unlinkDevice = defineCommand('unlinkDevice', {

@@ -1,4 +1,5 @@
 import type { CommandResult, ParsedCommandInput } from '../../../domain/commands';
+import { parentsCollection } from '../../../domain/family/parent';
 import { notifyParentsUrgently } from '../alerts/notify';
 import { commitFamilyChange } from '../core/commit';
 import { createStateError } from '../core/errors';
@@ -49,9 +50,10 @@ export async function verifyEmailCode(
 
   const device = await commitFamilyChange(
     runtime,
-    { familyId, refId: 'signIn' },
+    { familyId, refId: 'signIn', prefetch: [[parentsCollection, parentId]] },
     async (transaction) => {
-      if (transaction.family.status === 'closed') {
+      const parent = await transaction.get(parentsCollection, parentId);
+      if (!parent || transaction.family.status === 'closed') {
         throw createStateError(
           'Your old account is still being erased. Try again in a few minutes',
         );

@@ -20,7 +20,8 @@ const COUNTER_RETENTION_HOURS = 90 * 24;
 /** A kid's tries at a parent's PIN have their own counter, so they cannot lock the parent out. */
 export interface PinCounterKey {
   memberId: string;
-  target: 'own' | 'parent';
+  /** Each shared device also counts the tries at each member's PIN apart. */
+  target: 'own' | 'parent' | `sharedDevice_${string}`;
 }
 
 const pinCounterSchema = z.object({

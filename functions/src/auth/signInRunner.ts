@@ -2,11 +2,18 @@ import { z } from 'zod';
 import { signInCommands } from '../../../domain/auth/commands';
 import { parseInput } from '../core/parseInput';
 import type { Runtime } from '../core/runtime';
+import { lockSharedDevice, unlockSharedDevice } from '../household/sharedDeviceSignIn';
 import { requestEmailCode, verifyEmailCode } from './emailSignIn';
 import { pairKid } from './pairKid';
 
 const envelopeSchema = z.object({
-  command: z.enum(['requestEmailCode', 'verifyEmailCode', 'pairKid']),
+  command: z.enum([
+    'requestEmailCode',
+    'verifyEmailCode',
+    'pairKid',
+    'lockSharedDevice',
+    'unlockSharedDevice',
+  ]),
 });
 
 /** Sign-in commands keep no refId record, because their inputs and results are secrets. */
@@ -30,5 +37,9 @@ export async function runSignInCommand(
       );
     case 'pairKid':
       return pairKid(runtime, parseInput(signInCommands[command].input, data), callerAddress);
+    case 'lockSharedDevice':
+      return lockSharedDevice(runtime, parseInput(signInCommands[command].input, data));
+    case 'unlockSharedDevice':
+      return unlockSharedDevice(runtime, parseInput(signInCommands[command].input, data));
   }
 }

@@ -7,6 +7,8 @@ import { memberSecretsCollection } from './memberSecrets';
 import { createLockoutError, recordPinAttempt, resetPinCounter } from './pinAttempts';
 import { matchesPinHash } from './pinHash';
 
+export const WRONG_PIN_MESSAGE = "That PIN isn't right. Try again";
+
 async function matchesAnyMemberPin(
   { runtime, reader }: CommandContext,
   memberIds: readonly string[],
@@ -32,7 +34,7 @@ export async function verifyOwnPin(
     return resetPinCounter(runtime, counterKey);
   }
   if (lockedUntil) throw createLockoutError(lockedUntil, reader.now);
-  throw createFieldError(field, "That PIN isn't right. Try again");
+  throw createFieldError(field, WRONG_PIN_MESSAGE);
 }
 
 function reportParentPinMiss(

@@ -17,10 +17,13 @@ export interface TransactionOrigin {
   session?: Session;
 }
 
+type ExternalWrite = (batch: WriteBatch, firestore: Firestore) => void;
+
 /** One attempt at an atomic change to a family. It has no access to providers, by design. */
 export class FamilyTransaction extends UnitOfWork {
   readonly outboxEntries: OutboxEntry[] = [];
   private readonly rollupBuffer = new RollupBuffer();
+  private readonly externalWrites: ExternalWrite[] = [];
   private stagedFamily: Family;
 
   constructor(
@@ -73,9 +76,17 @@ export class FamilyTransaction extends UnitOfWork {
     this.outboxEntries.push(createOutboxEntry(task, payload, this.now));
   }
 
+  /** Adds a write outside this family to the batch. Only its own precondition guards that document. */
+  stageExternalWrite(write: ExternalWrite): void {
+    this.externalWrites.push(write);
+  }
+
   override hasChanges(): boolean {
     return (
-      super.hasChanges() || this.family !== this.initialFamily || this.outboxEntries.length > 0
+      super.hasChanges() ||
+      this.family !== this.initialFamily ||
+      this.outboxEntries.length > 0 ||
+      this.externalWrites.length > 0
     );
   }
 
@@ -86,6 +97,7 @@ export class FamilyTransaction extends UnitOfWork {
         merge: true,
       });
     }
+    for (const write of this.externalWrites) write(batch, this.firestore);
     for (const entry of this.outboxEntries) {
       batch.create(this.firestore.collection(outboxCollection.name).doc(entry.id), entry);
     }

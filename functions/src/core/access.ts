@@ -2,7 +2,7 @@ import { devicesCollection } from '../../../domain/auth/device';
 import type { Session } from '../../../domain/auth/session';
 import { kidsCollection } from '../../../domain/family/kid';
 import { parentsCollection } from '../../../domain/family/parent';
-import type { FamilyCommand } from './command';
+import type { CommandRole, FamilyCommand } from './command';
 import type { DocumentKey, FamilyReader } from './commit';
 import {
   CommandError,
@@ -26,13 +26,18 @@ export function listAccessDocuments({ session, targetKidId }: AccessRequest): Do
   return keys;
 }
 
+function describeAllowedMember(roles: readonly CommandRole[]): string {
+  if (roles.includes('owner')) return 'the account owner';
+  return roles.includes('coParent') ? 'a second parent' : 'a kid';
+}
+
 async function assertParentAccess(
   reader: FamilyReader,
   { session, command }: AccessRequest,
 ): Promise<void> {
-  const isOwner = reader.family.ownerParentId === session.memberId;
-  if (!command.roles.some((role) => role === 'parent' || (role === 'owner' && isOwner))) {
-    const allowedMember = command.roles.includes('owner') ? 'the account owner' : 'a kid';
+  const callerRole = reader.family.ownerParentId === session.memberId ? 'owner' : 'coParent';
+  if (!command.roles.some((role) => role === 'parent' || role === callerRole)) {
+    const allowedMember = describeAllowedMember(command.roles);
     throw new CommandError('permission-denied', `Only ${allowedMember} can do that`);
   }
   const parent = await reader.require(parentsCollection, session.memberId);
@@ -53,6 +58,7 @@ export async function assertAccess(reader: FamilyReader, request: AccessRequest)
   const { session } = request;
   const device = await reader.get(devicesCollection, session.deviceId);
   if (device?.memberId !== session.memberId) throw createSignedOutError();
+  if (reader.family.status === 'closed') throw createSignedOutError();
 
   if (session.role === 'parent') await assertParentAccess(reader, request);
   else assertKidAccess(request);

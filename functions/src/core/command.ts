@@ -9,8 +9,8 @@ import type { DocumentKey, FamilyReader } from './commit';
 import type { FamilyTransaction } from './FamilyTransaction';
 import type { Runtime } from './runtime';
 
-/** `parent` admits every parent, `owner` only the one who owns the account. */
-export type CommandRole = 'owner' | 'parent' | 'kid';
+/** `parent` admits every parent, `owner` only the one who owns the account, `coParent` only the other. */
+export type CommandRole = 'owner' | 'coParent' | 'parent' | 'kid';
 
 /** What the phases outside the commit receive. */
 export interface CommandContext {

@@ -14,6 +14,7 @@ import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { computeKeyedHash } from '../core/hashing';
 import { requireProvider } from '../core/runtime';
 import type { IssuerEventOf } from '../providers/issuerEvents';
+import { syncParentAccess } from './parentAccess';
 
 async function assertIdentityNotSubmitted(reader: FamilyReader, parentId: string): Promise<void> {
   const { kycStatus } = await reader.require(parentsCollection, parentId);
@@ -43,7 +44,7 @@ export const submitIdentity = defineCommand('submitIdentity', {
   },
   async execute(transaction, { legalName, dob, address, timeZone }, { session, prepared }) {
     await assertIdentityNotSubmitted(transaction, session.memberId);
-    transaction.update(parentsCollection, session.memberId, {
+    const { isOwner } = transaction.update(parentsCollection, session.memberId, {
       legalName,
       dob,
       address,
@@ -51,7 +52,8 @@ export const submitIdentity = defineCommand('submitIdentity', {
       issuerCardholderRef: prepared.submission.cardholderRef,
     });
     storePinHash(transaction, session.memberId, prepared.pinHash);
-    transaction.updateFamily({ name: suggestFamilyName(legalName), timeZone });
+    if (isOwner) transaction.updateFamily({ name: suggestFamilyName(legalName), timeZone });
+    await syncParentAccess(transaction);
   },
 });
 
@@ -59,7 +61,9 @@ export async function applyIdentityReview(
   transaction: FamilyTransaction,
   { parentId, cardholderRef, result }: IssuerEventOf<'identity_reviewed'>,
 ): Promise<void> {
-  const parent = await transaction.require(parentsCollection, parentId);
+  const parent = await transaction.get(parentsCollection, parentId);
+  // The parent left, was removed or closed the family during the review.
+  if (!parent || transaction.family.status === 'closed') return;
   if (parent.kycStatus === null) {
     // The event overtook the commit of `submitIdentity`. Failing makes the issuer redeliver it.
     throw new CommandError(
@@ -69,5 +73,6 @@ export async function applyIdentityReview(
   }
   if (parent.issuerCardholderRef === cardholderRef) {
     transaction.update(parentsCollection, parentId, { kycStatus: result });
+    await syncParentAccess(transaction);
   }
 }

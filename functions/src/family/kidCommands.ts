@@ -49,6 +49,7 @@ export const addKid = defineCommandWithResponder('addKid', {
       avatarColor: input.avatarColor,
       shippingAddress: input.address,
       timeZone: family.timeZone,
+      parentNamesById: family.parentNamesById,
       spendCents: 0,
       vaultCents: 0,
       spentCentsByDay: {},

@@ -15,8 +15,9 @@ import { bankTokensCollection } from '../bank/bankTokens';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
+import { removeFromSharedDevices } from '../household/sharedDevices';
 import { closuresCollection } from './closures';
-import { eraseFamilyTask } from './eraseFamily';
+import { CLOSED_FAMILY_FIELDS, eraseFamilyTask } from './eraseFamily';
 import { deactivateKid } from './kidRemoval';
 
 const BLOCKER_MESSAGES: Record<ClosingBlocker, string> = {
@@ -73,8 +74,11 @@ export const closeFamily = defineCommand('closeFamily', {
       if (kid.status === 'active') await deactivateKid(transaction, kid.id);
       transaction.update(kidsCollection, kid.id, ANONYMIZED_KID_FIELDS);
     }
-    for (const parent of parents) await deleteMemberDevices(transaction, parent.id);
-    transaction.updateFamily({ status: 'closed', name: 'Closed family', parentIds: [] });
+    for (const parent of parents) {
+      await deleteMemberDevices(transaction, parent.id);
+      await removeFromSharedDevices(transaction, parent.id);
+    }
+    transaction.updateFamily(CLOSED_FAMILY_FIELDS);
 
     const memberIds = [...parents, ...kids].map((member) => member.id);
     transaction.enqueue(eraseFamilyTask, { familyId: transaction.familyId, memberIds });

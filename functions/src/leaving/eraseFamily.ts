@@ -4,6 +4,7 @@ import { transfersCollection } from '../../../domain/bank/transfer';
 import { cardsCollection } from '../../../domain/cards/card';
 import { purchasesCollection } from '../../../domain/cards/purchase';
 import { getCollectionPath, getFamilyPath } from '../../../domain/data/collection';
+import type { Family } from '../../../domain/family/family';
 import { kidsCollection } from '../../../domain/family/kid';
 import { ledgerCollection } from '../../../domain/ledger/entry';
 import { accountsCollection } from '../auth/accounts';
@@ -14,6 +15,13 @@ import { paginateQuery } from '../core/pagination';
 import { checkpointsCollection } from '../reconciliation/checkpoints';
 import { reconciliationRequestsCollection } from '../reconciliation/schedule';
 import { closuresCollection } from './closures';
+
+export const CLOSED_FAMILY_FIELDS: Partial<Family> = {
+  status: 'closed',
+  name: 'Closed family',
+  parentIds: [],
+  parentNamesById: {},
+};
 
 // An allowlist, so that a collection added later is erased by default. Late events need these.
 const RETAINED_COLLECTION_NAMES = [
@@ -59,4 +67,11 @@ export const eraseFamilyTask = defineTask({
     await eraseLedgerDescriptions(firestore, familyId);
     await auth.deleteUsers(memberIds);
   },
+});
+
+/** Not inline, so that `acceptInvitation` returns the new token before the old device is unlinked. */
+export const eraseUnusedFamilyTask = defineTask({
+  ...eraseFamilyTask,
+  name: 'eraseUnusedFamily',
+  isInline: false,
 });

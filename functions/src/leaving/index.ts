@@ -1,11 +1,13 @@
 import type { Feature } from '../core/feature';
 import { closeFamily } from './closeFamily';
-import { eraseFamilyTask } from './eraseFamily';
+import { eraseFamilyTask, eraseUnusedFamilyTask } from './eraseFamily';
+import { eraseParentTask } from './eraseParent';
 import { removeKid, returnKidFunds } from './kidRemoval';
 import { mailClosedFamilyTask, settleClosedFamilyBalance } from './lateMoney';
+import { leaveFamily, removeParent } from './parentRemoval';
 
 export const leavingFeature: Feature = {
-  commands: [returnKidFunds, removeKid, closeFamily],
-  tasks: [eraseFamilyTask, mailClosedFamilyTask],
+  commands: [returnKidFunds, removeKid, removeParent, leaveFamily, closeFamily],
+  tasks: [eraseFamilyTask, eraseUnusedFamilyTask, eraseParentTask, mailClosedFamilyTask],
   onFamilyBalanceChange: settleClosedFamilyBalance,
 };

@@ -12,6 +12,7 @@ import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
+import { removeFromSharedDevices } from '../household/sharedDevices';
 import { deleteKidGoalsAndBudget } from '../vault/goals';
 import { emptyVault } from '../vault/vaultMoves';
 
@@ -29,10 +30,12 @@ export async function deactivateKid(transaction: FamilyTransaction, kidId: strin
   await endKidAllowance(transaction, kidId);
   await deleteKidGoalsAndBudget(transaction, kidId);
   await deleteMemberDevices(transaction, kidId);
+  await removeFromSharedDevices(transaction, kidId);
   transaction.delete(memberSecretsCollection, kidId);
   transaction.update(kidsCollection, kidId, {
     status: 'removed',
     shippingAddress: null,
+    parentNamesById: {},
     deviceLinked: false,
     pairingExpiresAt: null,
   });

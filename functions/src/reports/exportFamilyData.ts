@@ -14,6 +14,8 @@ import { choreSeriesCollection } from '../../../domain/chores/series';
 import type { Collection, StoredDocument } from '../../../domain/data/collection';
 import { kidsCollection } from '../../../domain/family/kid';
 import { parentsCollection } from '../../../domain/family/parent';
+import { invitationsCollection } from '../../../domain/household/invitation';
+import { sharedDevicesCollection } from '../../../domain/household/sharedDevice';
 import { ledgerCollection } from '../../../domain/ledger/entry';
 import { budgetsCollection } from '../../../domain/vault/budget';
 import { goalsCollection } from '../../../domain/vault/goal';
@@ -24,7 +26,9 @@ import { consumeRateLimit, type RateLimit } from '../core/rateLimit';
 const EXPORTED_COLLECTIONS: readonly Collection<StoredDocument>[] = [
   parentsCollection,
   kidsCollection,
+  invitationsCollection,
   devicesCollection,
+  sharedDevicesCollection,
   bankAccountsCollection,
   transfersCollection,
   cardsCollection,

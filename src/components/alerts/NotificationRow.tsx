@@ -15,8 +15,10 @@ const ICONS_BY_REF_TYPE: Record<RefType, IconName> = {
   goal: 'flag',
   kid: 'person',
   ledger: 'swap-horiz',
+  member: 'group',
   payday: 'event-repeat',
   purchase: 'shopping-bag',
+  sharedDevice: 'tablet',
   transfer: 'account-balance',
 };
 

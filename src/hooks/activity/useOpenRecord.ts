@@ -15,8 +15,10 @@ export function useOpenRecord(): (reference: RecordReference) => void {
     goal: (goalId) => navigation.navigate('GoalDetail', { goalId }),
     kid: (kidId) => navigation.navigate('KidDetail', { kidId }),
     ledger: (entryId) => navigation.navigate('EntryDetail', { entryId }),
+    member: () => openTab('Settings'),
     payday: (paydayId) => navigation.navigate('PaydayDetail', { paydayId }),
     purchase: (purchaseId) => navigation.navigate('PurchaseDetail', { purchaseId }),
+    sharedDevice: () => navigation.navigate('Devices'),
     transfer: (transferId) => navigation.navigate('TransferDetail', { transferId }),
   };
   return ({ refType, refId }) => openersByType[refType](refId);

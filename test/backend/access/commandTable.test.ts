@@ -65,15 +65,21 @@ describe.each(['owner', 'coParent', 'kid', 'sibling'])('%s', (callerName) => {
   });
 });
 
-describe.each(['pending', 'rejected'])('an owner whose identity check is %s', (kycStatus) => {
-  const updateOwner = (changes) =>
-    family.reference.collection('parents').doc(callers.owner.id).update(changes);
+describe.each([
+  ['owner', 'pending', 'unverifiedOwner'],
+  ['owner', 'rejected', 'unverifiedOwner'],
+  ['coParent', 'pending', 'unverifiedCoParent'],
+])('%s whose identity check is %s', (callerName, kycStatus, unverifiedName) => {
+  const updateParent = (changes) =>
+    family.reference.collection('parents').doc(callers[callerName].id).update(changes);
 
-  beforeAll(() => updateOwner({ kycStatus }));
-  afterAll(() => updateOwner({ kycStatus: 'verified' }));
+  beforeAll(() => updateParent({ kycStatus }));
+  afterAll(() => updateParent({ kycStatus: 'verified' }));
 
   test.each(ROWS)('$command follows its row', async (row) => {
-    expect(await getOutcome(callers.owner, row)).toBe(getExpectedOutcome('unverifiedOwner', row));
+    expect(await getOutcome(callers[callerName], row)).toBe(
+      getExpectedOutcome(unverifiedName, row),
+    );
   });
 });
 

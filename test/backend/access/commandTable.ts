@@ -9,7 +9,7 @@ import {
 
 const OWNER = ['owner'];
 const PARENTS = [...OWNER, 'coParent'];
-const PARENTS_AND_UNVERIFIED = [...PARENTS, 'unverifiedOwner'];
+const PARENTS_AND_UNVERIFIED = [...PARENTS, 'unverifiedOwner', 'unverifiedCoParent'];
 /** `kid` is the kid whose records the input names. */
 const PARENTS_AND_KID = [...PARENTS, 'kid'];
 
@@ -24,13 +24,16 @@ const ALLOWANCE = {
 const PHONE = '2125550123';
 const CODE = '135790';
 const NEW_PIN = '9053';
+const CREDENTIAL = { familyId: 'rivera', sharedDeviceId: 'tablet', secret: 'a'.repeat(64) };
 
 // `resolveInput` replaces '$name' with the id of that name in `createAccessFixture`.
 const kidId = '$kidId';
 const bankAccountId = '$bankAccountId';
+const sharedDeviceId = '$sharedDeviceId';
 
 /** One row per command: the callers that it admits, and a valid input. All others are denied. */
 export const FAMILY_COMMAND_TABLE = {
+  acceptInvitation: [PARENTS_AND_UNVERIFIED, { invitationId: 'expired' }],
   activateCard: [PARENTS_AND_KID, { cardId: '$cardId', last4: '1234' }],
   addKid: [PARENTS, KID_INPUT],
   approveChore: [PARENTS, { choreId: '$choreId' }],
@@ -45,6 +48,7 @@ export const FAMILY_COMMAND_TABLE = {
   confirmPhone: [PARENTS, { phone: PHONE, code: CODE }],
   createChore: [PARENTS, { ...CHORE, kidId }],
   createLoad: [PARENTS, { bankAccountId, amountCents: 500 }],
+  declineInvitation: [PARENTS_AND_UNVERIFIED, { invitationId: 'expired' }],
   deleteChore: [PARENTS, { seriesId: '$seriesId' }],
   deleteGoal: [PARENTS_AND_KID, { kidId, goalId: '$goalId' }],
   dismissDecline: [PARENTS, { purchaseId: '$purchaseId' }],
@@ -54,12 +58,16 @@ export const FAMILY_COMMAND_TABLE = {
   exportStatement: [PARENTS, { kidId, month: '2027-01' }],
   finishBankLink: [OWNER, { publicToken: 'expired-token' }],
   fixDecline: [PARENTS, { purchaseId: '$purchaseId' }],
+  inviteParent: [OWNER, { email: 'alex@example.com' }],
+  leaveFamily: [['coParent', 'unverifiedCoParent'], {}],
+  listInvitations: [PARENTS_AND_UNVERIFIED, {}],
   moveVault: [PARENTS_AND_KID, { kidId, direction: 'in', amountCents: 100, goalId: '$goalId' }],
   payPayday: [PARENTS, { paydayId: '$paydayId' }],
   reclaimFromKid: [PARENTS, { kidId, amountCents: 100 }],
   rejectChore: [PARENTS, { choreId: '$choreId', reason: 'The bowl is empty' }],
   removeBankAccount: [OWNER, { bankAccountId }],
   removeKid: [PARENTS, { kidId }],
+  removeParent: [OWNER, { parentId: '$coParentId' }],
   removePhone: [PARENTS, {}],
   renewPairingCode: [PARENTS, { kidId, pin: NEW_PIN }],
   replaceCard: [PARENTS, { cardId: '$cardId' }],
@@ -69,6 +77,7 @@ export const FAMILY_COMMAND_TABLE = {
   retryLoad: [PARENTS, { transferId: '$transferId' }],
   returnKidFunds: [PARENTS, { kidId }],
   revealCard: [PARENTS_AND_KID, { cardId: '$cardId', pin: PARENT_PIN }],
+  revokeInvitation: [OWNER, {}],
   saveGoal: [PARENTS_AND_KID, { kidId, goalId: '$goalId', name: 'Bike', targetCents: 5000 }],
   sendToKid: [PARENTS, { kidId, amountCents: 100 }],
   setAllowance: [PARENTS, { ...ALLOWANCE, kidId }],
@@ -77,21 +86,26 @@ export const FAMILY_COMMAND_TABLE = {
   setDefaultBankAccount: [OWNER, { bankAccountId }],
   setLimits: [PARENTS, { kidId, dailyCents: 500, blockedCategories: ['gaming'], atmAllowed: true }],
   setTimeZone: [PARENTS, { timeZone: 'America/Chicago' }],
+  shareDevice: [PARENTS, { name: 'Tablet', memberIds: [kidId] }],
   signOut: [[...PARENTS_AND_UNVERIFIED, 'kid', 'sibling'], {}],
   signOutEverywhere: [PARENTS_AND_UNVERIFIED, {}],
   startBankLink: [OWNER, { returnUrl: 'pennyburrow://bank' }],
   submitChore: [PARENTS_AND_KID, { choreId: '$choreId', note: 'Done', photoUrl: 'photo.jpg' }],
   submitIdentity: [PARENTS_AND_UNVERIFIED, IDENTITY_INPUT],
   unlinkDevice: [PARENTS, { deviceId: '$deviceId' }],
+  unlinkSharedDevice: [PARENTS, { sharedDeviceId }],
   updateChore: [PARENTS, { ...CHORE, seriesId: '$seriesId' }],
   updateKid: [PARENTS, { kidId, firstName: 'Ava', avatarColor: 'teal', address: ADDRESS }],
   updateProfile: [PARENTS, { familyName: 'Rivera family', address: ADDRESS }],
+  updateSharedDevice: [PARENTS, { sharedDeviceId, name: 'Tablet', memberIds: [kidId] }],
   withdraw: [OWNER, { bankAccountId, amountCents: 100, pin: PARENT_PIN }],
 };
 
 /** A valid input for each command that needs no session. */
 export const SIGN_IN_COMMAND_TABLE = {
+  lockSharedDevice: CREDENTIAL,
   pairKid: { code: CODE, pin: KID_PIN, deviceName: 'Tablet' },
   requestEmailCode: { email: PARENT_EMAIL },
+  unlockSharedDevice: { ...CREDENTIAL, memberId: kidId, pin: KID_PIN },
   verifyEmailCode: { email: PARENT_EMAIL, code: CODE, deviceName: 'Phone' },
 };

@@ -1,4 +1,3 @@
-import { addCoParent } from '../access/support/fixture';
 import { PARENT_EMAIL, PARENT_PIN } from '../support/inputs';
 import { setUpFamily } from '../support/setup';
 
@@ -64,13 +63,13 @@ test("unlinking a kid's last device clears deviceLinked", async () => {
 });
 
 test("a second parent cannot unlink the owner's device", async () => {
-  const coParent = await addCoParent(family);
+  const coParent = await family.addCoParent();
 
   await expect(unlinkDevice(coParent, parent)).rejects.toMatchObject({ code: 'permission-denied' });
 });
 
 test("the owner can unlink a second parent's device", async () => {
-  const coParent = await addCoParent(family);
+  const coParent = await family.addCoParent();
 
   await unlinkDevice(parent, coParent);
 

@@ -65,6 +65,12 @@ export class TestBackend {
     return new TestMember(this.runtime, token);
   }
 
+  async unlockSharedDevice(credential, member, pin) {
+    const input = { ...credential, memberId: member.id, pin };
+    const { token } = await this.runSignIn('unlockSharedDevice', input);
+    return new TestMember(this.runtime, token);
+  }
+
   deliverBankEvents(...events) {
     return handleBankWebhook(this.runtime, this.bank.signEvents(events));
   }

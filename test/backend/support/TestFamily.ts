@@ -1,5 +1,7 @@
 import {
   CHORE_INPUT,
+  CO_PARENT_EMAIL,
+  CO_PARENT_IDENTITY_INPUT,
   FRIDAY_ALLOWANCE,
   IDENTITY_INPUT,
   KID_INPUT,
@@ -8,6 +10,7 @@ import {
   PARENT_EMAIL,
   PARENT_PIN,
 } from './inputs';
+import { TestMember } from './TestMember';
 
 /** A verified family with a linked bank account, built through the real commands. */
 export class TestFamily {
@@ -60,6 +63,32 @@ export class TestFamily {
     const { kidId, pairingCode } = await this.parent.run('addKid', { ...KID_INPUT, ...fields });
     if (spendCents > 0) await this.parent.run('sendToKid', { kidId, amountCents: spendCents });
     return this.backend.signInKid(pairingCode, fields.pin ?? KID_PIN);
+  }
+
+  /** Returns a second parent who has accepted an invitation and has not started onboarding. */
+  async addUnverifiedCoParent(email = CO_PARENT_EMAIL) {
+    await this.parent.run('inviteParent', { email });
+    const invitee = await this.backend.signInParent(email);
+    const { invitations } = await invitee.run('listInvitations');
+    const { token } = await invitee.run('acceptInvitation', { invitationId: invitations[0].id });
+    return new TestMember(this.backend.runtime, token);
+  }
+
+  async completeIdentityCheck(coParent, result = 'verified') {
+    await coParent.run('submitIdentity', CO_PARENT_IDENTITY_INPUT);
+    await this.backend.deliverIssuerEvents(this.backend.issuer.reviewIdentity(this.id, result));
+  }
+
+  async addCoParent(email) {
+    const coParent = await this.addUnverifiedCoParent(email);
+    await this.completeIdentityCheck(coParent);
+    return coParent;
+  }
+
+  /** Shares a new device of the parent with `email`, and returns the device's credential. */
+  async shareDevice(members, email = PARENT_EMAIL) {
+    const parent = await this.backend.signInParent(email);
+    return parent.run('shareDevice', { name: 'Tablet', memberIds: members.map(({ id }) => id) });
   }
 
   async authorizePurchase(

@@ -1,5 +1,7 @@
 export const PARENT_EMAIL = 'jordan@example.com';
 export const PARENT_PIN = '4821';
+export const CO_PARENT_EMAIL = 'sam@example.com';
+export const CO_PARENT_PIN = '6047';
 export const KID_PIN = '7305';
 export const ADDRESS = { line1: '12 Elm St', city: 'Albany', state: 'NY', zip: '12207' };
 
@@ -10,6 +12,13 @@ export const IDENTITY_INPUT = {
   idLast4: '6789',
   timeZone: 'America/New_York',
   pin: PARENT_PIN,
+};
+
+export const CO_PARENT_IDENTITY_INPUT = {
+  ...IDENTITY_INPUT,
+  legalName: 'Sam Okafor',
+  timeZone: 'America/Denver',
+  pin: CO_PARENT_PIN,
 };
 
 export const KID_INPUT = {

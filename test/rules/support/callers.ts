@@ -1,11 +1,16 @@
 export const FAMILY_ID = 'rivera';
 export const FAMILY_PATH = `families/${FAMILY_ID}`;
 
-function createCaller(uid, role, { familyId = FAMILY_ID, isLinked = true } = {}) {
+function createCaller(
+  uid,
+  role,
+  { familyId = FAMILY_ID, isLinked = true, hasFamilyAccess = true } = {},
+) {
   const deviceId = `${uid}-${isLinked ? 'linked' : 'unlinked'}-device`;
   return {
     uid,
     isLinked,
+    hasFamilyAccess,
     claims: { familyId, deviceId, role, ...(role === 'kid' && { kidId: uid }) },
   };
 }
@@ -17,6 +22,7 @@ export const CALLERS = {
   otherFamilyParent: createCaller('otherFamilyParent', 'parent', { familyId: 'chen' }),
   parent: createCaller('parent', 'parent'),
   coParent: createCaller('coParent', 'parent'),
+  unverifiedCoParent: createCaller('unverifiedCoParent', 'parent', { hasFamilyAccess: false }),
   kid: createCaller('kid', 'kid'),
   sibling: createCaller('sibling', 'kid'),
   unlinkedParent: createCaller('parent', 'parent', { isLinked: false }),

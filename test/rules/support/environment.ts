@@ -27,7 +27,9 @@ beforeAll(async () => {
       : environment.unauthenticatedContext();
     clients[name] = context.firestore();
     if (caller?.isLinked)
-      await adminFirestore.doc(getDevicePath(caller)).set({ memberId: caller.uid });
+      await adminFirestore
+        .doc(getDevicePath(caller))
+        .set({ memberId: caller.uid, hasFamilyAccess: caller.hasFamilyAccess });
   }
 });
 

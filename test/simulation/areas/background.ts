@@ -102,7 +102,11 @@ export const backgroundArea = {
       weight: 8,
       continuesAfterClosing: true,
       choices: { index: indexArbitrary },
-      plan: ({ resultsByAction }, { index }) => pickItem([...resultsByAction.keys()], index),
+      plan: ({ resultsByAction }, { index }) =>
+        pickItem(
+          [...resultsByAction.keys()].filter((action) => !action.hasNoRefId),
+          index,
+        ),
     },
     /** The invariants hold once no event or task is in flight. */
     checkInvariants: {

@@ -22,6 +22,7 @@
  *   apply(result)                     changes the model
  *   mayRejectAfterCommit              its response can be an error although it took effect
  *   isLeased                          a concurrent duplicate would return before the work is done
+ *   hasNoRefId                        a repeat is a new request, so it is never duplicated or replayed
  *
  * `isAllowed` and `apply` run in commit order, after other actions may have changed the model, so
  * they must read it again instead of using values from `plan`.
@@ -33,11 +34,13 @@ import { bankAccountsArea } from './bankAccounts';
 import { cardsArea } from './cards';
 import { choreReviewArea } from './choreReview';
 import { choreSeriesArea } from './choreSeries';
+import { coParentArea } from './coParent';
 import { declinesArea } from './declines';
 import { familyArea } from './family';
 import { leavingArea } from './leaving';
 import { ledgerArea } from './ledger';
 import { purchasesArea } from './purchases';
+import { sharedDeviceArea } from './sharedDevice';
 import { transferEventsArea } from './transferEvents';
 import { transfersArea } from './transfers';
 import { unfundedPaydaysArea } from './unfundedPaydays';
@@ -51,11 +54,13 @@ export const areas = [
   cardsArea,
   choreReviewArea,
   choreSeriesArea,
+  coParentArea,
   declinesArea,
   familyArea,
   leavingArea,
   ledgerArea,
   purchasesArea,
+  sharedDeviceArea,
   transferEventsArea,
   transfersArea,
   unfundedPaydaysArea,

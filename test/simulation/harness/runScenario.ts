@@ -7,7 +7,8 @@ const REPORTED_TRACE_LINE_COUNT = 30;
 
 function listRequests(action, { fault, isDuplicated }) {
   if (!action) return [];
-  return isDuplicated && !action.isLeased ? [{ action, fault }, { action }] : [{ action, fault }];
+  const canDuplicate = !action.isLeased && !action.hasNoRefId;
+  return isDuplicated && canDuplicate ? [{ action, fault }, { action }] : [{ action, fault }];
 }
 
 async function runSequence(world, { invocations: [invocation], schedule }) {

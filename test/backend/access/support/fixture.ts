@@ -1,25 +1,8 @@
-import { parentsCollection } from '../../../../domain/family/parent';
-import { createDeviceToken, registerDevice } from '../../../../functions/src/auth/devices';
-import { commitFamilyChange } from '../../../../functions/src/core/commit';
 import { KID_PIN, PARENT_EMAIL } from '../../support/inputs';
 import { TestFamily } from '../../support/TestFamily';
-import { TestMember } from '../../support/TestMember';
 
 const TODAY = '2027-01-11';
 const ID_PLACEHOLDER = /"\$(\w+)"/g;
-
-/** Stores a verified parent who is not the owner, and signs them in. */
-export async function addCoParent({ backend: { runtime }, id: familyId, parent }) {
-  const id = 'coParent';
-  const device = await commitFamilyChange(runtime, { familyId, refId: id }, async (transaction) => {
-    const owner = await transaction.require(parentsCollection, parent.id);
-    transaction.set(parentsCollection, { ...owner, id, authUserId: id, email: 'sam@example.com' });
-    transaction.updateFamily({ parentIds: [parent.id, id] });
-    return registerDevice(transaction, { memberId: id, role: 'parent', name: 'Phone' });
-  });
-  const { token } = await createDeviceToken(runtime, familyId, device);
-  return new TestMember(runtime, token);
-}
 
 /** Creates one record of each type that a command can name, and returns their ids. */
 async function createRecords(family, kid) {
@@ -53,6 +36,7 @@ async function createRecords(family, kid) {
     paydayId: (await family.listDocuments('paydays'))[0].id,
     purchaseId: (await family.authorizePurchase(kid, 1500)).purchaseId,
     seriesId: (await family.getDocument('chores', choreId)).seriesId,
+    sharedDeviceId: (await family.shareDevice([kid])).sharedDeviceId,
     transferId: (await parent.run('createLoad', { bankAccountId, amountCents: 500 })).transferId,
   };
 }
@@ -67,7 +51,7 @@ async function createCallers(family, kid) {
   }
   return {
     owner: parent,
-    coParent: await addCoParent(family),
+    coParent: await family.addCoParent(),
     kid,
     sibling: await family.addKid({ firstName: 'Ben' }),
     unlinkedOwner,
@@ -80,7 +64,8 @@ export async function createAccessFixture(backend) {
   const family = await TestFamily.create(backend, { balanceCents: 5000 });
   const kid = await family.addKid({ spendCents: 1000 });
   const ids = await createRecords(family, kid);
-  return { family, ids, callers: await createCallers(family, kid) };
+  const callers = await createCallers(family, kid);
+  return { family, ids: { ...ids, coParentId: callers.coParent.id }, callers };
 }
 
 export function hasIdPlaceholder(input) {

@@ -1,0 +1,55 @@
+import { alertRulesCollection } from '../../../domain/alerts/alertRule';
+import { preferencesCollection } from '../../../domain/alerts/preferences';
+import { parentsCollection } from '../../../domain/family/parent';
+import { notifyParents } from '../alerts/notify';
+import { getAccountReference } from '../auth/accounts';
+import { deleteMemberDevices } from '../auth/devices';
+import { memberSecretsCollection } from '../auth/memberSecrets';
+import { defineCommand } from '../core/command';
+import { createStateError } from '../core/errors';
+import type { FamilyTransaction } from '../core/FamilyTransaction';
+import { syncParentAccess } from '../family/parentAccess';
+import { removeFromSharedDevices } from '../household/sharedDevices';
+import { eraseParentTask } from './eraseParent';
+
+/** Ends the second parent's access and frees their e-mail address, in one commit. */
+async function deleteCoParent(transaction: FamilyTransaction, parentId: string): Promise<void> {
+  const { email, isOwner } = await transaction.require(parentsCollection, parentId);
+  if (isOwner) throw createStateError("The account owner can't leave. Close the family instead");
+
+  await deleteMemberDevices(transaction, parentId);
+  await removeFromSharedDevices(transaction, parentId);
+  const alertRules = await transaction.query({
+    collection: alertRulesCollection,
+    where: [['parentId', '==', parentId]],
+  });
+  for (const { id } of alertRules) transaction.delete(alertRulesCollection, id);
+  transaction.delete(preferencesCollection, parentId);
+  transaction.delete(memberSecretsCollection, parentId);
+  transaction.delete(parentsCollection, parentId);
+  transaction.stageExternalWrite((batch, firestore) =>
+    batch.delete(getAccountReference(firestore, email)),
+  );
+  await syncParentAccess(transaction);
+  transaction.enqueue(eraseParentTask, { familyId: transaction.familyId, parentId });
+}
+
+export const removeParent = defineCommand('removeParent', {
+  roles: ['owner'],
+  prefetch: ({ parentId }) => [[parentsCollection, parentId]],
+  execute: (transaction, { parentId }) => deleteCoParent(transaction, parentId),
+});
+
+export const leaveFamily = defineCommand('leaveFamily', {
+  roles: ['coParent'],
+  allowsUnverified: true,
+  async execute(transaction, _input, { session }) {
+    await deleteCoParent(transaction, session.memberId);
+    notifyParents(transaction, {
+      title: 'The second parent left your family',
+      body: 'Their access has ended and their personal details are erased.',
+      refType: 'member',
+      refId: transaction.family.ownerParentId,
+    });
+  },
+});

@@ -3,12 +3,13 @@ import { listJobs } from '../../functions/src/core/jobs';
 import { features } from '../../functions/src/features';
 import { listCollections } from './support/collections';
 import {
+  assertGroupQueriesIndexed,
   assertJobsIndexed,
   assertQueriesIndexed,
   assertTtlPoliciesDeclared,
 } from './support/indexes';
 import { parseProductSource, parseSource, readProjectFile } from './support/productSource';
-import { listQueries } from './support/queries';
+import { listGroupQueries, listQueries } from './support/queries';
 
 describe('firestore.indexes.json', () => {
   const indexConfig = JSON.parse(readProjectFile('firestore.indexes.json'));
@@ -26,6 +27,13 @@ describe('firestore.indexes.json', () => {
 
     expect(jobs).not.toHaveLength(0);
     assertJobsIndexed(jobs, indexConfig);
+  });
+
+  test('indexes the field of every collection group query', () => {
+    const groupQueries = listGroupQueries(sourceFiles);
+
+    expect(groupQueries).not.toHaveLength(0);
+    assertGroupQueriesIndexed(groupQueries, indexConfig);
   });
 
   test('has a TTL policy for every collection with a deleteAt field', () => {

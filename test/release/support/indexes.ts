@@ -94,6 +94,15 @@ export function assertJobsIndexed(jobs, indexConfig) {
   assertOverridesDeclared(expectedEntries, indexConfig);
 }
 
+export function assertGroupQueriesIndexed(groupQueries, indexConfig) {
+  const indexes = [{ order: 'ASCENDING', queryScope: 'COLLECTION_GROUP' }];
+  const expectedEntries = groupQueries.map(({ collectionName, fieldPath, location }) => ({
+    source: location,
+    entry: { collectionGroup: collectionName, fieldPath, indexes },
+  }));
+  assertOverridesDeclared(expectedEntries, indexConfig);
+}
+
 export function assertTtlPoliciesDeclared(collections, indexConfig) {
   const expectedEntries = collections
     .filter(({ hasDeleteAt }) => hasDeleteAt)

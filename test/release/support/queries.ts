@@ -98,15 +98,45 @@ function getCalleeName({ expression }) {
   return (expression.name ?? expression).text;
 }
 
+function listDeclaringFiles(sourceFiles) {
+  return sourceFiles.filter(({ fileName }) => !QUERY_EXECUTOR_FILES.includes(fileName));
+}
+
 function isSdkQueryCall(node) {
   return ts.isCallExpression(node) && SDK_QUERY_FUNCTIONS.includes(getCalleeName(node));
+}
+
+function isGroupQueryCall(node) {
+  return ts.isCallExpression(node) && getCalleeName(node) === 'collectionGroup';
+}
+
+function parseGroupQuery(call, collections) {
+  const collection = collections.find(
+    ({ variableName }) => call.arguments[0]?.getText() === `${variableName}.name`,
+  );
+  const filterCall = call.parent.parent;
+  if (!collection || !ts.isCallExpression(filterCall) || getCalleeName(filterCall) !== 'where') {
+    throw createAnalysisError(call, '`collectionGroup(collection.name).where(field, ...)`');
+  }
+  const [fieldPath] = listStringAlternatives(filterCall.arguments[0]);
+  return { collectionName: collection.name, fieldPath, location: formatLocation(call) };
+}
+
+/** Lists the queries across families that are not jobs. */
+export function listGroupQueries(sourceFiles) {
+  const collections = listCollections(sourceFiles);
+  return findNodes(listDeclaringFiles(sourceFiles), isGroupQueryCall).map((call) =>
+    parseGroupQuery(call, collections),
+  );
 }
 
 /** A function may call the SDK directly on one field only, which the automatic index covers. */
 function assertSingleFieldQuery(call) {
   const scope = ts.findAncestor(call, ts.isFunctionLike) ?? call.getSourceFile();
-  const fields = findNodes([scope], isSdkQueryCall).map((node) => node.arguments[0]?.getText());
-  if (getCalleeName(call) === 'collectionGroup' || new Set(fields).size > 1) {
+  const fields = findNodes([scope], isSdkQueryCall)
+    .filter((node) => !isGroupQueryCall(node))
+    .map((node) => node.arguments[0]?.getText());
+  if (new Set(fields).size > 1) {
     throw createAnalysisError(call, `${QUERY_SHAPE}, a job, or a query on a single field`);
   }
 }
@@ -114,9 +144,9 @@ function assertSingleFieldQuery(call) {
 /** Lists every variant of every query in `sourceFiles`. Throws on a shape that it cannot analyze. */
 export function listQueries(sourceFiles) {
   const collections = listCollections(sourceFiles);
-  const declaringFiles = sourceFiles.filter(
-    ({ fileName }) => !QUERY_EXECUTOR_FILES.includes(fileName),
-  );
+  const declaringFiles = listDeclaringFiles(sourceFiles);
+  for (const call of findNodes(declaringFiles, isGroupQueryCall))
+    parseGroupQuery(call, collections);
   findNodes(declaringFiles, isSdkQueryCall).forEach(assertSingleFieldQuery);
   return findNodes(declaringFiles, isQueryLiteral).flatMap((literal) =>
     expandQueryLiteral(literal, collections),

@@ -69,3 +69,12 @@ test('a replayed addKid returns the same kid with a new, working pairing code', 
 
   expect((await backend.signInKid(replay.pairingCode, KID_PIN)).id).toBe(kidId);
 });
+
+test('a replayed removeKid succeeds although the kid is already removed', async () => {
+  const { family, parent, kid } = await setUpFamily();
+  await parent.run('removeKid', { refId: 'remove-1', kidId: kid.id });
+
+  await parent.run('removeKid', { refId: 'remove-1', kidId: kid.id });
+
+  expect(await family.getFamilyDocument()).toMatchObject({ kidCount: 0 });
+});

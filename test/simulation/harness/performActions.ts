@@ -5,8 +5,6 @@ import { runInterleaved } from './interleave';
 
 // Longer than the lease on a newly claimed outbox entry.
 const RETRY_DELAY_MINUTES = 2;
-// A replay is authorized again, so it is rejected once its caller or its kid is gone.
-const REPLAY_REJECTION_CODES = ['unauthenticated', 'not-found'];
 
 /**
  * Executes `action`, and retries it as its caller would when a fault loses the response. The call
@@ -41,7 +39,8 @@ async function executeCall(world, { action, fault }, yieldControl, serialOrder) 
 }
 
 function assertReplayMatches({ action, result, error }, firstResult) {
-  if (error && (action.mayRejectAfterCommit || REPLAY_REJECTION_CODES.includes(error.code))) return;
+  // A replay is authorized again, so it is rejected once its caller is signed out.
+  if (error && (action.mayRejectAfterCommit || error.code === 'unauthenticated')) return;
   assert.ifError(error);
   if (firstResult === undefined) return;
   // A replayed `addKid` issues a new pairing code by design.

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Day } from '../../domain/calendar/days';
-import { addHours, getStartOfDay } from '../../domain/calendar/timeZones';
+import { addHours, getStartOfDay, type Instant } from '../../domain/calendar/timeZones';
 import type { CommandInput, CommandResult, SignInCommandName } from '../../domain/commands';
 import { runSignInCommand } from '../../functions/src/auth/signInRunner';
 import { handleBankWebhook } from '../../functions/src/bank/bankWebhook';
@@ -21,9 +21,10 @@ const WEBHOOK_HANDLERS = {
 
 /** Runs the real handlers in this process, with the sandbox's fakes and a private clock. */
 export class DemoDriver {
-  readonly clock: AdjustableClock;
+  private readonly clock: AdjustableClock;
   /** Pass this to the sandbox's operations, such as `authorizePurchase`, to run them in-process. */
   readonly sandbox: Sandbox;
+  private readonly endInstant: Instant;
 
   constructor(
     sandbox: Sandbox,
@@ -32,6 +33,7 @@ export class DemoDriver {
     const clock = new AdjustableClock({ ...sandbox.clock.state });
     const runtime = { ...sandbox.runtime, providers: { ...sandbox.runtime.providers, clock } };
     this.clock = clock;
+    this.endInstant = sandbox.clock.getCurrentInstant();
     this.sandbox = {
       ...sandbox,
       clock,
@@ -40,8 +42,10 @@ export class DemoDriver {
     };
   }
 
+  /** Clamps to `endInstant`, so that today's records are not dated in the future. */
   setLocalTime(day: Day, hour: number): void {
-    this.clock.setCurrentInstant(addHours(getStartOfDay(day, this.timeZone), hour));
+    const instant = addHours(getStartOfDay(day, this.timeZone), hour);
+    this.clock.setCurrentInstant(instant < this.endInstant ? instant : this.endInstant);
   }
 
   async sendSignInCommand<Name extends SignInCommandName>(

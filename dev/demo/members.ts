@@ -53,7 +53,7 @@ export async function createMembers(driver: DemoDriver, today: Day): Promise<Dem
 
   return {
     parent,
-    ava: await addKid('Ava', 13, 'pink'),
+    ava: await addKid('Ava', 14, 'pink'),
     leo: await addKid('Leo', 10, 'teal'),
     mia: await addKid('Mia', 7, 'amber'),
   };

@@ -11,9 +11,10 @@ interface EntrySource extends RecordReference {
 
 function getSourceType({ kind, trigger, kidId, purchaseDay }: LedgerEntry): SourceType {
   if (kidId === null) return 'transfer';
-  if (purchaseDay) return 'purchase';
+  if (purchaseDay || trigger === 'round_up') return 'purchase';
   if (kind === 'chore' || trigger === 'chore_split') return 'chore';
   if (kind === 'allowance' || trigger === 'allowance_split') return 'payday';
+  if (kind === 'interest' || kind === 'match') return 'payday';
   return 'goal';
 }
 

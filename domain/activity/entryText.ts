@@ -11,6 +11,9 @@ const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
   allowance: 'Allowance',
   vault_in: 'Moved to vault',
   vault_out: 'Moved out of vault',
+  interest: 'Interest',
+  match: 'Savings match',
+  donation: 'Gift to a cause',
   purchase: 'Purchase',
   purchase_increase: 'Added to a purchase',
   purchase_release: 'Hold released',
@@ -21,6 +24,8 @@ const ENTRY_KIND_LABELS: Record<EntryKind, string> = {
 const TRIGGER_LABELS: Record<NonNullable<LedgerEntry['trigger']>, string> = {
   allowance_split: 'Saved from allowance',
   chore_split: 'Saved from a chore',
+  giving_split: 'Set aside to give',
+  round_up: 'Round-up',
   purchase_cover: 'Covered by the family',
   purchase_refund: 'Refund passed to family',
 };

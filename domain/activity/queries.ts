@@ -5,7 +5,7 @@ const KINDS_BY_FILTER = {
   card: ['purchase', 'purchase_increase', 'purchase_release', 'refund', 'decline'],
   chores: ['chore'],
   allowance: ['allowance'],
-  vault: ['vault_in', 'vault_out'],
+  vault: ['vault_in', 'vault_out', 'interest', 'match', 'donation'],
   transfers: ['to_kid', 'from_kid', 'load', 'load_return', 'withdrawal', 'withdrawal_return'],
 } satisfies Record<string, EntryKind[]>;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { CommandContracts } from '../commands/contract';
 import { createAmountSchema } from '../input/amount';
 import { typedDateSchema } from '../input/date';
+import { percentSchema } from '../input/percent';
 import { idSchema } from '../input/text';
 import { frequencySchema } from './allowance';
 
@@ -12,7 +13,7 @@ const setAllowanceSchema = z
     frequency: frequencySchema,
     dayOfPeriod: z.int('Pick a payday').min(1).max(31),
     startDate: typedDateSchema,
-    vaultPercent: z.int('Pick a whole percentage from 0 to 100').min(0).max(100).default(0),
+    vaultPercent: percentSchema.default(0),
     enabled: z.boolean(),
   })
   .refine(({ frequency, dayOfPeriod }) => frequency === 'monthly' || dayOfPeriod <= 7, {

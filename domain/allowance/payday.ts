@@ -7,13 +7,21 @@ import { centsSchema } from '../money/cents';
 
 export const PAYDAY_RETRY_DAYS = 7;
 
-/** One scheduled payment. Its id is `getPaydayId(kidId, day)`, so a day cannot be paid twice. */
+const paydayKindSchema = z.enum(['allowance', 'interest', 'match']);
+export type PaydayKind = z.infer<typeof paydayKindSchema>;
+
+/** One scheduled payment. Its id comes from `getPaydayId`, so a day cannot be paid twice. */
 const paydaySchema = z.object({
   id: z.string(),
   kidId: z.string(),
+  kind: paydayKindSchema,
   day: daySchema,
   amountCents: centsSchema,
   vaultPercent: z.int(),
+  /** The part of an allowance that went to gift goals. Zero until it is paid. */
+  givingCents: centsSchema,
+  /** The rate, and the average balance that earned interest or the new savings that earned a match. */
+  basis: z.object({ amountCents: centsSchema, percent: z.int() }).optional(),
   status: z.enum(['paid', 'waiting', 'skipped']),
   /** A payday that is still unfunded on this day is skipped. */
   lastRetryDay: daySchema,
@@ -31,6 +39,6 @@ export const waitingPaydaysQuery: CollectionQuery<Payday> = {
   orderBy: ['day', 'asc'],
 };
 
-export function getPaydayId(kidId: string, day: Day): string {
-  return `${kidId}_${day}`;
+export function getPaydayId(kidId: string, day: Day, kind: PaydayKind = 'allowance'): string {
+  return kind === 'allowance' ? `${kidId}_${day}` : `${kidId}_${day}_${kind}`;
 }

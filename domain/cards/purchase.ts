@@ -42,6 +42,8 @@ const purchaseSchema = purchaseTotalsSchema.extend({
   needsAttention: z.boolean(),
   /** What the family paid toward this purchase that no refund has repaid yet. */
   coveredCents: centsSchema,
+  /** The change that moved to the vault, or zero. Absent until the purchase clears. */
+  roundUpCents: centsSchema.optional(),
   disputeStatus: z.enum(['open', 'won', 'lost']).nullable(),
   day: daySchema,
   createdAt: instantSchema,

@@ -5,6 +5,7 @@ import { defineCollection } from '../data/collection';
 import type { CollectionQuery } from '../data/query';
 import { addressSchema } from '../input/address';
 import { centsSchema } from '../money/cents';
+import { savingsPlanSchema } from '../savings/plan';
 
 export const MAX_KID_COUNT = 5;
 export const KID_LIMIT_MESSAGE = `Families can have up to ${MAX_KID_COUNT} kids`;
@@ -34,6 +35,9 @@ const kidSchema = z.object({
   parentNamesById: z.record(z.string(), z.string()),
   spendCents: centsSchema,
   vaultCents: centsSchema,
+  savings: savingsPlanSchema,
+  /** The start of `savings.nextPayday` in the family's time zone. */
+  nextSavingsRunAt: instantSchema.nullable(),
   /** Running totals of recent card spending, holds included, keyed by day. */
   spentCentsByDay: z.record(z.string(), centsSchema),
   /** One lock covers all of the kid's cards. */

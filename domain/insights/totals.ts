@@ -13,11 +13,11 @@ export interface PeriodTotals {
   /** Largest first, without the categories that net to zero. */
   categories: CategorySpending[];
   spentCents: Cents;
-  /** The vault's net change. */
+  /** The vault's net change. Giving a gift does not lower it. */
   savedCents: Cents;
   allowanceCents: Cents;
   choreRewardCents: Cents;
-  /** Allowance, chore rewards and money from the family. */
+  /** Allowance, chore rewards, interest, the match and money from the family. */
   incomeCents: Cents;
   purchaseCount: number;
   declineCount: number;
@@ -42,15 +42,17 @@ export function calculateTotals(rollups: readonly Rollup[], period: Period): Per
     .sort((first, second) => second.spentCents - first.spentCents);
   const allowanceCents = sumCounter('moved_allowance');
   const choreRewardCents = sumCounter('moved_chore');
+  const savingsRewardCents = sumCounter('moved_interest') + sumCounter('moved_match');
   const approvedChoreCount = sumCounter('count_chore_approved');
 
   return {
     categories,
     spentCents: sumCents(categories.map(({ spentCents }) => spentCents)),
-    savedCents: sumCounter('net_vault'),
+    savedCents: sumCounter('net_vault') + sumCounter('moved_donation'),
     allowanceCents,
     choreRewardCents,
-    incomeCents: allowanceCents + choreRewardCents + sumCounter('moved_to_kid'),
+    incomeCents:
+      allowanceCents + choreRewardCents + savingsRewardCents + sumCounter('moved_to_kid'),
     purchaseCount: sumCounter('count_purchase'),
     declineCount: sumCounter('count_decline'),
     approvedChoreCount,

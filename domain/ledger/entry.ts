@@ -22,6 +22,9 @@ export const ENTRY_ROUTES = {
   allowance: { from: 'family', to: 'spend' },
   vault_in: { from: 'spend', to: 'vault' },
   vault_out: { from: 'vault', to: 'spend' },
+  interest: { from: 'family', to: 'vault' },
+  match: { from: 'family', to: 'vault' },
+  donation: { from: 'vault', to: 'family' },
   purchase: { from: 'spend', to: 'merchant' },
   purchase_increase: { from: 'spend', to: 'merchant' },
   purchase_release: { from: 'merchant', to: 'spend' },
@@ -46,7 +49,14 @@ const ledgerEntrySchema = z.object({
   balancesAfter: z.partialRecord(accountSchema, centsSchema),
   /** What triggered an automatic entry, where `kind` alone does not say. */
   trigger: z
-    .enum(['allowance_split', 'chore_split', 'purchase_cover', 'purchase_refund'])
+    .enum([
+      'allowance_split',
+      'chore_split',
+      'giving_split',
+      'round_up',
+      'purchase_cover',
+      'purchase_refund',
+    ])
     .optional(),
   /** The id of the transfer, chore, payday, goal or purchase behind the entry. */
   sourceId: z.string().optional(),

@@ -4,11 +4,15 @@ import type { Category } from '../cards/categories';
 import { defineCollection } from '../data/collection';
 import { type EntryKind, getBalanceChange, type LedgerEntry } from './entry';
 
-/** `net_*` is an account's signed change, `moved_*` a kind's gross cents, `spent_*` net spending. */
+/**
+ * `net_*` is an account's signed change, `moved_*` a kind's gross cents, `spent_*` net spending, and
+ * `saved_by_kid` the net of the kid's own vault moves.
+ */
 export type RollupCounter =
   | `net_${'family' | 'spend' | 'vault'}`
   | `moved_${EntryKind}`
   | `spent_${Category}`
+  | 'saved_by_kid'
   | `count_${'purchase' | 'decline' | 'chore_approved' | 'chore_expired'}`;
 
 export type RollupCounters = Partial<Record<RollupCounter, number>>;
@@ -48,6 +52,14 @@ export function listRollupIncrements(entry: LedgerEntry): RollupIncrement[] {
   ];
   if (kind === 'purchase' || kind === 'decline') {
     increments.push({ kidId, day, counter: `count_${kind}`, amount: 1 });
+  }
+  if (entry.actorId === kidId && !entry.trigger) {
+    increments.push({
+      kidId,
+      day,
+      counter: 'saved_by_kid',
+      amount: getBalanceChange(entry, 'vault'),
+    });
   }
   if (category && purchaseDay) {
     const amount = getBalanceChange(entry, 'merchant');

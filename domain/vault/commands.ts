@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { CommandContracts } from '../commands/contract';
 import { createAmountSchema } from '../input/amount';
+import { percentSchema } from '../input/percent';
 import { createTextSchema, idSchema } from '../input/text';
 import { goalIconSchema } from './goal';
 
@@ -24,6 +25,8 @@ export const vaultCommands = {
       name: createTextSchema(60, 'Name your goal'),
       targetCents: createAmountSchema(),
       icon: goalIconSchema.optional(),
+      isGift: z.boolean().optional(),
+      allowancePercent: percentSchema.optional(),
     }),
     result: z.object({ goalId: z.string() }),
   },

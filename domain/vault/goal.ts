@@ -34,6 +34,12 @@ const goalSchema = z.object({
   targetCents: centsSchema,
   savedCents: centsSchema,
   done: z.boolean(),
+  /** A gift to a cause. Once it is reached, a parent confirms it and donates the money. */
+  isGift: z.boolean(),
+  /** The share of each allowance that goes to this goal. Zero unless `isGift`. */
+  allowancePercent: z.int(),
+  /** The total of this goal's confirmed gifts. */
+  donatedCents: centsSchema,
   createdAt: instantSchema,
 });
 export type Goal = z.infer<typeof goalSchema>;
@@ -54,6 +60,10 @@ export function calculateGoalProgress(
   targetCents: Cents,
 ): Pick<Goal, 'savedCents' | 'done'> {
   return { savedCents: Math.min(savedCents, targetCents), done: savedCents >= targetCents };
+}
+
+export function getRemainingGoalCents(goal: Goal): Cents {
+  return goal.targetCents - goal.savedCents;
 }
 
 export function getUnassignedCents(vaultCents: Cents, goals: readonly Goal[]): Cents {

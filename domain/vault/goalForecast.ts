@@ -1,8 +1,8 @@
 import type { Allowance } from '../allowance/allowance';
 import { listUpcomingPaydays } from '../allowance/upcomingPaydays';
 import type { Day } from '../calendar/days';
-import { type Cents, splitEarnings, sumCents } from '../money/cents';
-import type { Goal } from './goal';
+import { calculatePercentOf, type Cents, splitEarnings, sumCents } from '../money/cents';
+import { getRemainingGoalCents, type Goal } from './goal';
 
 /** Five years of weekly paydays. A goal that needs more has no useful date. */
 const MAX_FORECAST_PAYDAY_COUNT = 260;
@@ -17,27 +17,51 @@ export interface ForecastedGoal extends Goal {
   forecast: GoalForecast | null;
 }
 
-export function getRemainingGoalCents(goal: Goal): Cents {
-  return goal.targetCents - goal.savedCents;
-}
+function forecastSavings(
+  requiredCents: Cents,
+  centsPerPayday: Cents,
+  allowance: Allowance,
+): GoalForecast | null {
+  if (!allowance.nextPayday) return null;
+  if (requiredCents > centsPerPayday * MAX_FORECAST_PAYDAY_COUNT) return null;
 
-function forecastSavings(requiredCents: Cents, allowance: Allowance | null): GoalForecast | null {
-  if (!allowance?.nextPayday) return null;
-  const { vaultCents } = splitEarnings(allowance.amountCents, allowance.vaultPercent);
-  if (requiredCents > vaultCents * MAX_FORECAST_PAYDAY_COUNT) return null;
-
-  const paydayCount = Math.ceil(requiredCents / vaultCents);
+  const paydayCount = Math.ceil(requiredCents / centsPerPayday);
   const expectedDay = listUpcomingPaydays(allowance, allowance.nextPayday, paydayCount).at(-1);
   return expectedDay ? { paydayCount, expectedDay } : null;
 }
 
-/** Fills `goals` in order from the allowance's vault share, so no payday is counted twice. */
+function hasOwnShare(goal: Goal): boolean {
+  return goal.allowancePercent > 0;
+}
+
+function forecastGoal(
+  goal: Goal,
+  earlierGoals: readonly Goal[],
+  allowance: Allowance,
+): GoalForecast | null {
+  const { vaultCents, spendCents } = splitEarnings(allowance.amountCents, allowance.vaultPercent);
+  if (hasOwnShare(goal)) {
+    const shareCents = calculatePercentOf(allowance.amountCents, goal.allowancePercent);
+    return forecastSavings(
+      getRemainingGoalCents(goal),
+      Math.min(shareCents, spendCents),
+      allowance,
+    );
+  }
+  const queuedGoals = [...earlierGoals, goal].filter((queuedGoal) => !hasOwnShare(queuedGoal));
+  return forecastSavings(sumCents(queuedGoals.map(getRemainingGoalCents)), vaultCents, allowance);
+}
+
+/**
+ * Fills `goals` in order from the allowance's vault share, so no payday is counted twice. A gift
+ * goal with a share of its own fills from that share instead.
+ */
 export function forecastGoals(
   goals: readonly Goal[],
   allowance: Allowance | null,
 ): ForecastedGoal[] {
-  return goals.map((goal, index) => {
-    const cumulativeCents = sumCents(goals.slice(0, index + 1).map(getRemainingGoalCents));
-    return { ...goal, forecast: goal.done ? null : forecastSavings(cumulativeCents, allowance) };
-  });
+  return goals.map((goal, index) => ({
+    ...goal,
+    forecast: goal.done || !allowance ? null : forecastGoal(goal, goals.slice(0, index), allowance),
+  }));
 }

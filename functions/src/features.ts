@@ -11,6 +11,7 @@ import { householdFeature } from './household';
 import { leavingFeature } from './leaving';
 import { reconciliationFeature } from './reconciliation';
 import { reportsFeature } from './reports';
+import { savingsFeature } from './savings';
 import { vaultFeature } from './vault';
 
 export const features: readonly Feature[] = [
@@ -26,5 +27,6 @@ export const features: readonly Feature[] = [
   leavingFeature,
   reconciliationFeature,
   reportsFeature,
+  savingsFeature,
   vaultFeature,
 ];

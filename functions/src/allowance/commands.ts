@@ -1,9 +1,11 @@
 import { allowancesCollection } from '../../../domain/allowance/allowance';
 import { getPaydayId, paydaysCollection } from '../../../domain/allowance/payday';
+import { PAYDAY_KIND_NAMES } from '../../../domain/allowance/paydayText';
 import { addDays } from '../../../domain/calendar/days';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
-import { processDuePaydays, scheduleNextPayday, settlePayday } from './paydays';
+import { processDuePaydays, scheduleNextPayday } from './paydays';
+import { settlePayday } from './settlement';
 
 export const setAllowance = defineCommand('setAllowance', {
   roles: ['parent'],
@@ -35,7 +37,8 @@ export const payPayday = defineCommand('payPayday', {
   prefetch: ({ paydayId }) => [[paydaysCollection, paydayId]],
   async execute(transaction, { paydayId }) {
     const payday = await transaction.require(paydaysCollection, paydayId);
-    if (payday.status === 'paid') throw createStateError('This allowance was already paid');
+    if (payday.status === 'paid')
+      throw createStateError(`This ${PAYDAY_KIND_NAMES[payday.kind]} was already paid`);
     await settlePayday(transaction, payday);
   },
 });

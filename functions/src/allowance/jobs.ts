@@ -1,5 +1,6 @@
 import { allowancesCollection } from '../../../domain/allowance/allowance';
 import { type Payday, paydaysCollection } from '../../../domain/allowance/payday';
+import { formatPaydayTitle } from '../../../domain/allowance/paydayText';
 import { addDays, formatDay } from '../../../domain/calendar/days';
 import { kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
@@ -19,7 +20,7 @@ async function skipPayday(transaction: FamilyTransaction, payday: Payday): Promi
   transaction.update(paydaysCollection, payday.id, { status: 'skipped', nextRetryAt: null });
   const kid = await transaction.require(kidsCollection, payday.kidId);
   notifyParentsUrgently(transaction, {
-    title: `${kid.firstName}'s allowance was skipped`,
+    title: `${formatPaydayTitle(payday, kid.firstName)} was skipped`,
     body: `There wasn't enough for the ${formatCents(payday.amountCents)} due ${formatDay(payday.day)}. Load money, then tap Pay now.`,
     refType: 'payday',
     refId: payday.id,

@@ -6,37 +6,22 @@ import {
   paydaysCollection,
   waitingPaydaysQuery,
 } from '../../../domain/allowance/payday';
+import { formatPaydayTitle } from '../../../domain/allowance/paydayText';
 import { findPaydayFrom, listPaydaysBetween } from '../../../domain/allowance/schedule';
 import { addDays, type Day } from '../../../domain/calendar/days';
 import { activeKidsQuery, kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
-import { notifyMember, notifyParentsUrgently } from '../alerts/notify';
+import { notifyParentsUrgently } from '../alerts/notify';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
-import { describeEarningsSplit, payEarnings } from '../vault/earnings';
+import { settlePayday } from './settlement';
 
-export async function settlePayday(transaction: FamilyTransaction, payday: Payday): Promise<void> {
-  const { id, kidId, amountCents, vaultPercent } = payday;
-  await payEarnings(transaction, {
-    kind: 'allowance',
-    kidId,
-    amountCents,
-    vaultPercent,
-    sourceId: id,
-  });
-  transaction.update(paydaysCollection, id, {
-    status: 'paid',
-    nextRetryAt: null,
-    paidAt: transaction.now,
-  });
-  notifyMember(transaction, kidId, {
-    title: `Payday! You got ${formatCents(amountCents)}`,
-    body: describeEarningsSplit(amountCents, vaultPercent),
-    refType: 'payday',
-    refId: id,
-  });
-}
+/** A payment that has fallen due and has no record yet. */
+export type DuePayday = Omit<
+  Payday,
+  'id' | 'givingCents' | 'status' | 'lastRetryDay' | 'nextRetryAt' | 'paidAt'
+>;
 
-/** Oldest first. Siblings with the same payday are ordered by when they were added. */
+/** Oldest first, then by when the kid was added, then by id: allowance, interest, match. */
 async function listWaitingPaydays(transaction: FamilyTransaction): Promise<Payday[]> {
   const paydays = await transaction.query(waitingPaydaysQuery);
   if (paydays.length < 2) return paydays;
@@ -44,7 +29,8 @@ async function listWaitingPaydays(transaction: FamilyTransaction): Promise<Payda
   return paydays.sort(
     (first, second) =>
       first.day.localeCompare(second.day) ||
-      kidIds.indexOf(first.kidId) - kidIds.indexOf(second.kidId),
+      kidIds.indexOf(first.kidId) - kidIds.indexOf(second.kidId) ||
+      first.id.localeCompare(second.id),
   );
 }
 
@@ -68,26 +54,33 @@ export function scheduleNextPayday(
   });
 }
 
-/** Creates a waiting record for each payday up to today, including any that the job missed. */
-async function recordDuePaydays(
-  transaction: FamilyTransaction,
-  allowance: Allowance,
-): Promise<string[]> {
-  const { today } = transaction;
-  const { kidId, amountCents, vaultPercent, nextPayday } = allowance;
-  if (nextPayday === null || nextPayday > today) return [];
+async function notifyIfWaiting(transaction: FamilyTransaction, paydayId: string): Promise<void> {
+  const payday = await transaction.require(paydaysCollection, paydayId);
+  if (payday.status !== 'waiting') return;
+  const kid = await transaction.require(kidsCollection, payday.kidId);
+  notifyParentsUrgently(transaction, {
+    title: `${formatPaydayTitle(payday, kid.firstName)} is waiting for funds`,
+    body: `The family balance can't cover ${formatCents(payday.amountCents)}. We'll keep trying for ${PAYDAY_RETRY_DAYS} days.`,
+    refType: 'payday',
+    refId: paydayId,
+  });
+}
 
+/** Records all of `duePaydays` before paying any, so the family's oldest is paid first. */
+export async function recordAndPayPaydays(
+  transaction: FamilyTransaction,
+  duePaydays: readonly DuePayday[],
+): Promise<void> {
+  const { today } = transaction;
   const paydayIds: string[] = [];
-  for (const day of listPaydaysBetween(allowance, nextPayday, today)) {
-    const id = getPaydayId(kidId, day);
+  for (const duePayday of duePaydays) {
+    const id = getPaydayId(duePayday.kidId, duePayday.day, duePayday.kind);
     // An edit after a westward time zone change can reach a day that is already recorded.
     if (await transaction.get(paydaysCollection, id)) continue;
     transaction.set(paydaysCollection, {
+      ...duePayday,
       id,
-      kidId,
-      day,
-      amountCents,
-      vaultPercent,
+      givingCents: 0,
       status: 'waiting',
       lastRetryDay: addDays(today, PAYDAY_RETRY_DAYS),
       nextRetryAt: transaction.getStartOfDay(addDays(today, 1)),
@@ -95,32 +88,32 @@ async function recordDuePaydays(
     });
     paydayIds.push(id);
   }
-  scheduleNextPayday(transaction, allowance, addDays(today, 1));
-  return paydayIds;
-}
-
-async function notifyIfWaiting(transaction: FamilyTransaction, paydayId: string): Promise<void> {
-  const { status, kidId, amountCents } = await transaction.require(paydaysCollection, paydayId);
-  if (status !== 'waiting') return;
-  const kid = await transaction.require(kidsCollection, kidId);
-  notifyParentsUrgently(transaction, {
-    title: `${kid.firstName}'s allowance is waiting for funds`,
-    body: `The family balance can't cover ${formatCents(amountCents)}. We'll keep trying for ${PAYDAY_RETRY_DAYS} days.`,
-    refType: 'payday',
-    refId: paydayId,
-  });
-}
-
-/** Records every kid's due paydays before paying any, so the family's oldest is paid first. */
-export async function processDuePaydays(transaction: FamilyTransaction): Promise<void> {
-  const allowances = await transaction.query({ collection: allowancesCollection });
-  const paydayIds: string[] = [];
-  for (const allowance of allowances)
-    paydayIds.push(...(await recordDuePaydays(transaction, allowance)));
   if (paydayIds.length === 0) return;
 
   await payWaitingPaydays(transaction);
   for (const paydayId of paydayIds) await notifyIfWaiting(transaction, paydayId);
+}
+
+/** Moves the schedule past today. Returns the paydays passed, including any that the job missed. */
+function advanceAllowance(transaction: FamilyTransaction, allowance: Allowance): DuePayday[] {
+  const { today } = transaction;
+  const { kidId, amountCents, vaultPercent, nextPayday } = allowance;
+  if (nextPayday === null || nextPayday > today) return [];
+
+  scheduleNextPayday(transaction, allowance, addDays(today, 1));
+  return listPaydaysBetween(allowance, nextPayday, today).map((day) => ({
+    kind: 'allowance',
+    kidId,
+    day,
+    amountCents,
+    vaultPercent,
+  }));
+}
+
+export async function processDuePaydays(transaction: FamilyTransaction): Promise<void> {
+  const allowances = await transaction.query({ collection: allowancesCollection });
+  const duePaydays = allowances.flatMap((allowance) => advanceAllowance(transaction, allowance));
+  await recordAndPayPaydays(transaction, duePaydays);
 }
 
 export async function endKidAllowance(

@@ -7,6 +7,7 @@ import { applyProviderEvents, parseSignedPayload } from '../core/webhooks';
 import { applyIdentityReview } from '../family/identity';
 import { type IssuerEvent, issuerEventSchema } from '../providers/issuerEvents';
 import type { WebhookRequest, WebhookResponse } from '../providers/webhook';
+import { roundUpPurchase } from '../savings/roundUps';
 import { applyCardShipment } from './cardOrders';
 import { closeDispute } from './disputes';
 import { changePurchaseTotals, loadOrCreatePurchase } from './purchaseLedger';
@@ -46,10 +47,11 @@ async function applyPurchaseEvent(
   }
 }
 
-function applyIssuerEvent(transaction: FamilyTransaction, event: IssuerEvent): Promise<void> {
+async function applyIssuerEvent(transaction: FamilyTransaction, event: IssuerEvent): Promise<void> {
   if (event.type === 'identity_reviewed') return applyIdentityReview(transaction, event);
   if (event.type === 'card_shipped') return applyCardShipment(transaction, event);
-  return applyPurchaseEvent(transaction, event);
+  await applyPurchaseEvent(transaction, event);
+  await roundUpPurchase(transaction, event.purchaseId);
 }
 
 function listEventDocuments(event: IssuerEvent): DocumentKey[] {

@@ -9,6 +9,7 @@ import {
   MIN_KID_AGE,
   TEEN_AGE,
 } from '../../../domain/family/kid';
+import { DEFAULT_SAVINGS_PLAN } from '../../../domain/savings/plan';
 import { storePinHash } from '../auth/memberSecrets';
 import { issuePairingCode } from '../auth/pairingCodes';
 import { hashPin } from '../auth/pinHash';
@@ -52,6 +53,8 @@ export const addKid = defineCommandWithResponder('addKid', {
       parentNamesById: family.parentNamesById,
       spendCents: 0,
       vaultCents: 0,
+      savings: DEFAULT_SAVINGS_PLAN,
+      nextSavingsRunAt: null,
       spentCentsByDay: {},
       cardLocked: false,
       deviceLinked: false,

@@ -13,6 +13,7 @@ import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
 import { removeFromSharedDevices } from '../household/sharedDevices';
+import { endKidSavings } from '../savings/plans';
 import { deleteKidGoalsAndBudget } from '../vault/goals';
 import { emptyVault } from '../vault/vaultMoves';
 
@@ -28,6 +29,7 @@ export async function deactivateKid(transaction: FamilyTransaction, kidId: strin
   await dismissKidDeclines(transaction, kidId);
   await endKidChores(transaction, kidId);
   await endKidAllowance(transaction, kidId);
+  endKidSavings(transaction, kidId);
   await deleteKidGoalsAndBudget(transaction, kidId);
   await deleteMemberDevices(transaction, kidId);
   await removeFromSharedDevices(transaction, kidId);

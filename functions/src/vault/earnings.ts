@@ -29,8 +29,16 @@ export async function payEarnings(
 }
 
 /** Tells a kid where their earnings went. */
-export function describeEarningsSplit(amountCents: Cents, vaultPercent: number): string {
+export function describeEarningsSplit(
+  amountCents: Cents,
+  vaultPercent: number,
+  givingCents: Cents = 0,
+): string {
   const { spendCents, vaultCents } = splitEarnings(amountCents, vaultPercent);
+  if (givingCents > 0) {
+    const savedText = vaultCents > 0 ? `, ${formatCents(vaultCents)} is saved` : '';
+    return `${formatCents(spendCents - givingCents)} is ready to spend${savedText} and ${formatCents(givingCents)} is set aside to give.`;
+  }
   if (vaultCents === 0) return 'It is ready to spend.';
   if (spendCents === 0) return 'It is saved in your vault.';
   return `${formatCents(spendCents)} is ready to spend and ${formatCents(vaultCents)} is in your vault.`;

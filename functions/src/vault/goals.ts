@@ -47,7 +47,9 @@ export async function changeGoalSavings(
 
   const kid = await transaction.require(kidsCollection, goal.kidId);
   notifyParents(transaction, {
-    title: `${kid.firstName} reached a goal`,
+    title: goal.isGift
+      ? `${kid.firstName}'s gift is ready to confirm`
+      : `${kid.firstName} reached a goal`,
     body: `${formatCents(goal.targetCents)} is saved for ${goal.name}.`,
     refType: 'goal',
     refId: goal.id,

@@ -6,6 +6,7 @@ import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
+import { recordVaultMove } from '../savings/plans';
 import { changeGoalSavings, listGoalDocuments, loadUnassignedCents, requireKidGoal } from './goals';
 
 function assertGoalHolds(goal: Goal, amountCents: Cents): void {
@@ -34,10 +35,12 @@ export const moveVault = defineCommand('moveVault', {
       sourceId: goal?.id,
       description: goal?.name,
     });
+    const changeCents = direction === 'in' ? amountCents : -amountCents;
+    await recordVaultMove(transaction, kidId, changeCents);
 
     if (goal) {
       if (direction === 'out') assertGoalHolds(goal, amountCents);
-      await changeGoalSavings(transaction, goal, direction === 'in' ? amountCents : -amountCents);
+      await changeGoalSavings(transaction, goal, changeCents);
     } else if (direction === 'out') {
       await assertGoalsFitInVault(transaction, kidId);
     }
@@ -62,4 +65,5 @@ export async function emptyVault(transaction: FamilyTransaction, kidId: string):
     await changeGoalSavings(transaction, goal, -goal.savedCents);
   }
   await postEntry(transaction, { kind: 'vault_out', kidId, amountCents: vaultCents });
+  await recordVaultMove(transaction, kidId, -vaultCents);
 }

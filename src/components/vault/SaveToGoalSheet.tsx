@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { Kid } from '../../../domain/family/kid';
 import { type Cents, formatCents } from '../../../domain/money/cents';
-import type { Goal } from '../../../domain/vault/goal';
-import { getRemainingGoalCents } from '../../../domain/vault/goalForecast';
+import { getRemainingGoalCents, type Goal } from '../../../domain/vault/goal';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import type { ChoiceOption } from '../ChoiceChips';
 import { AmountSubmitButton } from '../form/AmountSubmitButton';

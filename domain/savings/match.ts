@@ -1,0 +1,62 @@
+import type { Month } from '../calendar/days';
+import { calculatePercentOf, type Cents, sumCents } from '../money/cents';
+import type { SavingsPlan, SavingsTerms, VaultMoves } from './plan';
+
+const NO_MOVES: VaultMoves = { kidCents: 0, parentCents: 0 };
+
+function sumMoves(moves: readonly VaultMoves[]): VaultMoves {
+  return {
+    kidCents: sumCents(moves.map(({ kidCents }) => kidCents)),
+    parentCents: sumCents(moves.map(({ parentCents }) => parentCents)),
+  };
+}
+
+/** A parent's net deposit earns nothing, but their net withdrawal must be put back like the kid's. */
+function getNetSavedCents({ kidCents, parentCents }: VaultMoves): Cents {
+  return kidCents + Math.min(0, parentCents);
+}
+
+export function calculateMatch(newSavingsCents: Cents, terms: SavingsTerms): Cents {
+  const matchCents = calculatePercentOf(newSavingsCents, terms.matchPercent);
+  return Math.min(matchCents, terms.matchCapCents ?? matchCents);
+}
+
+/** What the kid must put back before a deposit counts as new savings again. */
+export function getWithdrawnCents(plan: SavingsPlan): Cents {
+  const moves = sumMoves(Object.values(plan.unmatchedMovesByMonth ?? {}));
+  return Math.max(0, -getNetSavedCents(moves));
+}
+
+/** Removes the new savings through `month` from `plan`. A net withdrawal carries forward. */
+export function consumeNewSavings(
+  plan: SavingsPlan,
+  month: Month,
+): { newSavingsCents: Cents; plan: SavingsPlan } {
+  if (plan.unmatchedMovesByMonth === null) return { newSavingsCents: 0, plan };
+
+  const entries = Object.entries(plan.unmatchedMovesByMonth);
+  const dueEntries = entries.filter(([moveMonth]) => moveMonth <= month);
+  const laterEntries = entries.filter(([moveMonth]) => moveMonth > month);
+  const dueMoves = sumMoves(dueEntries.map(([, moves]) => moves));
+  const newSavingsCents = Math.max(0, getNetSavedCents(dueMoves));
+  const unmatchedMovesByMonth = {
+    [month]: { ...dueMoves, kidCents: dueMoves.kidCents - newSavingsCents },
+    ...Object.fromEntries(laterEntries),
+  };
+  return { newSavingsCents, plan: { ...plan, unmatchedMovesByMonth } };
+}
+
+/** While the match is off, deposits earn nothing and withdrawals still count. */
+export function discardSavingsIfMatchOff(plan: SavingsPlan, month: Month): SavingsPlan {
+  return plan.matchPercent === 0 ? consumeNewSavings(plan, month).plan : plan;
+}
+
+export function addVaultMoves(plan: SavingsPlan, month: Month, moves: VaultMoves): SavingsPlan {
+  if (plan.unmatchedMovesByMonth === null) return plan;
+
+  const unmatchedMovesByMonth = {
+    ...plan.unmatchedMovesByMonth,
+    [month]: sumMoves([plan.unmatchedMovesByMonth[month] ?? NO_MOVES, moves]),
+  };
+  return discardSavingsIfMatchOff({ ...plan, unmatchedMovesByMonth }, month);
+}

@@ -22,6 +22,8 @@ type ExternalWrite = (batch: WriteBatch, firestore: Firestore) => void;
 /** One attempt at an atomic change to a family. It has no access to providers, by design. */
 export class FamilyTransaction extends UnitOfWork {
   readonly outboxEntries: OutboxEntry[] = [];
+  /** The fields that `updateFamily` has set. */
+  readonly familyChanges: Partial<Family> = {};
   private readonly rollupBuffer = new RollupBuffer();
   private readonly externalWrites: ExternalWrite[] = [];
   private stagedFamily: Family;
@@ -65,6 +67,7 @@ export class FamilyTransaction extends UnitOfWork {
 
   updateFamily(changes: Partial<Family>): void {
     this.stagedFamily = { ...this.stagedFamily, ...changes };
+    Object.assign(this.familyChanges, changes);
   }
 
   incrementRollup(increment: RollupIncrement): void {

@@ -1,4 +1,9 @@
-import type { DocumentSnapshot, Firestore, WriteBatch } from 'firebase-admin/firestore';
+import type {
+  DocumentSnapshot,
+  Firestore,
+  QuerySnapshot,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 import {
   type Collection,
   getCollectionPath,
@@ -6,7 +11,8 @@ import {
 } from '../../../domain/data/collection';
 import type { CollectionQuery } from '../../../domain/data/query';
 import { toFirestoreData } from './firestoreData';
-import { evaluateQuery, fetchQuery } from './queries';
+import { type DocumentKey, partitionTargets, type PrefetchTarget } from './prefetch';
+import { evaluateQuery, fetchQuerySnapshot, getQueryKey, type UntypedQuery } from './queries';
 
 interface CollectionCache<Document> {
   /** Null marks a document that is missing or staged for deletion. */
@@ -17,6 +23,7 @@ interface CollectionCache<Document> {
 /** Caches one family's reads and stages its writes. Reads and queries see the staged writes. */
 export class UnitOfWork {
   private readonly cachesByCollectionName = new Map<string, CollectionCache<StoredDocument>>();
+  private readonly cachedQueryKeys = new Set<string>();
 
   constructor(
     protected readonly firestore: Firestore,
@@ -27,22 +34,23 @@ export class UnitOfWork {
     collection: Collection<Document>,
     id: string,
   ): Promise<Document | null> {
-    const { documentsById } = this.getCache(collection);
-    if (!documentsById.has(id)) {
-      this.cacheSnapshot(collection, await this.firestore.doc(this.getPath(collection, id)).get());
-    }
-    return documentsById.get(id) ?? null;
+    await this.loadDocuments([[collection, id]]);
+    return this.getCache(collection).documentsById.get(id) ?? null;
   }
 
   async query<Document extends StoredDocument>(
     query: CollectionQuery<Document>,
   ): Promise<Document[]> {
+    await this.loadQuery(query);
     const { documentsById } = this.getCache(query.collection);
-    for (const document of await fetchQuery(this.firestore, this.familyId, query)) {
-      if (!documentsById.has(document.id)) documentsById.set(document.id, document);
-    }
     const documents = [...documentsById.values()].filter((document) => document !== null);
     return evaluateQuery(documents, query);
+  }
+
+  /** Reads `targets` in one round trip, so that a later `get` or `query` of them needs none. */
+  async prefetch(targets: readonly PrefetchTarget[]): Promise<void> {
+    const { keys, queries } = partitionTargets(targets);
+    await Promise.all([this.loadDocuments(keys), ...queries.map((query) => this.loadQuery(query))]);
   }
 
   set<Document extends StoredDocument>(
@@ -72,13 +80,17 @@ export class UnitOfWork {
     cache.changedIds.add(id);
   }
 
-  cacheSnapshot(collection: Collection<StoredDocument>, snapshot: DocumentSnapshot): void {
-    const { documentsById } = this.getCache(collection);
-    if (documentsById.has(snapshot.id)) return;
-    documentsById.set(
-      snapshot.id,
-      snapshot.exists ? collection.schema.parse(snapshot.data()) : null,
-    );
+  /** `snapshots` is in the order of `keys`. */
+  cacheDocuments(keys: readonly DocumentKey[], snapshots: readonly DocumentSnapshot[]): void {
+    keys.forEach(([collection], index) => {
+      const snapshot = snapshots[index];
+      if (snapshot) this.cacheSnapshot(collection, snapshot);
+    });
+  }
+
+  cacheQuery(query: UntypedQuery, { docs }: QuerySnapshot): void {
+    for (const snapshot of docs) this.cacheSnapshot(query.collection, snapshot);
+    this.cachedQueryKeys.add(getQueryKey(query));
   }
 
   /** Lists the documents of `collection` that this unit of work creates or updates. */
@@ -104,6 +116,29 @@ export class UnitOfWork {
 
   protected getPath(collection: { name: string }, id: string): string {
     return `${getCollectionPath(this.familyId, collection)}/${id}`;
+  }
+
+  private async loadDocuments(keys: readonly DocumentKey[]): Promise<void> {
+    const uncachedKeys = keys.filter(
+      ([collection, id]) => !this.getCache(collection).documentsById.has(id),
+    );
+    if (uncachedKeys.length === 0) return;
+    const references = uncachedKeys.map((key) => this.firestore.doc(this.getPath(...key)));
+    this.cacheDocuments(uncachedKeys, await this.firestore.getAll(...references));
+  }
+
+  private async loadQuery(query: UntypedQuery): Promise<void> {
+    if (this.cachedQueryKeys.has(getQueryKey(query))) return;
+    this.cacheQuery(query, await fetchQuerySnapshot(this.firestore, this.familyId, query));
+  }
+
+  private cacheSnapshot(collection: Collection<StoredDocument>, snapshot: DocumentSnapshot): void {
+    const { documentsById } = this.getCache(collection);
+    if (documentsById.has(snapshot.id)) return;
+    documentsById.set(
+      snapshot.id,
+      snapshot.exists ? collection.schema.parse(snapshot.data()) : null,
+    );
   }
 
   private getCache<Document extends StoredDocument>(

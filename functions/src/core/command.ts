@@ -5,8 +5,9 @@ import type {
   ParsedCommandInput,
 } from '../../../domain/commands';
 import type { ProviderName } from '../providers/Providers';
-import type { DocumentKey, FamilyReader } from './commit';
+import type { FamilyReader } from './commit';
 import type { FamilyTransaction } from './FamilyTransaction';
+import type { PrefetchTarget } from './prefetch';
 import type { Runtime } from './runtime';
 
 /** `parent` admits every parent, `owner` only the one who owns the account, `coParent` only the other. */
@@ -28,8 +29,8 @@ interface CommandHandler<Input, Prepared, Committed> {
   providers?: readonly ProviderName[];
   /** Keeps no refId record, so a repeated call runs again. For commands that stage no writes. */
   isReadOnly?: boolean;
-  /** Documents to read with the family. The kid named by `input.kidId` is always included. */
-  prefetch?(input: Input): DocumentKey[];
+  /** Documents and queries to read with the family. The kid `input.kidId` is always included. */
+  prefetch?(input: Input, session: Session): PrefetchTarget[];
   /** Runs once before the commit, and not on a replay: PIN checks, hashing and provider calls. */
   prepare?(context: CommandContext, input: Input): Promise<Prepared>;
   /** Runs inside the commit, possibly several times. Its result is stored under the refId. */

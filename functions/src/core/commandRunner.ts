@@ -8,11 +8,12 @@ import {
   listAccessDocuments,
 } from './access';
 import { assertCommandRate, consumeCommandRate } from './commandRateLimit';
-import { commitFamilyChange, type DocumentKey, readFamily } from './commit';
+import { commitFamilyChange, readFamily } from './commit';
 import { createFieldError, createSignedOutError } from './errors';
 import { computeKeyedHash, deriveId } from './hashing';
 import { idempotencyRecordsCollection, REPLAY_MISMATCHES_PER_RECORD, runOnce } from './idempotency';
 import { parseInput } from './parseInput';
+import type { PrefetchTarget } from './prefetch';
 import { limitFailures } from './rateLimit';
 import { requireProvider, type Runtime } from './runtime';
 
@@ -52,11 +53,11 @@ function parseInvocation(runtime: Runtime, { auth, data }: FamilyCallRequest): I
   };
 }
 
-function listPrefetchedDocuments(invocation: Invocation): DocumentKey[] {
+function listPrefetchTargets(invocation: Invocation): PrefetchTarget[] {
   return [
     ...listAccessDocuments(invocation),
     [idempotencyRecordsCollection, invocation.recordId],
-    ...(invocation.command.prefetch?.(invocation.input) ?? []),
+    ...(invocation.command.prefetch?.(invocation.input, invocation.session) ?? []),
   ];
 }
 
@@ -67,7 +68,7 @@ function commitCommand(
 ): Promise<unknown> {
   const { session, command, input, refId, recordId } = invocation;
   const { familyId } = session;
-  const prefetch = listPrefetchedDocuments(invocation);
+  const prefetch = listPrefetchTargets(invocation);
   // zod emits keys in schema order, so equal inputs serialize identically.
   const inputHash = computeKeyedHash(runtime, command.name, JSON.stringify(input));
 
@@ -93,7 +94,7 @@ async function prepareAndCommitCommand(runtime: Runtime, invocation: Invocation)
   const { session, command, input, refId, recordId } = invocation;
   if (!command.prepare) return commitCommand(runtime, invocation);
 
-  const prefetch = listPrefetchedDocuments(invocation);
+  const prefetch = listPrefetchTargets(invocation);
   const reader = await readFamily(runtime, session.familyId, prefetch, session);
   await assertAccess(reader, invocation);
 

@@ -1,24 +1,21 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Session } from '../../../domain/auth/session';
-import {
-  type Collection,
-  getCollectionPath,
-  getFamilyPath,
-  type StoredDocument,
-} from '../../../domain/data/collection';
+import { getCollectionPath, getFamilyPath } from '../../../domain/data/collection';
 import { familySchema } from '../../../domain/family/family';
 import { createNotFoundError } from './errors';
 import { FamilyTransaction, type TransactionOrigin } from './FamilyTransaction';
 import { runInlineEntries } from './outbox';
+import { partitionTargets, type PrefetchTarget } from './prefetch';
+import { fetchQuerySnapshot } from './queries';
 import { awaitConditionalWrite, retryOnConflict } from './retryOnConflict';
 import { getNow, type Runtime } from './runtime';
 
-export type DocumentKey = readonly [collection: Collection<StoredDocument>, id: string];
+export type { DocumentKey } from './prefetch';
 
 export interface CommitOptions extends TransactionOrigin {
   familyId: string;
-  /** Documents to read in the same round trip as the family. */
-  prefetch?: readonly DocumentKey[];
+  /** Documents and queries to read in the same round trip as the family. */
+  prefetch?: readonly PrefetchTarget[];
   /** How long to keep retrying on conflict. */
   timeoutMs?: number;
 }
@@ -28,21 +25,28 @@ async function beginTransaction(
   { familyId, prefetch = [], refId, session }: CommitOptions,
 ): Promise<{ transaction: FamilyTransaction; lastUpdateTime: Timestamp }> {
   const { firestore } = runtime;
-  const [familySnapshot, ...snapshots] = await firestore.getAll(
-    firestore.doc(getFamilyPath(familyId)),
-    ...prefetch.map(([collection, id]) =>
-      firestore.collection(getCollectionPath(familyId, collection)).doc(id),
+  const { keys, queries } = partitionTargets(prefetch);
+  const [[familySnapshot, ...documentSnapshots], ...querySnapshots] = await Promise.all([
+    firestore.getAll(
+      firestore.doc(getFamilyPath(familyId)),
+      ...keys.map(([collection, id]) =>
+        firestore.collection(getCollectionPath(familyId, collection)).doc(id),
+      ),
     ),
-  );
+    ...queries.map((query) => fetchQuerySnapshot(firestore, familyId, query)),
+  ]);
   if (!familySnapshot?.updateTime) throw createNotFoundError();
 
+  const lastUpdateTime = familySnapshot.updateTime;
   const family = familySchema.parse(familySnapshot.data());
   const transaction = new FamilyTransaction(firestore, family, { refId, session }, getNow(runtime));
-  prefetch.forEach(([collection], index) => {
-    const snapshot = snapshots[index];
-    if (snapshot) transaction.cacheSnapshot(collection, snapshot);
+  transaction.cacheDocuments(keys, documentSnapshots);
+  queries.forEach((query, index) => {
+    const snapshot = querySnapshots[index];
+    // A result from before the family's last commit may be stale, yet would pass the precondition.
+    if (snapshot && snapshot.readTime >= lastUpdateTime) transaction.cacheQuery(query, snapshot);
   });
-  return { transaction, lastUpdateTime: familySnapshot.updateTime };
+  return { transaction, lastUpdateTime };
 }
 
 async function runCommitHooks(
@@ -78,7 +82,7 @@ export async function commitFamilyChange<Result>(
       const batch = runtime.firestore.batch();
       batch.update(
         runtime.firestore.doc(getFamilyPath(family.id)),
-        { ...family, version: family.version + 1 },
+        { ...transaction.familyChanges, version: family.version + 1 },
         { lastUpdateTime },
       );
       transaction.writeChanges(batch);
@@ -100,7 +104,7 @@ export type FamilyReader = Pick<
 export async function readFamily(
   runtime: Runtime,
   familyId: string,
-  prefetch?: readonly DocumentKey[],
+  prefetch?: readonly PrefetchTarget[],
   session?: Session,
 ): Promise<FamilyReader> {
   const options = { familyId, prefetch, session, refId: 'read' };

@@ -1,19 +1,33 @@
-import type { Firestore, Query } from 'firebase-admin/firestore';
-import { getCollectionPath, type StoredDocument } from '../../../domain/data/collection';
+import type { Firestore, Query, QuerySnapshot, WhereFilterOp } from 'firebase-admin/firestore';
+import {
+  type Collection,
+  getCollectionPath,
+  type StoredDocument,
+} from '../../../domain/data/collection';
 import type { CollectionQuery, QueryFilter } from '../../../domain/data/query';
 
-export async function fetchQuery<Document extends StoredDocument>(
+/** A `CollectionQuery` without its document type, so that different queries fit in one list. */
+export interface UntypedQuery {
+  collection: Collection<StoredDocument>;
+  where?: readonly (readonly [field: string, operator: WhereFilterOp, value: unknown])[];
+  orderBy?: readonly [field: string, direction: 'asc' | 'desc'];
+  limit?: number;
+}
+
+export function getQueryKey({ collection, where, orderBy, limit }: UntypedQuery): string {
+  return JSON.stringify([collection.name, where, orderBy, limit]);
+}
+
+export function fetchQuerySnapshot(
   firestore: Firestore,
   familyId: string,
-  { collection, where = [], orderBy, limit }: CollectionQuery<Document>,
-): Promise<Document[]> {
+  { collection, where = [], orderBy, limit }: UntypedQuery,
+): Promise<QuerySnapshot> {
   let query: Query = firestore.collection(getCollectionPath(familyId, collection));
   for (const [field, operator, value] of where) query = query.where(field, operator, value);
   if (orderBy) query = query.orderBy(...orderBy);
   if (limit !== undefined) query = query.limit(limit);
-
-  const snapshot = await query.get();
-  return snapshot.docs.map((document) => collection.schema.parse(document.data()));
+  return query.get();
 }
 
 function matchesFilter<Document>(document: Document, filter: QueryFilter<Document>): boolean {

@@ -3,7 +3,7 @@ import { countDaysBetween } from '../../../domain/calendar/days';
 import { getDayInTimeZone } from '../../../domain/calendar/timeZones';
 import { buildInsightRollupsQuery } from '../../../domain/insights/periods';
 import { buildInsightReport } from '../../../domain/insights/report';
-import { fetchQuery } from '../../../functions/src/core/queries';
+import { readFamily } from '../../../functions/src/core/commit';
 import { getNow } from '../../../functions/src/core/runtime';
 import { IDENTITY_INPUT } from '../support/inputs';
 import { assertProperty } from '../support/properties';
@@ -124,11 +124,8 @@ test(
         const today = getToday(backend);
         const kidDocument = await family.getDocument('kids', kid.id);
         const ledger = await family.listLedger({ kidId: kid.id });
-        const rollups = await fetchQuery(
-          backend.runtime.firestore,
-          family.id,
-          buildInsightRollupsQuery(kid.id, today),
-        );
+        const reader = await readFamily(backend.runtime, family.id);
+        const rollups = await reader.query(buildInsightRollupsQuery(kid.id, today));
 
         for (const dayCount of [30, 90]) {
           const { totals } = buildInsightReport(rollups, { kid: kidDocument, today, dayCount });

@@ -1,12 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { findChromium } from './test/e2e/support/chromium';
 import { STACK_INFO_PATH, urls } from './test/e2e/support/testStack';
-
-const executablePath =
-  process.env.CHROMIUM_PATH ||
-  which.sync('chromium', { nothrow: true }) ||
-  which.sync('chromium-browser', { nothrow: true });
-if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -25,7 +19,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath,
+      executablePath: findChromium(),
       args: [
         '--disable-background-networking',
         '--disable-component-update',

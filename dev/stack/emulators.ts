@@ -13,6 +13,8 @@ interface EmulatorOptions {
   emulatorNames: ('auth' | 'firestore' | 'functions')[];
   /** Imported at start and exported at exit. Without it, the data is discarded. */
   exportDirectory?: string;
+  /** Replaces `functions.source` of firebase.dev.json. */
+  functionsSource?: string;
   /** Extra variables for the function workers. */
   environment?: Record<string, string>;
 }
@@ -26,10 +28,11 @@ const DEFAULT_ENVIRONMENT = {
 };
 
 /** The CLI reads ports only from a config file, which must be in the directory of the rules. */
-async function writeConfig(portOffset: number): Promise<string> {
+async function writeConfig(portOffset: number, functionsSource?: string): Promise<string> {
   const ports = getPorts(portOffset);
   const host = LOOPBACK_HOST;
   const config = JSON.parse(await readFile(path.join(ROOT_DIRECTORY, 'firebase.dev.json'), 'utf8'));
+  if (functionsSource) config.functions.source = functionsSource;
   Object.assign(config.emulators, {
     auth: { host, port: ports.auth },
     firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebSocket },
@@ -46,9 +49,9 @@ async function writeConfig(portOffset: number): Promise<string> {
 
 export async function startEmulators(
   lifecycle: Lifecycle,
-  { portOffset, emulatorNames, exportDirectory, environment }: EmulatorOptions,
+  { portOffset, emulatorNames, exportDirectory, functionsSource, environment }: EmulatorOptions,
 ): Promise<void> {
-  const configPath = await writeConfig(portOffset);
+  const configPath = await writeConfig(portOffset, functionsSource);
   lifecycle.addCleanup(() => rm(configPath, { force: true }));
   // The hub's locator file is in TMPDIR and named by project id, so stacks must not share TMPDIR.
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'stack-'));

@@ -5,8 +5,6 @@ import { DEV_HASHING_KEY } from '../functions/hashingKey';
 import { ROOT_DIRECTORY } from './paths';
 import type { Lifecycle } from './runScript';
 
-const FUNCTIONS_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/functions');
-
 /** Any write restarts the workers of every stack in this checkout, so identical output is skipped. */
 function writeIfChanged({ path: filePath, text }: OutputFile): void {
   if (existsSync(filePath) && readFileSync(filePath, 'utf8') === text) return;
@@ -14,17 +12,18 @@ function writeIfChanged({ path: filePath, text }: OutputFile): void {
   writeFileSync(filePath, text);
 }
 
-/** Bundles the functions' dev entry now and on each change. */
-export async function watchFunctionsBundle(lifecycle: Lifecycle): Promise<void> {
+/** Bundles the entry in `functionsSource` now and on each change. */
+export async function watchFunctionsBundle(
+  lifecycle: Lifecycle,
+  functionsSource: string,
+): Promise<void> {
+  const functionsDirectory = path.join(ROOT_DIRECTORY, functionsSource);
   // For a secret that is missing from this file, the emulator calls the real Secret Manager.
-  writeFileSync(
-    path.join(FUNCTIONS_DIRECTORY, '.secret.local'),
-    `HASHING_KEY=${DEV_HASHING_KEY}\n`,
-  );
+  writeFileSync(path.join(functionsDirectory, '.secret.local'), `HASHING_KEY=${DEV_HASHING_KEY}\n`);
 
   lifecycle.addCleanup(stopEsbuild);
   const buildContext = await context({
-    absWorkingDir: FUNCTIONS_DIRECTORY,
+    absWorkingDir: functionsDirectory,
     entryPoints: ['index.ts'],
     outfile: 'lib/index.mjs',
     bundle: true,

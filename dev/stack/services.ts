@@ -1,6 +1,7 @@
 import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { LOOPBACK_HOST } from '../urls';
 import type { Lifecycle } from './runScript';
 import { StartupError } from './StartupError';
@@ -30,12 +31,14 @@ export function spawnService(
   return child;
 }
 
+/** Returns the bound port, which the system assigns when `port` is 0. */
 export async function serveOnLoopback(
   lifecycle: Lifecycle,
   port: number,
   listener: RequestListener,
-): Promise<void> {
+): Promise<number> {
   const server = createServer(listener).listen(port, LOOPBACK_HOST);
   await once(server, 'listening');
   lifecycle.addCleanup(() => server.close().closeAllConnections());
+  return (server.address() as AddressInfo).port;
 }

@@ -12,10 +12,17 @@ import { assertEmulatorPrerequisites, assertPortsAvailable } from './preflight';
 import type { Lifecycle } from './runScript';
 import { serveOnLoopback } from './services';
 
+interface BackendOptions {
+  portOffset: number;
+  dataDirectory?: string;
+  /** The directory of the functions' entry, relative to the project root. */
+  functionsSource?: string;
+}
+
 /** Starts the emulators and the sandbox. Without `dataDirectory`, nothing is loaded or saved. */
 export async function startBackend(
   lifecycle: Lifecycle,
-  { portOffset, dataDirectory }: { portOffset: number; dataDirectory?: string },
+  { portOffset, dataDirectory, functionsSource = 'dev/functions' }: BackendOptions,
 ): Promise<Sandbox> {
   const ports = getPorts(portOffset);
   const { app: _appPort, ...backendPorts } = ports;
@@ -36,10 +43,11 @@ export async function startBackend(
   // The sandbox starts first so that it stops last: functions still call it while they drain.
   const { requestListener, markReady } = createSandboxServer(sandbox);
   await serveOnLoopback(lifecycle, ports.sandbox, requestListener);
-  await watchFunctionsBundle(lifecycle);
+  await watchFunctionsBundle(lifecycle, functionsSource);
   await startEmulators(lifecycle, {
     portOffset,
     emulatorNames: ['auth', 'firestore', 'functions'],
+    functionsSource,
     exportDirectory: dataDirectory && path.join(dataDirectory, 'emulators'),
     environment: { SANDBOX_URL: urls.sandbox, SANDBOX_CLOCK_FILE: clockFilePath },
   });

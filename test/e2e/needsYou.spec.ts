@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createFamily, expect, getToday, pairKid, sandbox, test } from './support';
+import { recordListenStream } from './support/listenStream';
 import { getBalance } from './support/parentFlows';
 
 const KID_NAMES = ['Ava', 'Leo', 'Mia', 'Noah', 'Zoë'];
@@ -33,28 +34,6 @@ async function createFamilyWithBacklog(choreTitles: string[]) {
   return parent;
 }
 
-/** Records Firestore's listen stream from the next page load on. Returns a document counter. */
-async function recordDocumentReads(page: Page) {
-  let streamText = '';
-  await page.exposeFunction('reportStreamChunk', (chunk: string) => {
-    streamText += chunk;
-  });
-  await page.addInitScript(() => {
-    const originalFetch = window.fetch;
-    window.fetch = async (...fetchArguments) => {
-      const response = await originalFetch(...fetchArguments);
-      if (response.url.includes('/Listen/channel')) {
-        const recorder = new WritableStream({ write: (chunk) => window.reportStreamChunk(chunk) });
-        const textStream = response.clone().body.pipeThrough(new TextDecoderStream());
-        // The SDK ends each request by aborting it, which rejects the pipe.
-        void Promise.allSettled([textStream.pipeTo(recorder)]);
-      }
-      return response;
-    };
-  });
-  return () => streamText.split('"documentChange"').length - 1;
-}
-
 test('Approve all includes the chores that have no row', async ({ openApp }) => {
   const page = await openApp(await createFamilyWithBacklog(['Dishes']));
   await expect(page.getByRole('button', { name: /^Approve Dishes/ })).toHaveCount(2);
@@ -77,12 +56,12 @@ test('Show all lists every record that awaits a parent', async ({ openApp }) => 
 test('Home reads at most 40 documents with five kids and a backlog', async ({ openApp }) => {
   const page = await openApp(await createFamilyWithBacklog(['Dishes', 'Laundry', 'Homework']));
   await expect(page.getByText('Needs you')).toBeVisible();
-  const getReadCount = await recordDocumentReads(page);
+  const { countDocuments } = await recordListenStream(page);
 
   await page.reload();
   await expect(page.getByText('Send $4')).toBeVisible();
   await expect(page.getByText('Corner Deli', { exact: true }).first()).toBeVisible();
 
-  await expect.poll(getReadCount).toBeGreaterThan(KID_NAMES.length);
-  expect(getReadCount()).toBeLessThanOrEqual(40);
+  await expect.poll(countDocuments).toBeGreaterThan(KID_NAMES.length);
+  expect(countDocuments()).toBeLessThanOrEqual(40);
 });

@@ -7,7 +7,7 @@ import { sandbox, urls } from './testStack';
 const TOKEN_EXCHANGE_URL = `${urls.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo-api-key`;
 
 /** Rejects with the server's `message`, `status` (such as PERMISSION_DENIED) and `details`. */
-async function postJson(url: string, body: object, headers: Record<string, string> = {}) {
+export async function postJson(url: string, body: object, headers: Record<string, string> = {}) {
   const response = await fetch(url, {
     method: 'POST',
     headers: { 'content-type': 'application/json', ...headers },

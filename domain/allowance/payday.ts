@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { type Day, daySchema } from '../calendar/days';
 import { instantSchema } from '../calendar/timeZones';
+import { choreTallySchema } from '../chores/allowanceCondition';
 import { defineCollection } from '../data/collection';
 import type { CollectionQuery } from '../data/query';
 import { centsSchema } from '../money/cents';
@@ -22,7 +23,9 @@ const paydaySchema = z.object({
   givingCents: centsSchema,
   /** The rate, and the average balance that earned interest or the new savings that earned a match. */
   basis: z.object({ amountCents: centsSchema, percent: z.int() }).optional(),
-  status: z.enum(['paid', 'waiting', 'skipped']),
+  status: z.enum(['paid', 'waiting', 'skipped', 'withheld']),
+  /** Set when the allowance depended on chores. An unmet tally makes `status` withheld. */
+  choreTally: choreTallySchema.optional(),
   /** A payday that is still unfunded on this day is skipped. */
   lastRetryDay: daySchema,
   /** Null unless `status` is waiting. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { daySchema } from '../calendar/days';
 import { instantSchema } from '../calendar/timeZones';
+import { choreSettingsSchema, DEFAULT_CHORE_SETTINGS } from '../chores/settings';
 import { defineCollection } from '../data/collection';
 import type { CollectionQuery } from '../data/query';
 import { addressSchema } from '../input/address';
@@ -33,6 +34,8 @@ const kidSchema = z.object({
   timeZone: z.string(),
   /** A copy of the family's `parentNamesById`, for the same reason. Empty once the kid is removed. */
   parentNamesById: z.record(z.string(), z.string()),
+  choreSettings: choreSettingsSchema.default(DEFAULT_CHORE_SETTINGS),
+  milestonesEnabled: z.boolean().default(false),
   spendCents: centsSchema,
   vaultCents: centsSchema,
   savings: savingsPlanSchema,

@@ -12,6 +12,7 @@ import { addDays, type Day } from '../../../domain/calendar/days';
 import { activeKidsQuery, kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyParentsUrgently } from '../alerts/notify';
+import { applyChoreCondition } from '../chores/allowanceCondition';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { settlePayday } from './settlement';
 
@@ -86,6 +87,7 @@ export async function recordAndPayPaydays(
       nextRetryAt: transaction.getStartOfDay(addDays(today, 1)),
       paidAt: null,
     });
+    if (duePayday.kind === 'allowance') await applyChoreCondition(transaction, id);
     paydayIds.push(id);
   }
   if (paydayIds.length === 0) return;
@@ -125,7 +127,7 @@ export async function endKidAllowance(
     collection: paydaysCollection,
     where: [
       ['kidId', '==', kidId],
-      ['status', 'in', ['waiting', 'skipped']],
+      ['status', 'in', ['waiting', 'skipped', 'withheld']],
     ],
   });
   for (const payday of unpaidPaydays) transaction.delete(paydaysCollection, payday.id);

@@ -1,4 +1,5 @@
 import { calculateAge } from '../../../domain/calendar/days';
+import { DEFAULT_CHORE_SETTINGS } from '../../../domain/chores/settings';
 import { createDefaultLimits, limitsCollection } from '../../../domain/cards/limits';
 import type { ParsedCommandInput } from '../../../domain/commands';
 import {
@@ -51,6 +52,8 @@ export const addKid = defineCommandWithResponder('addKid', {
       shippingAddress: input.address,
       timeZone: family.timeZone,
       parentNamesById: family.parentNamesById,
+      choreSettings: DEFAULT_CHORE_SETTINGS,
+      milestonesEnabled: false,
       spendCents: 0,
       vaultCents: 0,
       savings: DEFAULT_SAVINGS_PLAN,

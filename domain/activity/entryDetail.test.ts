@@ -18,9 +18,10 @@ test.each([
   ['jordan', 'jordan', null, 'You'],
   ['ava', 'jordan', null, 'Ava'],
   ['sam', 'jordan', { legalName: 'Sam Rivera' }, 'Sam Rivera'],
+  ['sam', 'ava', null, 'Sam'],
   ['jordan', 'ava', null, 'A parent'],
 ])('actor %s, viewer %s and parent %j give "%s"', (actorId, viewerId, parent, expectedName) => {
-  const kid = { id: 'ava', firstName: 'Ava' };
+  const kid = { id: 'ava', firstName: 'Ava', parentNamesById: { sam: 'Sam' } };
 
   expect(getActorName({ actorId }, { viewerId, kid, parent })).toBe(expectedName);
 });

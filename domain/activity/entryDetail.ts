@@ -49,5 +49,5 @@ export function getActorName(
   if (actorId === null) return 'Automatic';
   if (actorId === viewerId) return 'You';
   if (actorId === kid?.id) return kid.firstName;
-  return parent?.legalName ?? 'A parent';
+  return parent?.legalName ?? kid?.parentNamesById[actorId] ?? 'A parent';
 }

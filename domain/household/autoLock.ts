@@ -5,6 +5,8 @@ const IDLE_WARNING_MINUTES = 4.5;
 // Long enough to read a PIN reset code in a mail app.
 const BACKGROUND_TIMEOUT_MINUTES = 2;
 
+export type AutoLockStatus = 'active' | 'expiring' | 'expired';
+
 export interface DeviceActivity {
   lastInteractionAt: Instant;
   /** Null while the app is in the foreground. */
@@ -20,7 +22,7 @@ function getElapsedMinutes(start: Instant, now: Instant): number {
 export function getAutoLockStatus(
   { lastInteractionAt, backgroundedAt }: DeviceActivity,
   now: Instant,
-): 'active' | 'expiring' | 'expired' {
+): AutoLockStatus {
   const idleMinutes = getElapsedMinutes(lastInteractionAt, now);
   const backgroundMinutes = backgroundedAt ? getElapsedMinutes(backgroundedAt, now) : 0;
   if (idleMinutes >= IDLE_TIMEOUT_MINUTES || backgroundMinutes >= BACKGROUND_TIMEOUT_MINUTES) {

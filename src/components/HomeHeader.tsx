@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { AvatarColor } from '../../domain/family/kid';
+import { useIsSharedDevice } from '../context/SharedDeviceContext';
 import { getGreeting } from '../hooks/timeLabels';
 import { useNow, useTimeZone } from '../hooks/useClock';
 import { AppText } from './AppText';
+import { SwitchMemberButton } from './household/SwitchMemberButton';
 import { InboxButton } from './InboxButton';
 import { MemberAvatar } from './MemberAvatar';
 
@@ -22,6 +24,7 @@ export function HomeHeader({
   onAvatarPress,
 }: HomeHeaderProps): ReactElement {
   const greeting = getGreeting(useNow(), useTimeZone());
+  const isSharedDevice = useIsSharedDevice();
   const avatar = <MemberAvatar name={memberName} color={avatarColor} size={46} />;
 
   return (
@@ -46,6 +49,7 @@ export function HomeHeader({
           {title}
         </AppText>
       </View>
+      {isSharedDevice && <SwitchMemberButton />}
       <InboxButton />
     </View>
   );

@@ -1,20 +1,19 @@
 import { randomUUID } from 'expo-crypto';
-import { signInWithCustomToken } from 'firebase/auth';
 import { useState } from 'react';
 import { useFirebase } from '../context/FirebaseContext';
 import { useSession } from '../context/SessionContext';
+import { useIsSharedDevice } from '../context/SharedDeviceContext';
 import { sendCommand } from '../services/sendCommand';
-import { endSession } from '../services/session';
+import { endSession, startSession } from '../services/session';
 import { useIsOffline } from './useIsOffline';
 
 const SIGN_OUT_TIMEOUT_MS = 4000;
 
-/** Returns the `onSuccess` handler for `verifyEmailCode` and `pairKid`. */
+/** Returns the `onSuccess` handler for each command whose result is a token. */
 export function useSignIn(): (result: { token: string }) => Promise<void> {
   const { auth } = useFirebase();
-  return async ({ token }) => {
-    await signInWithCustomToken(auth, token);
-  };
+  const isSharedDevice = useIsSharedDevice();
+  return ({ token }) => startSession(auth, token, isSharedDevice);
 }
 
 /** Signs out and wipes the member's device data, whether or not the server can be told. */

@@ -3,6 +3,7 @@ import { formatCents } from '../../domain/money/cents';
 import { useFirebase } from '../context/FirebaseContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
+import { useIsSharedDevice } from '../context/SharedDeviceContext';
 import {
   type CachedBalances,
   getBalancesItem,
@@ -52,6 +53,7 @@ export function useBalanceSync(): QueryResult<CachedBalances> {
   const { crashReporter } = useServices();
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
+  const isSharedDevice = useIsSharedDevice();
   const now = useNow();
   const liveResult = combineQueries({
     family: useLiveFamily(),
@@ -70,8 +72,21 @@ export function useBalanceSync(): QueryResult<CachedBalances> {
     if (!kids || isOffline || auth.currentUser?.uid !== memberId) return;
     const balances = { updatedAt: now, family, parent, kids };
     dispatch(cacheBalances(balances));
+    // A shared device starts locked, and a locked device holds no member's data.
+    if (isSharedDevice) return;
     persistBalances(memberId, balances).catch((error) => crashReporter?.recordError(error));
-  }, [family, parent, kids, now, isOffline, memberId, auth, crashReporter, dispatch]);
+  }, [
+    family,
+    parent,
+    kids,
+    now,
+    isOffline,
+    isSharedDevice,
+    memberId,
+    auth,
+    crashReporter,
+    dispatch,
+  ]);
 
   return replaceQueryData(liveResult, useAppSelector(selectCachedBalances) ?? undefined);
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../context/ServicesContext';
+import { useIsSharedDevice } from '../context/SharedDeviceContext';
 import { checkPermission, requestPermission } from '../services/permissions';
 import type { PermissionName, PermissionState } from '../services/PermissionState';
 
@@ -40,11 +41,13 @@ export function usePermission(name: PermissionName): Permission {
 export function usePushPermission(): Permission {
   const { pushSender, crashReporter } = useServices();
   const permission = usePermission('notifications');
-  const isGranted = permission.state === 'granted';
+  // A push to a shared device would show one member's alerts to the others.
+  const isSharedDevice = useIsSharedDevice();
+  const canRegister = permission.state === 'granted' && !isSharedDevice;
 
   useEffect(() => {
-    if (isGranted) pushSender?.register().catch((error) => crashReporter?.recordError(error));
-  }, [isGranted, pushSender, crashReporter]);
+    if (canRegister) pushSender?.register().catch((error) => crashReporter?.recordError(error));
+  }, [canRegister, pushSender, crashReporter]);
 
   return permission;
 }

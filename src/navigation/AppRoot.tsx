@@ -5,6 +5,7 @@ import { ConfirmProvider } from '../components/overlays/ConfirmProvider';
 import { ToastHost } from '../components/overlays/ToastHost';
 import { FirebaseProvider } from '../context/FirebaseContext';
 import { SessionProvider } from '../context/SessionContext';
+import { SharedDeviceProvider } from '../context/SharedDeviceContext';
 import { SessionNavigator } from './SessionNavigator';
 
 /** `fallback` stays on screen until the stored session has been read. */
@@ -14,11 +15,13 @@ export default function AppRoot({ fallback }: { fallback: ReactElement }): React
       <KeyboardProvider>
         <ToastHost>
           <FirebaseProvider fallback={fallback}>
-            <SessionProvider fallback={fallback}>
-              <ConfirmProvider>
-                <SessionNavigator />
-              </ConfirmProvider>
-            </SessionProvider>
+            <SharedDeviceProvider fallback={fallback}>
+              <SessionProvider fallback={fallback}>
+                <ConfirmProvider>
+                  <SessionNavigator />
+                </ConfirmProvider>
+              </SessionProvider>
+            </SharedDeviceProvider>
           </FirebaseProvider>
         </ToastHost>
       </KeyboardProvider>

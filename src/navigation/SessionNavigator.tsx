@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Role } from '../../domain/auth/session';
+import { AutoLockGuard } from '../components/household/AutoLockGuard';
 import { useOptionalSession } from '../context/SessionContext';
+import { useIsSharedDevice } from '../context/SharedDeviceContext';
 import { useBalanceSync } from '../hooks/useBalanceSync';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
 import { usePushPermission } from '../hooks/usePermission';
@@ -19,11 +21,10 @@ function MemberNavigator({ role }: { role: Role }): ReactElement {
 /** Chooses the screens that the current session may see. */
 export function SessionNavigator(): ReactElement {
   const session = useOptionalSession();
+  const isSharedDevice = useIsSharedDevice();
   useConnectionMonitor();
 
-  return session ? (
-    <MemberNavigator role={session.role} />
-  ) : (
-    <StackNavigator audience="signedOut" />
-  );
+  if (!session) return <StackNavigator audience={isSharedDevice ? 'locked' : 'signedOut'} />;
+  const memberNavigator = <MemberNavigator role={session.role} />;
+  return isSharedDevice ? <AutoLockGuard>{memberNavigator}</AutoLockGuard> : memberNavigator;
 }

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo, useState } from 'react';
 import { SheetProvider } from '../components/overlays/SheetProvider';
 import { useAppearance } from '../context/AppearanceContext';
+import { useIsOwner } from '../hooks/household/useIsOwner';
 import { type ColorScheme, PALETTES } from '../theme/colors';
 import { createLinkingOptions } from './linking';
 import { listRoutes, ROOT_ROUTE_NAMES } from './routes';
@@ -38,6 +39,7 @@ export function StackNavigator({ audience }: { audience: Audience }): ReactEleme
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
   const linking = useMemo(() => createLinkingOptions(audience), [audience]);
   const [initialAudience] = useState(audience);
+  const isOwner = useIsOwner();
   const hasFinishedOnboarding = initialAudience === 'onboarding' && audience === 'parent';
 
   return (
@@ -45,7 +47,7 @@ export function StackNavigator({ audience }: { audience: Audience }): ReactEleme
       key={audience}
       theme={theme}
       linking={linking}
-      initialState={hasFinishedOnboarding ? STATE_AFTER_ONBOARDING : undefined}
+      initialState={hasFinishedOnboarding && isOwner ? STATE_AFTER_ONBOARDING : undefined}
       documentTitle={{ enabled: false }}
     >
       <SheetProvider>

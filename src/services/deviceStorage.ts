@@ -4,6 +4,7 @@ import type { Instant } from '../../domain/calendar/timeZones';
 import type { Family } from '../../domain/family/family';
 import type { Kid } from '../../domain/family/kid';
 import type { Parent } from '../../domain/family/parent';
+import type { SharedDeviceCredential } from '../../domain/household/sharedDevice';
 import type { ColorScheme } from '../theme/colors';
 
 // Items are read before zod loads, so they are not validated. Bump the version to change a format.
@@ -69,6 +70,16 @@ export function getLaunchSummaryItem(memberId: string): StorageItem<LaunchSummar
 
 export function getSessionItem(profileName: string): StorageItem<Session> {
   return createStorageItem(`${KEY_PREFIX}/profiles/${profileName}/session`);
+}
+
+export interface SharedDeviceRegistration {
+  credential: SharedDeviceCredential;
+  /** The members whose chore photos this device keeps between their sessions. */
+  memberIds: string[];
+}
+
+export function getSharedDeviceItem(profileName: string): StorageItem<SharedDeviceRegistration> {
+  return createStorageItem(`${KEY_PREFIX}/profiles/${profileName}/sharedDevice`);
 }
 
 export type ThemeSetting = ColorScheme | 'system';

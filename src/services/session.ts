@@ -1,7 +1,16 @@
-import { type Auth, onIdTokenChanged, signOut, type User } from 'firebase/auth';
+import {
+  type Auth,
+  inMemoryPersistence,
+  onIdTokenChanged,
+  setPersistence,
+  signInWithCustomToken,
+  signOut,
+  type User,
+} from 'firebase/auth';
 import { type Session, sessionSchema } from '../../domain/auth/session';
-import { getSessionItem } from './deviceStorage';
-import { wipeMemberData } from './wipeMemberData';
+import { authPersistence } from './authPersistence';
+import { getSessionItem, getSharedDeviceItem } from './deviceStorage';
+import { wipeMemberCache, wipeMemberData } from './wipeMemberData';
 
 async function resolveSession(user: User, storedSession: Session | null): Promise<Session | null> {
   const token = await user.getIdTokenResult().catch(() => null);
@@ -18,6 +27,7 @@ interface SessionObserver {
 /**
  * Reports the stored session at once, because Auth waits for the network before its first event,
  * and then each change. Wipes a member's device data when their session ends, however it ends.
+ * A shared device stores no session, so it starts locked.
  */
 export function watchSession(
   auth: Auth,
@@ -38,10 +48,12 @@ export function watchSession(
     if (session?.deviceId === previousSession?.deviceId) return;
 
     await observer.onSession(session);
+    const isSharedDevice = (await getSharedDeviceItem(profileName).read()) !== null;
     if (previousSession && previousSession.memberId !== session?.memberId) {
-      await wipeMemberData(previousSession.memberId);
+      const wipeMember = isSharedDevice ? wipeMemberCache : wipeMemberData;
+      await wipeMember(previousSession.memberId);
     }
-    await (session ? sessionItem.write(session) : sessionItem.remove());
+    await (session && !isSharedDevice ? sessionItem.write(session) : sessionItem.remove());
   }
 
   // Updates are chained so that a slow one cannot overwrite a later one.
@@ -49,6 +61,16 @@ export function watchSession(
   return onIdTokenChanged(auth, (user) => {
     updateQueue = updateQueue.then(() => applyUser(user)).catch(observer.onError);
   });
+}
+
+/** On a shared device the tokens stay in memory, so a restart discards them. */
+export async function startSession(
+  auth: Auth,
+  customToken: string,
+  isSharedDevice: boolean,
+): Promise<void> {
+  await setPersistence(auth, isSharedDevice ? inMemoryPersistence : authPersistence);
+  await signInWithCustomToken(auth, customToken);
 }
 
 /** Signs out on this device, unless another member has signed in since `session` began. */

@@ -1,22 +1,13 @@
-import type { Page } from '@playwright/test';
-import { createChore, createFamily, createSubmittedChore, expect, pairKid, test } from './support';
-
-async function submitWithPhoto(page: Page) {
-  await page.getByRole('button', { name: 'Note or photo' }).click();
-  await page.getByRole('button', { name: 'Add a photo' }).click();
-  await page.waitForFunction(
-    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
-  );
-  await page.getByRole('button', { name: 'Take photo' }).click();
-  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
-  await page.getByRole('button', { name: 'Mark done', exact: true }).click();
-  await page.getByText('Waiting for a parent').filter({ visible: true }).waitFor();
-}
-
-async function hasStoredPhoto(page: Page) {
-  const storageState = await page.context().storageState({ indexedDB: true });
-  return JSON.stringify(storageState).includes('data:image/jpeg');
-}
+import {
+  createChore,
+  createFamily,
+  createSubmittedChore,
+  expect,
+  hasStoredPhoto,
+  pairKid,
+  submitWithPhoto,
+  test,
+} from './support';
 
 test('a kid submits a rejected chore again', async ({ openApp }) => {
   const { parent, kids } = await createFamily();

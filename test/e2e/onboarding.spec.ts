@@ -1,29 +1,11 @@
 import type { Page } from '@playwright/test';
 import { addDays } from '../../domain/calendar/days';
-import {
-  ADDRESS,
-  createVerifiedParent,
-  expect,
-  getToday,
-  PARENT_PIN,
-  sandbox,
-  signUpParent,
-  test,
-} from './support';
-import { fillNewPin, getButton } from './support/accountSteps';
+import { createVerifiedParent, expect, getToday, sandbox, signUpParent, test } from './support';
+import { fillIdentitySteps, getButton } from './support/accountSteps';
 
 /** Ends on the last step, before the form is submitted. */
 async function fillOnboardingSteps(page: Page, dob: string) {
-  await page.getByLabel('Legal name').fill('Jordan Rivera');
-  await page.getByLabel('Date of birth').fill(dob);
-  await page.getByLabel('Last 4 digits').fill('4821');
-  await getButton(page, 'Continue').click();
-  await page.getByLabel('Street address').fill(ADDRESS.line1);
-  await page.getByLabel('City').fill(ADDRESS.city);
-  await page.getByLabel('State').fill(ADDRESS.state);
-  await page.getByLabel('ZIP code').fill(ADDRESS.zip);
-  await getButton(page, 'Continue').click();
-  await fillNewPin(page, PARENT_PIN);
+  await fillIdentitySteps(page, { dob });
   await getButton(page, 'Continue').click();
 }
 

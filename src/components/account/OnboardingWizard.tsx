@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type OnboardingStepName, useOnboarding } from '../../hooks/account/useOnboarding';
+import { useIsOwner } from '../../hooks/household/useIsOwner';
 import { useDismissKey } from '../../hooks/useDismissKey';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { SubmitButton } from '../form/SubmitButton';
+import { LeaveFamilyButton } from '../household/LeaveFamilyButton';
 import { ProgressBar } from '../ProgressBar';
 import { Screen } from '../Screen';
 import { FormIntro, type FormIntroProps } from './FormIntro';
@@ -31,6 +33,19 @@ const STEP_INTROS: Record<OnboardingStepName, FormIntroProps> = {
   },
 };
 
+const CO_PARENT_STEP_INTROS: typeof STEP_INTROS = {
+  ...STEP_INTROS,
+  identity: {
+    ...STEP_INTROS.identity,
+    message: "Our card issuer confirms who you are before you can see the family's money.",
+  },
+  pin: {
+    ...STEP_INTROS.pin,
+    message:
+      "It's yours alone, and protects card numbers and shared devices. Keep it from the kids.",
+  },
+};
+
 /** A component, so that the first step can leave Android's back button to the system. */
 function BackKeyHandler({ onBack }: { onBack: () => void }): null {
   useDismissKey(onBack);
@@ -39,6 +54,8 @@ function BackKeyHandler({ onBack }: { onBack: () => void }): null {
 
 export function OnboardingWizard({ email }: { email: string }): ReactElement {
   const { form, stepName, stepNumber, stepCount, goToNextStep, goToPreviousStep } = useOnboarding();
+  const isOwner = useIsOwner();
+  const stepIntros = isOwner ? STEP_INTROS : CO_PARENT_STEP_INTROS;
   const isFirstStep = stepNumber === 1;
 
   return (
@@ -49,7 +66,7 @@ export function OnboardingWizard({ email }: { email: string }): ReactElement {
       onBack={isFirstStep ? undefined : goToPreviousStep}
       header={<ProgressBar label="Setup progress" value={stepNumber} max={stepCount} />}
     >
-      <FormIntro {...STEP_INTROS[stepName]} />
+      <FormIntro {...stepIntros[stepName]} />
       <OnboardingFields form={form} stepName={stepName} />
       {stepNumber < stepCount ? (
         <Button label="Continue" onPress={goToNextStep} />
@@ -64,6 +81,7 @@ export function OnboardingWizard({ email }: { email: string }): ReactElement {
           <View className="flex-row flex-wrap justify-center">
             <PrivacyNoticeButton />
             <SignOutButton variant="plain" size="compact" hasUnsavedInput={form.isDirty} />
+            {!isOwner && <LeaveFamilyButton variant="plain" size="compact" />}
           </View>
         </View>
       ) : (

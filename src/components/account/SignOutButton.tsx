@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Role } from '../../../domain/auth/session';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useSession } from '../../context/SessionContext';
+import { useIsSharedDevice } from '../../context/SharedDeviceContext';
 import { useSignOut } from '../../hooks/useAuth';
 import { Button, type ButtonProps } from '../Button';
 
@@ -21,6 +22,7 @@ export function SignOutButton({
   hasUnsavedInput,
 }: SignOutButtonProps): ReactElement {
   const { role } = useSession();
+  const isSharedDevice = useIsSharedDevice();
   const { signOut, isPending } = useSignOut();
   const requestConfirmation = useConfirm();
 
@@ -35,11 +37,11 @@ export function SignOutButton({
 
   return (
     <Button
-      label="Sign out"
+      label={isSharedDevice ? 'Switch person' : 'Sign out'}
       variant={variant}
       size={size}
       isPending={isPending}
-      onPress={confirmSignOut}
+      onPress={isSharedDevice && !hasUnsavedInput ? signOut : confirmSignOut}
     />
   );
 }

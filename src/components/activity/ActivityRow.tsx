@@ -3,8 +3,10 @@ import { ENTRY_STATUS_LABELS } from '../../../domain/activity/entryDetail';
 import { describeEntry } from '../../../domain/activity/entryText';
 import type { ActivityItem } from '../../../domain/activity/items';
 import { CATEGORY_LABELS } from '../../../domain/cards/categories';
+import { attributeEntry } from '../../../domain/household/attribution';
 import { formatCents, formatSignedCents } from '../../../domain/money/cents';
 import type { NamedActivityItem } from '../../hooks/activity/useActivity';
+import { useAttributionContext } from '../../hooks/household/useAttributionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { TextTone } from '../../theme/tones';
 import { ListRow } from '../ListRow';
@@ -34,6 +36,7 @@ interface ActivityRowProps {
 export function ActivityRow({ item, dayLabel }: ActivityRowProps): ReactElement {
   const navigation = useAppNavigation();
   const { entry, kidName } = item;
+  const { title, attribution } = attributeEntry(entry, useAttributionContext());
 
   function openDetail(): void {
     const purchaseId = [entry.from, entry.to].includes('merchant') ? entry.sourceId : undefined;
@@ -44,8 +47,8 @@ export function ActivityRow({ item, dayLabel }: ActivityRowProps): ReactElement 
   return (
     <ListRow
       {...getEntryIcon(entry)}
-      title={describeEntry(entry).title}
-      subtitle={[kidName, getDetail(item), dayLabel].filter(Boolean).join(' · ')}
+      title={title}
+      subtitle={[kidName, getDetail(item), attribution, dayLabel].filter(Boolean).join(' · ')}
       value={formatAmount(item)}
       valueTone={getAmountTone(item)}
       onPress={openDetail}

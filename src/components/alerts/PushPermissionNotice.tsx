@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useIsSharedDevice } from '../../context/SharedDeviceContext';
 import { usePushPermission } from '../../hooks/usePermission';
 import { openPermissionSettings } from '../../services/permissions';
 import { Button } from '../Button';
@@ -6,6 +7,8 @@ import { Notice } from '../Notice';
 
 export function PushPermissionNotice(): ReactElement | null {
   const { state, request } = usePushPermission();
+  const isSharedDevice = useIsSharedDevice();
+  if (isSharedDevice) return null;
   if (state !== 'requestable' && state !== 'blocked') return null;
 
   const isBlocked = state === 'blocked';

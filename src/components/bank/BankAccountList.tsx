@@ -1,12 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { describeAccount } from '../../../domain/bank/accountSelection';
 import type { BankAccount } from '../../../domain/bank/bankAccount';
+import { useIsOwner } from '../../hooks/household/useIsOwner';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { StatusPill } from '../StatusPill';
 import { BankAccountSheet } from './BankAccountSheet';
 
 export function BankAccountList({ accounts }: { accounts: readonly BankAccount[] }): ReactElement {
+  const isOwner = useIsOwner();
   const [selectedAccountId, setSelectedAccountId] = useState<string | null>(null);
   const selectedAccount = accounts.find(({ id }) => id === selectedAccountId);
 
@@ -24,7 +26,7 @@ export function BankAccountList({ accounts }: { accounts: readonly BankAccount[]
               <StatusPill tone="warning" icon="link-off" label="Needs to be linked again" />
             )
           }
-          onPress={() => setSelectedAccountId(account.id)}
+          onPress={isOwner ? () => setSelectedAccountId(account.id) : undefined}
         />
       ))}
       {selectedAccount && (

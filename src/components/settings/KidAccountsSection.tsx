@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { describePairingStatus } from '../../../domain/auth/pairingStatus';
 import { MAX_KID_COUNT } from '../../../domain/family/kid';
+import { sharedDevicesQuery } from '../../../domain/household/sharedDevice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useClock';
+import { useCollection } from '../../hooks/useCollection';
 import { useKids } from '../../hooks/useFamily';
 import { ListRow } from '../ListRow';
 import { MemberAvatar } from '../MemberAvatar';
@@ -14,6 +16,8 @@ import { KidAccountSheet } from './KidAccountSheet';
 export function KidAccountsSection(): ReactElement {
   const navigation = useAppNavigation();
   const kidsQuery = useKids();
+  const { data: sharedDevices = [] } = useCollection(sharedDevicesQuery);
+  const sharedMemberIds = sharedDevices.flatMap((sharedDevice) => sharedDevice.memberIds);
   const now = useNow();
   const [selectedKidId, setSelectedKidId] = useState<string | null>(null);
   const selectedKid = kidsQuery.data?.find((kid) => kid.id === selectedKidId);
@@ -28,7 +32,7 @@ export function KidAccountsSection(): ReactElement {
                 key={kid.id}
                 leading={<MemberAvatar name={kid.firstName} color={kid.avatarColor} size={40} />}
                 title={kid.firstName}
-                subtitle={describePairingStatus(kid, now)}
+                subtitle={describePairingStatus(kid, now, sharedMemberIds.includes(kid.id))}
                 onPress={() => setSelectedKidId(kid.id)}
               />
             ))}

@@ -18,7 +18,7 @@ export function KidDevicesSection({ kid, devices }: { kid: Kid; devices: Device[
         <ListRow
           icon="add"
           title="Pair a device"
-          subtitle={devices.length === 0 ? 'Not signed in anywhere' : undefined}
+          subtitle={devices.length === 0 ? 'No device of their own' : undefined}
           accessibilityLabel={`Pair a device for ${kid.firstName}`}
           onPress={() => setIsPairing(true)}
         />

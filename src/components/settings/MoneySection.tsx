@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useIsOwner } from '../../hooks/household/useIsOwner';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
@@ -6,13 +7,14 @@ import { Section } from '../Section';
 
 export function MoneySection(): ReactElement {
   const navigation = useAppNavigation();
+  const isOwner = useIsOwner();
   return (
     <Section title="Money">
       <Panel>
         <ListRow
           icon="account-balance"
           title="Bank accounts"
-          subtitle="Link or remove an account"
+          subtitle={isOwner ? 'Link or remove an account' : 'Managed by the account owner'}
           onPress={() => navigation.navigate('LinkBank')}
         />
         <ListRow

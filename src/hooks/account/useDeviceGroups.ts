@@ -11,8 +11,9 @@ interface DeviceGroups {
   kidGroups: { kid: Kid; devices: Device[] }[];
 }
 
+/** Omits sessions on shared devices, which are listed once each, apart from any member. */
 function filterByMember(devices: Device[], memberId: string): Device[] {
-  return devices.filter((device) => device.memberId === memberId);
+  return devices.filter((device) => device.memberId === memberId && !device.sharedDeviceId);
 }
 
 export function useDeviceGroups(): QueryResult<DeviceGroups> {

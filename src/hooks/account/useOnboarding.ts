@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { onboardingFormSchema } from '../../../domain/auth/formSchemas';
 import type { CommandError } from '../../services/commandError';
 import { getDeviceTimeZone } from '../../services/deviceInfo';
+import { useIsOwner } from '../household/useIsOwner';
 import { type CommandForm, useCommandForm } from '../useCommandForm';
 
 const STEPS = [
@@ -34,6 +35,7 @@ interface Onboarding {
 
 /** One `submitIdentity` form, filled in over several steps. */
 export function useOnboarding(): Onboarding {
+  const isOwner = useIsOwner();
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex] ?? STEPS[0];
 
@@ -80,7 +82,8 @@ export function useOnboarding(): Onboarding {
     form,
     stepName: step.name,
     stepNumber: stepIndex + 1,
-    stepCount: STEPS.length,
+    // A second parent skips the last step, because the family already has a time zone.
+    stepCount: isOwner ? STEPS.length : STEPS.length - 1,
     goToNextStep,
     goToPreviousStep: () => setStepIndex(stepIndex - 1),
   };

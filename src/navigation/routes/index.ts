@@ -31,6 +31,7 @@ const ROUTES: RouteTable<StackParams> = {
 
 export const ROOT_ROUTE_NAMES: Record<Audience, keyof StackParams> = {
   signedOut: 'Welcome',
+  locked: 'Lock',
   onboarding: 'Onboarding',
   parent: 'Tabs',
   kid: 'Tabs',

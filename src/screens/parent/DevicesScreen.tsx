@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SharedDevicesSection } from '../../components/household/SharedDevicesSection';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -15,6 +16,7 @@ export function DevicesScreen(): ReactElement {
           <>
             <Notice message="Lost a device, or see one you don't know? Unlink it and it loses access right away." />
             <OwnDevicesSection devices={ownDevices} />
+            <SharedDevicesSection />
             {kidGroups.map(({ kid, devices }) => (
               <KidDevicesSection key={kid.id} kid={kid} devices={devices} />
             ))}

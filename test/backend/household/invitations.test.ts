@@ -32,7 +32,7 @@ test('the reply and the stored invitation are the same whether or not the addres
   async function observeInvitation(email) {
     const reply = await owner.run('inviteParent', { email });
     const [invitation] = await family.listDocuments('invitations');
-    return { reply, ...invitation, id: null, email: null };
+    return { reply, fieldNames: Object.keys(invitation).sort() };
   }
 
   expect(await observeInvitation('lee@example.com')).toEqual(

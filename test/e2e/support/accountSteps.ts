@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { ADDRESS, PARENT_PIN } from './families';
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
@@ -23,4 +24,21 @@ export async function submitPairingCode(page: Page, pairingCode: string, pin: st
 export async function fillNewPin(page: Page, pin: string, pinConfirmation = pin) {
   await page.getByLabel('New PIN').fill(pin);
   await page.getByLabel('Confirm PIN').fill(pinConfirmation);
+}
+
+/** Starts on onboarding's first step, and ends on its PIN step. */
+export async function fillIdentitySteps(
+  page: Page,
+  { legalName = 'Jordan Rivera', dob = '4/12/1986' },
+) {
+  await page.getByLabel('Legal name').fill(legalName);
+  await page.getByLabel('Date of birth').fill(dob);
+  await page.getByLabel('Last 4 digits').fill('4821');
+  await getButton(page, 'Continue').click();
+  await page.getByLabel('Street address').fill(ADDRESS.line1);
+  await page.getByLabel('City').fill(ADDRESS.city);
+  await page.getByLabel('State').fill(ADDRESS.state);
+  await page.getByLabel('ZIP code').fill(ADDRESS.zip);
+  await getButton(page, 'Continue').click();
+  await fillNewPin(page, PARENT_PIN);
 }

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import type { SignedInMember } from '../../../dev/SignedInMember';
 import type { ChoreFields } from '../../../domain/chores/commands';
 import { getToday } from './families';
@@ -27,4 +28,21 @@ export async function createSubmittedChore(
   const choreId = await createChore(parent, kid, fields);
   await parent.sendCommand('submitChore', { choreId });
   return choreId;
+}
+
+export async function submitWithPhoto(page: Page) {
+  await page.getByRole('button', { name: 'Note or photo' }).click();
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+  await page.getByRole('button', { name: 'Take photo' }).click();
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
+  await page.getByRole('button', { name: 'Mark done', exact: true }).click();
+  await page.getByText('Waiting for a parent').filter({ visible: true }).first().waitFor();
+}
+
+export async function hasStoredPhoto(page: Page) {
+  const storageState = await page.context().storageState({ indexedDB: true });
+  return JSON.stringify(storageState).includes('data:image/jpeg');
 }

@@ -41,11 +41,9 @@ export async function signUpParent(email = generateEmail()) {
   return { ...(await signInWithToken(token)), email };
 }
 
-/** Creates a verified parent with no bank account and no kids. */
-export async function createVerifiedParent(timeZone = DEFAULT_TIME_ZONE) {
-  const parent = await signUpParent();
+async function completeIdentityCheck(parent: SignedInMember, legalName: string, timeZone: string) {
   await parent.sendCommand('submitIdentity', {
-    legalName: 'Jordan Rivera',
+    legalName,
     dob: '1986-04-12',
     address: ADDRESS,
     idLast4: '4821',
@@ -53,7 +51,26 @@ export async function createVerifiedParent(timeZone = DEFAULT_TIME_ZONE) {
     pin: PARENT_PIN,
   });
   await sandbox.post('/identity', { familyId: parent.familyId, result: 'verified' });
+}
+
+/** Creates a verified parent with no bank account and no kids. */
+export async function createVerifiedParent(timeZone = DEFAULT_TIME_ZONE) {
+  const parent = await signUpParent();
+  await completeIdentityCheck(parent, 'Jordan Rivera', timeZone);
   return parent;
+}
+
+/** Adds Sam Okafor to the family of `owner`, as a verified second parent. */
+export async function addCoParent(owner: SignedInMember) {
+  const invitee = await signUpParent();
+  await owner.sendCommand('inviteParent', { email: invitee.email });
+  const { invitations } = await invitee.sendCommand('listInvitations', {});
+  const { token } = await invitee.sendCommand('acceptInvitation', {
+    invitationId: invitations[0].id,
+  });
+  const coParent = await signInWithToken(token);
+  await completeIdentityCheck(coParent, 'Sam Okafor', DEFAULT_TIME_ZONE);
+  return coParent;
 }
 
 export async function linkBankAccount(

@@ -1,0 +1,74 @@
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import {
+  type AutoLockStatus,
+  type DeviceActivity,
+  getAutoLockStatus,
+} from '../../../domain/household/autoLock';
+import { type Confirmation, useConfirm } from '../../context/ConfirmContext';
+import { useServices } from '../../context/ServicesContext';
+import { useSignOut } from '../useAuth';
+
+const IDLE_WARNING: Confirmation = {
+  title: 'Still there?',
+  message: 'This device is shared, so it locks in a few seconds.',
+  confirmLabel: "I'm still here",
+  cancelLabel: 'Lock now',
+};
+
+interface AutoLock {
+  /** True while locking, and in the app switcher, whose snapshot anyone can see. */
+  isContentHidden: boolean;
+  recordInteraction: () => void;
+}
+
+/** Signs out of a shared device after the idle timeout or the background timeout. */
+export function useAutoLock(): AutoLock {
+  const { clock } = useServices();
+  const { signOut } = useSignOut();
+  const requestConfirmation = useConfirm();
+  const activityRef = useRef<DeviceActivity>({
+    lastInteractionAt: clock.getNow(),
+    backgroundedAt: null,
+  });
+  const [status, setStatus] = useState<AutoLockStatus>('active');
+  const [isInForeground, setIsInForeground] = useState(true);
+
+  // Evaluates before applying `changes`, so an event after a timeout cannot revive the session.
+  const updateActivity = useCallback(
+    (changes?: Partial<DeviceActivity>): void => {
+      const newStatus = getAutoLockStatus(activityRef.current, clock.getNow());
+      setStatus((currentStatus) => (currentStatus === 'expired' ? currentStatus : newStatus));
+      activityRef.current = { ...activityRef.current, ...changes };
+    },
+    [clock],
+  );
+
+  function recordInteraction(): void {
+    updateActivity({ lastInteractionAt: clock.getNow() });
+  }
+
+  useEffect(() => clock.subscribe(() => updateActivity()), [clock, updateActivity]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      const isActive = appState === 'active';
+      updateActivity({ backgroundedAt: isActive ? null : clock.getNow() });
+      setIsInForeground(isActive);
+    });
+    return () => subscription.remove();
+  }, [clock, updateActivity]);
+
+  const showIdleWarning = useEffectEvent(() =>
+    requestConfirmation(IDLE_WARNING).then((isConfirmed) =>
+      isConfirmed ? recordInteraction() : setStatus('expired'),
+    ),
+  );
+  const lockDevice = useEffectEvent(signOut);
+  useEffect(() => {
+    if (status === 'expiring') void showIdleWarning();
+    if (status === 'expired') void lockDevice();
+  }, [status]);
+
+  return { isContentHidden: status === 'expired' || !isInForeground, recordInteraction };
+}

@@ -56,17 +56,23 @@ service cloud.firestore {
       // Read by parents, and by the kid whose id is the document's id.
       match /kids/{kidId} { allow read: if isParent() || isKid(kidId); }
       match /limits/{kidId} { allow read: if isParent() || isKid(kidId); }
+      match /milestoneProgress/{kidId} { allow read: if isParent() || isKid(kidId); }
       match /allowances/{kidId} { allow read: if isParent() || isKid(kidId); }
 
       // Read by parents, and by the kid whom `kidId` names.
       match /cards/{cardId} { allow read: if canReadKidRecord(); }
       match /purchases/{purchaseId} { allow read: if canReadKidRecord(); }
       match /chores/{choreId} { allow read: if canReadKidRecord(); }
-      match /choreSeries/{seriesId} { allow read: if canReadKidRecord(); }
       match /paydays/{paydayId} { allow read: if canReadKidRecord(); }
       match /goals/{goalId} { allow read: if canReadKidRecord(); }
       match /ledger/{entryId} { allow read: if canReadKidRecord(); }
       match /rollups/{rollupId} { allow read: if canReadKidRecord(); }
+
+      match /choreSeries/{seriesId} {
+        // A series with no kid is claimable by any of them, and never records who claimed it.
+        allow read: if canReadKidRecord()
+          || (isKid(request.auth.uid) && resource.data.kidId == null);
+      }
 
       match /devices/{deviceId} {
         allow read: if isParent();

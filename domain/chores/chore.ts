@@ -5,7 +5,10 @@ import { defineCollection } from '../data/collection';
 import type { CollectionQuery } from '../data/query';
 import { centsSchema } from '../money/cents';
 
-export const choreRepeatSchema = z.enum(['none', 'daily', 'weekly'], 'Pick how often it repeats');
+export const choreRepeatSchema = z.enum(
+  ['none', 'daily', 'weekly', 'weekdays'],
+  'Pick how often it repeats',
+);
 export type ChoreRepeat = z.infer<typeof choreRepeatSchema>;
 
 /** One instance of a series. Its id is `getChoreId(seriesId, dueDate)`. */
@@ -16,6 +19,9 @@ const choreSchema = z.object({
   title: z.string(),
   rewardCents: centsSchema,
   repeat: choreRepeatSchema,
+  weekdays: z.array(z.int()),
+  /** True when the kid claimed it from a series that is open to every kid. */
+  isClaimed: z.boolean(),
   status: z.enum(['open', 'submitted', 'approved', 'rejected', 'expired']),
   dueDate: daySchema,
   /** The first and last day on which it can be submitted. A rejection extends the last. */
@@ -28,6 +34,10 @@ const choreSchema = z.object({
   photoUrl: z.string().nullable(),
   rejectReason: z.string().nullable(),
   submittedAt: instantSchema.nullable(),
+  /** When the server next tries to approve it. Null unless submitted and eligible. */
+  autoApproveAt: instantSchema.nullable(),
+  /** True once an automatic approval has found the family balance short. */
+  isWaitingForFunds: z.boolean(),
   /** When `status` last changed. */
   updatedAt: instantSchema,
 });

@@ -1,4 +1,4 @@
-import { formatInlineDay } from '../calendar/dayLabels';
+import { formatInlineDay, WEEKDAY_NAMES } from '../calendar/dayLabels';
 import type { Day } from '../calendar/days';
 import { formatCents } from '../money/cents';
 import type { Chore, ChoreRepeat } from './chore';
@@ -8,7 +8,24 @@ export const REPEAT_LABELS: Record<ChoreRepeat, string> = {
   none: 'Once',
   daily: 'Daily',
   weekly: 'Weekly',
+  weekdays: 'Pick days',
 };
+
+const WEEKDAY_SET_LABELS: Record<string, string> = {
+  '1,2,3,4,5': 'Weekdays',
+  '6,7': 'Weekends',
+  '1,2,3,4,5,6,7': 'Daily',
+};
+
+/** "Weekly", or the chosen days: "Mon/Thu", "Weekdays", "Weekends". */
+export function describeRecurrence({
+  repeat,
+  weekdays,
+}: Pick<Chore, 'repeat' | 'weekdays'>): string {
+  if (repeat !== 'weekdays') return REPEAT_LABELS[repeat];
+  const names = WEEKDAY_NAMES.filter((_name, index) => weekdays.includes(index + 1));
+  return WEEKDAY_SET_LABELS[weekdays.join()] ?? names.map((name) => name.slice(0, 3)).join('/');
+}
 
 /** A row's subtitle for a kid. */
 export function describeChoreForKid(chore: Chore, today: Day): string {
@@ -30,7 +47,7 @@ export function describeChoreForKid(chore: Chore, today: Day): string {
 export function describeChoreForParent(chore: Chore, today: Day): string {
   const dueDate = formatInlineDay(chore.dueDate, today);
   const schedule =
-    chore.repeat === 'none' ? `Due ${dueDate}` : `${REPEAT_LABELS[chore.repeat]}, due ${dueDate}`;
+    chore.repeat === 'none' ? `Due ${dueDate}` : `${describeRecurrence(chore)}, due ${dueDate}`;
   const descriptions: Record<ChoreDisplayStatus, string> = {
     upcoming: schedule,
     open: schedule,

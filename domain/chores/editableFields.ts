@@ -4,6 +4,6 @@ import { type ChoreSeries, findDueDateFrom } from './series';
 
 /** Returns the fields of `series` with its next due date, so that saving them keeps its schedule. */
 export function getEditableFields(series: ChoreSeries, today: Day): ChoreFields {
-  const { title, rewardCents, repeat } = series;
-  return { title, rewardCents, repeat, dueDate: findDueDateFrom(series, today) ?? today };
+  const { title, rewardCents, repeat, weekdays } = series;
+  return { title, rewardCents, repeat, weekdays, dueDate: findDueDateFrom(series, today) ?? today };
 }

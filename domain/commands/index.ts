@@ -7,6 +7,7 @@ import { cardCommands } from '../cards/commands';
 import { choreCommands } from '../chores/commands';
 import { familyCommands } from '../family/commands';
 import { householdCommands } from '../household/commands';
+import { milestoneCommands } from '../milestones/commands';
 import { savingsCommands } from '../savings/commands';
 import { reportCommands } from '../statements/commands';
 import { vaultCommands } from '../vault/commands';
@@ -22,6 +23,7 @@ export const commandContracts = {
   ...choreCommands,
   ...familyCommands,
   ...householdCommands,
+  ...milestoneCommands,
   ...reportCommands,
   ...savingsCommands,
   ...vaultCommands,

@@ -13,6 +13,7 @@ export type RollupCounter =
   | `moved_${EntryKind}`
   | `spent_${Category}`
   | 'saved_by_kid'
+  | 'saved_by_round_up'
   | `count_${'purchase' | 'decline' | 'chore_approved' | 'chore_expired'}`;
 
 export type RollupCounters = Partial<Record<RollupCounter, number>>;
@@ -60,6 +61,10 @@ export function listRollupIncrements(entry: LedgerEntry): RollupIncrement[] {
       counter: 'saved_by_kid',
       amount: getBalanceChange(entry, 'vault'),
     });
+  }
+  if (entry.trigger === 'round_up') {
+    const amount = getBalanceChange(entry, 'vault');
+    increments.push({ kidId, day, counter: 'saved_by_round_up', amount });
   }
   if (category && purchaseDay) {
     const amount = getBalanceChange(entry, 'merchant');

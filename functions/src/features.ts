@@ -9,6 +9,7 @@ import { processJobPageTask } from './core/jobs';
 import { familyFeature } from './family';
 import { householdFeature } from './household';
 import { leavingFeature } from './leaving';
+import { milestonesFeature } from './milestones';
 import { reconciliationFeature } from './reconciliation';
 import { reportsFeature } from './reports';
 import { savingsFeature } from './savings';
@@ -25,6 +26,7 @@ export const features: readonly Feature[] = [
   familyFeature,
   householdFeature,
   leavingFeature,
+  milestonesFeature,
   reconciliationFeature,
   reportsFeature,
   savingsFeature,

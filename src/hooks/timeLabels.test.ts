@@ -1,4 +1,4 @@
-import { formatUpdatedAt, getGreeting } from './timeLabels';
+import { formatDayAndTime, formatUpdatedAt, getGreeting } from './timeLabels';
 
 const TIME_ZONE = 'America/New_York';
 
@@ -17,4 +17,10 @@ it.each([
   ['2027-01-11T22:00:00.000Z', 'Good evening'],
 ])("greets by the family's local hour at %s", (now, expectedGreeting) => {
   expect(getGreeting(now, TIME_ZONE)).toBe(expectedGreeting);
+});
+
+it("formats the day and time in the family's time zone", () => {
+  expect(formatDayAndTime('2027-01-12T01:30:00.000Z', '2027-01-12', TIME_ZONE)).toMatch(
+    /^Yesterday, 8:30\sPM$/,
+  );
 });

@@ -1,4 +1,4 @@
-import { formatInlineDay } from '../../domain/calendar/dayLabels';
+import { formatInlineDay, formatRelativeDay } from '../../domain/calendar/dayLabels';
 import type { Day } from '../../domain/calendar/days';
 import { getDayInTimeZone, type Instant } from '../../domain/calendar/timeZones';
 
@@ -9,6 +9,12 @@ export function formatTime(instant: Instant, timeZone: string): string {
     hour: 'numeric',
     minute: '2-digit',
   });
+}
+
+/** "Today, 3:05 PM" or "Fri, Jan 15, 3:05 PM" */
+export function formatDayAndTime(instant: Instant, today: Day, timeZone: string): string {
+  const day = getDayInTimeZone(instant, timeZone);
+  return `${formatRelativeDay(day, today)}, ${formatTime(instant, timeZone)}`;
 }
 
 /** "Updated 3:05 PM", or "Updated yesterday, 3:05 PM" when `updatedAt` is not on `today`. */

@@ -22,8 +22,14 @@ export async function findChorePhotoUri(key: ChorePhotoKey): Promise<string | nu
   return file.exists ? file.uri : null;
 }
 
+export async function listChorePhotoFileNames(kidId: string): Promise<string[]> {
+  const directory = getPhotoDirectory(kidId);
+  return directory.exists ? directory.list().map((file) => file.name) : [];
+}
+
 export async function deleteChorePhoto(key: ChorePhotoKey): Promise<void> {
-  getPhotoFile(key).delete();
+  const file = getPhotoFile(key);
+  if (file.exists) file.delete();
 }
 
 export async function deleteAllChorePhotos(kidId: string): Promise<void> {

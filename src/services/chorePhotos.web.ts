@@ -20,10 +20,15 @@ export async function deleteChorePhoto(key: ChorePhotoKey): Promise<void> {
   await del(getStoreKey(key), photoStore);
 }
 
-export async function deleteAllChorePhotos(kidId: string): Promise<void> {
+export async function listChorePhotoFileNames(kidId: string): Promise<string[]> {
   const storeKeys = await keys<[string, string]>(photoStore);
+  return storeKeys.filter(([ownerId]) => ownerId === kidId).map(([, fileName]) => fileName);
+}
+
+export async function deleteAllChorePhotos(kidId: string): Promise<void> {
+  const fileNames = await listChorePhotoFileNames(kidId);
   await delMany(
-    storeKeys.filter(([ownerId]) => ownerId === kidId),
+    fileNames.map((fileName) => getStoreKey({ kidId, fileName })),
     photoStore,
   );
 }

@@ -87,6 +87,7 @@ export const ACCESS_TABLE = {
   ledgerCheckpoints: SERVER_ONLY,
   limits: KEYED_BY_KID,
   memberSecrets: { ...SERVER_ONLY, id: 'parent' },
+  milestoneProgress: KEYED_BY_KID,
   notifications: {
     ...allowReads(['kid']),
     getMissing: MEMBERS,

@@ -90,3 +90,23 @@ describe('unlinking a device', () => {
     expect(snapshot.exists).toBe(false);
   });
 });
+
+describe('a claimable chore series', () => {
+  const seriesPath = `${FAMILY_PATH}/choreSeries/claimable`;
+
+  beforeEach(() => adminFirestore.doc(seriesPath).set({ kidId: null, claimedDueDates: [] }));
+
+  test('is listed only by the parents and kids of its family', async () => {
+    const allowedCallerNames = [];
+    for (const [callerName, client] of Object.entries(clients)) {
+      const query = client.collection(`${FAMILY_PATH}/choreSeries`).where('kidId', '==', null);
+      if (await isAllowed(query.get())) allowedCallerNames.push(callerName);
+    }
+
+    expect(allowedCallerNames.sort()).toEqual(['coParent', 'kid', 'parent', 'sibling']);
+  });
+
+  test('cannot be claimed with a direct write', async () => {
+    expect(await isAllowed(clients.kid.doc(seriesPath).update({ kidId: 'kid' }))).toBe(false);
+  });
+});

@@ -4,6 +4,7 @@ import { type Transfer, transfersCollection } from '../../../domain/bank/transfe
 import { formatCents } from '../../../domain/money/cents';
 import { notifyParentsUrgently } from '../alerts/notify';
 import { payWaitingPaydays } from '../allowance/paydays';
+import { payDeferredChores } from '../chores/autoApproval';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
 import type { BankEvent } from '../providers/BankLink';
@@ -16,6 +17,7 @@ async function settleTransfer(transaction: FamilyTransaction, transfer: Transfer
   if (transfer.direction === 'in') {
     await postEntry(transaction, { kind: 'load', kidId: null, amountCents, sourceId: id });
     await payWaitingPaydays(transaction);
+    await payDeferredChores(transaction);
   }
 }
 

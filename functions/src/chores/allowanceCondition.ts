@@ -10,7 +10,9 @@ import {
 } from '../../../domain/chores/allowanceCondition';
 import { kidsCollection } from '../../../domain/family/kid';
 import { notifyMember, notifyParents } from '../alerts/notify';
+import { defineCommand } from '../core/command';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
+import { loadChoreSettings, updateChoreSettings } from './settings';
 
 /** Records the period's chore tally on a new payday, and withholds it if the condition is unmet. */
 export async function applyChoreCondition(
@@ -44,3 +46,21 @@ export async function applyChoreCondition(
     refId: paydayId,
   });
 }
+
+/** A new or stricter condition counts from today, so it never applies to chores already missed. */
+export const setAllowanceCondition = defineCommand('setAllowanceCondition', {
+  roles: ['parent'],
+  async execute(transaction, { kidId, requiredPercent }) {
+    if (requiredPercent === null) {
+      return updateChoreSettings(transaction, kidId, { allowanceCondition: null });
+    }
+    const { allowanceCondition: previousCondition } = await loadChoreSettings(transaction, kidId);
+    const startDay =
+      previousCondition && requiredPercent <= previousCondition.requiredPercent
+        ? previousCondition.startDay
+        : transaction.today;
+    await updateChoreSettings(transaction, kidId, {
+      allowanceCondition: { requiredPercent, startDay },
+    });
+  },
+});

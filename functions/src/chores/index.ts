@@ -1,4 +1,8 @@
 import type { Feature } from '../core/feature';
+import { setAllowanceCondition } from './allowanceCondition';
+import { autoApproveChoresJob, setAutoApproval } from './autoApproval';
+import { addAwayPeriod, removeAwayPeriod } from './awayCommands';
+import { claimChore, releaseChore } from './claimCommands';
 import { expireChoresJob, repeatChoresJob } from './jobs';
 import {
   approveChore,
@@ -27,6 +31,12 @@ export const choresFeature: Feature = {
     approveChore,
     approveChores,
     rejectChore,
+    claimChore,
+    releaseChore,
+    addAwayPeriod,
+    removeAwayPeriod,
+    setAutoApproval,
+    setAllowanceCondition,
   ],
-  jobs: [expireChoresJob, repeatChoresJob],
+  jobs: [expireChoresJob, repeatChoresJob, autoApproveChoresJob],
 };

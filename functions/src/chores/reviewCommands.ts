@@ -1,38 +1,14 @@
-import { allowancesCollection } from '../../../domain/allowance/allowance';
 import { addDays, getLaterDay } from '../../../domain/calendar/days';
-import { type Chore, choresCollection } from '../../../domain/chores/chore';
+import { getAutoApprovalInstant } from '../../../domain/chores/autoApproval';
+import { choresCollection } from '../../../domain/chores/chore';
 import { kidsCollection } from '../../../domain/family/kid';
 import { formatCents, sumCents } from '../../../domain/money/cents';
 import { notifyMember, notifySubscribedParents } from '../alerts/notify';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
-import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { assertFamilyCanPay } from '../core/ledger';
-import { describeEarningsSplit, payEarnings } from '../vault/earnings';
-import { finishChore } from './series';
-import { assertChoreStatus, assertChoreSubmittable } from './statusChecks';
-
-async function payChore(transaction: FamilyTransaction, chore: Chore): Promise<void> {
-  const { id, kidId, title, rewardCents: amountCents } = chore;
-  const allowance = await transaction.get(allowancesCollection, kidId);
-  const vaultPercent = allowance?.vaultPercent ?? 0;
-
-  await payEarnings(transaction, {
-    kind: 'chore',
-    kidId,
-    amountCents,
-    vaultPercent,
-    sourceId: id,
-    description: title,
-  });
-  await finishChore(transaction, chore, 'approved');
-  notifyMember(transaction, kidId, {
-    title: `You earned ${formatCents(amountCents)}`,
-    body: `“${title}” was approved. ${describeEarningsSplit(amountCents, vaultPercent)}`,
-    refType: 'chore',
-    refId: id,
-  });
-}
+import { payChore } from './payChore';
+import { assertChoreStatus, assertChoreSubmittable, assertKidNotAway } from './statusChecks';
 
 export const submitChore = defineCommand('submitChore', {
   roles: ['kid', 'parent'],
@@ -40,17 +16,20 @@ export const submitChore = defineCommand('submitChore', {
   async execute(transaction, { choreId, note, photoUrl }, { session }) {
     const chore = await transaction.require(choresCollection, choreId);
     assertChoreSubmittable(chore, transaction.today);
+    const kid = await transaction.require(kidsCollection, chore.kidId);
+    if (session.role === 'kid') assertKidNotAway(kid, transaction.today);
+
     transaction.update(choresCollection, choreId, {
       status: 'submitted',
       note: note || null,
       photoUrl: photoUrl ?? null,
       expiresAt: null,
       submittedAt: transaction.now,
+      autoApproveAt: getAutoApprovalInstant(chore, kid.choreSettings.autoApproval, transaction.now),
       updatedAt: transaction.now,
     });
     if (session.role === 'parent') return;
 
-    const kid = await transaction.require(kidsCollection, chore.kidId);
     await notifySubscribedParents(
       transaction,
       { type: 'chore_submitted' },
@@ -110,6 +89,8 @@ export const rejectChore = defineCommand('rejectChore', {
     transaction.update(choresCollection, choreId, {
       status: 'rejected',
       rejectReason: reason,
+      autoApproveAt: null,
+      isWaitingForFunds: false,
       lastDay,
       expiresAt: transaction.getStartOfDay(addDays(lastDay, 1)),
       updatedAt: transaction.now,

@@ -12,20 +12,25 @@ import {
   findDueDateFrom,
   getPeriodStart,
 } from '../../../domain/chores/series';
+import { DEFAULT_CHORE_SETTINGS } from '../../../domain/chores/settings';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
+import { updateChoreSettings } from './settings';
 
 export function createInstance(
   transaction: FamilyTransaction,
   series: ChoreSeries,
+  kidId: string,
   dueDate: Day,
 ): Chore {
   return transaction.set(choresCollection, {
     id: getChoreId(series.id, dueDate),
     seriesId: series.id,
-    kidId: series.kidId,
+    kidId,
     title: series.title,
     rewardCents: series.rewardCents,
     repeat: series.repeat,
+    weekdays: series.weekdays,
+    isClaimed: series.kidId === null,
     status: 'open',
     dueDate,
     firstDay: getPeriodStart(series, dueDate, transaction.today),
@@ -35,6 +40,8 @@ export function createInstance(
     photoUrl: null,
     rejectReason: null,
     submittedAt: null,
+    autoApproveAt: null,
+    isWaitingForFunds: false,
     updatedAt: transaction.now,
   });
 }
@@ -44,8 +51,20 @@ async function ensureInstance(
   series: ChoreSeries,
   dueDate: Day,
 ): Promise<void> {
+  if (series.kidId === null) return;
   const existingChore = await transaction.get(choresCollection, getChoreId(series.id, dueDate));
-  if (!existingChore) createInstance(transaction, series, dueDate);
+  if (!existingChore) createInstance(transaction, series, series.kidId, dueDate);
+}
+
+/** A claimable series needs the job only once: to delete a one-off after its due date. */
+function advanceClaimableSeries(transaction: FamilyTransaction, series: ChoreSeries): void {
+  const { id, repeat, firstDueDate } = series;
+  if (repeat === 'none' && firstDueDate < transaction.today) {
+    transaction.delete(choreSeriesCollection, id);
+    return;
+  }
+  const nextRunAt = repeat === 'none' ? transaction.getStartOfDay(addDays(firstDueDate, 1)) : null;
+  transaction.update(choreSeriesCollection, id, { nextRunAt });
 }
 
 /**
@@ -56,6 +75,8 @@ export async function advanceSeries(
   transaction: FamilyTransaction,
   series: ChoreSeries,
 ): Promise<void> {
+  if (series.kidId === null) return advanceClaimableSeries(transaction, series);
+
   const dueDate = series.isPaused ? null : findDueDateFrom(series, transaction.today);
   if (dueDate) await ensureInstance(transaction, series, dueDate);
 
@@ -71,7 +92,13 @@ export async function finishChore(
   status: 'approved' | 'expired',
 ): Promise<void> {
   const { now, today } = transaction;
-  transaction.update(choresCollection, chore.id, { status, expiresAt: null, updatedAt: now });
+  transaction.update(choresCollection, chore.id, {
+    status,
+    expiresAt: null,
+    autoApproveAt: null,
+    isWaitingForFunds: false,
+    updatedAt: now,
+  });
   const day = chore.dueDate < today ? chore.dueDate : today;
   transaction.incrementRollup({
     kidId: chore.kidId,
@@ -85,6 +112,16 @@ export async function finishChore(
   if (!series || series.isPaused) return;
   const nextDueDate = findDueDateFrom(series, getLaterDay(addDays(chore.dueDate, 1), today));
   if (nextDueDate) await ensureInstance(transaction, series, nextDueDate);
+}
+
+/** Deletes `chore` without counting it. If it was claimed, its due date becomes claimable again. */
+export async function deleteInstance(transaction: FamilyTransaction, chore: Chore): Promise<void> {
+  transaction.delete(choresCollection, chore.id);
+  const series = chore.isClaimed && (await transaction.get(choreSeriesCollection, chore.seriesId));
+  if (!series) return;
+  transaction.update(choreSeriesCollection, series.id, {
+    claimedDueDates: series.claimedDueDates.filter((dueDate) => dueDate !== chore.dueDate),
+  });
 }
 
 export function listSeriesChores(
@@ -111,5 +148,6 @@ export async function endKidChores(transaction: FamilyTransaction, kidId: string
   const unfinishedChores = await transaction.query(
     buildKidChoresQuery(kidId, ['open', 'submitted', 'rejected']),
   );
-  for (const chore of unfinishedChores) transaction.delete(choresCollection, chore.id);
+  for (const chore of unfinishedChores) await deleteInstance(transaction, chore);
+  await updateChoreSettings(transaction, kidId, DEFAULT_CHORE_SETTINGS);
 }

@@ -1,6 +1,8 @@
 import { formatInlineDay } from '../../../domain/calendar/dayLabels';
 import type { Day } from '../../../domain/calendar/days';
+import { isAwayOn } from '../../../domain/chores/awayPeriods';
 import type { Chore, ChoreStatus } from '../../../domain/chores/chore';
+import type { Kid } from '../../../domain/family/kid';
 import { createStateError } from '../core/errors';
 
 // Tells the user of a stale screen what has happened since it was drawn.
@@ -24,5 +26,11 @@ export function assertChoreSubmittable(chore: Chore, today: Day): void {
   if (today > chore.lastDay) throw createStateError(UNEXPECTED_STATUS_MESSAGES.expired);
   if (today < chore.firstDay) {
     throw createStateError(`This chore starts ${formatInlineDay(chore.firstDay, today)}`);
+  }
+}
+
+export function assertKidNotAway(kid: Kid, today: Day): void {
+  if (isAwayOn(kid.choreSettings.awayPeriods, today)) {
+    throw createStateError('Chores are paused on away days');
   }
 }

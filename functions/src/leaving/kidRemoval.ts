@@ -12,6 +12,7 @@ import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
+import { deleteKidMilestones } from '../milestones/settings';
 import { removeFromSharedDevices } from '../household/sharedDevices';
 import { endKidSavings } from '../savings/plans';
 import { deleteKidGoalsAndBudget } from '../vault/goals';
@@ -30,6 +31,7 @@ export async function deactivateKid(transaction: FamilyTransaction, kidId: strin
   await endKidChores(transaction, kidId);
   await endKidAllowance(transaction, kidId);
   endKidSavings(transaction, kidId);
+  deleteKidMilestones(transaction, kidId);
   await deleteKidGoalsAndBudget(transaction, kidId);
   await deleteMemberDevices(transaction, kidId);
   await removeFromSharedDevices(transaction, kidId);

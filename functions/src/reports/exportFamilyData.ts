@@ -17,6 +17,7 @@ import { parentsCollection } from '../../../domain/family/parent';
 import { invitationsCollection } from '../../../domain/household/invitation';
 import { sharedDevicesCollection } from '../../../domain/household/sharedDevice';
 import { ledgerCollection } from '../../../domain/ledger/entry';
+import { milestoneProgressCollection } from '../../../domain/milestones/progress';
 import { budgetsCollection } from '../../../domain/vault/budget';
 import { goalsCollection } from '../../../domain/vault/goal';
 import { defineCommandWithResponder } from '../core/command';
@@ -36,6 +37,7 @@ const EXPORTED_COLLECTIONS: readonly Collection<StoredDocument>[] = [
   purchasesCollection,
   choreSeriesCollection,
   choresCollection,
+  milestoneProgressCollection,
   allowancesCollection,
   paydaysCollection,
   goalsCollection,

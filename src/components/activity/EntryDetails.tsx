@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { ENTRY_STATUS_LABELS, type EntryStatus } from '../../../domain/activity/entryDetail';
 import { getEntrySource, type SourceType } from '../../../domain/activity/entrySource';
 import { describeEntry } from '../../../domain/activity/entryText';
-import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
 import type { LedgerEntry } from '../../../domain/ledger/entry';
 import { formatCents } from '../../../domain/money/cents';
 import { ACCOUNT_LABELS, listBalanceAccounts } from '../../../domain/statements/statement';
 import { useEntryDetail } from '../../hooks/activity/useEntryDetail';
 import { useOpenRecord } from '../../hooks/activity/useOpenRecord';
-import { formatTime } from '../../hooks/timeLabels';
+import { formatDayAndTime } from '../../hooks/timeLabels';
 import { useTimeZone, useToday } from '../../hooks/useClock';
 import type { Tone } from '../../theme/tones';
 import { AppText } from '../AppText';
@@ -78,10 +77,7 @@ export function EntryDetails({ entry }: { entry: LedgerEntry }): ReactElement {
         {kidName ? <DetailRow label="Kid" value={kidName} /> : null}
         <DetailRow label="From" value={ACCOUNT_LABELS[entry.from]} />
         <DetailRow label="To" value={ACCOUNT_LABELS[entry.to]} />
-        <DetailRow
-          label="When"
-          value={`${formatRelativeDay(entry.day, today)}, ${formatTime(entry.createdAt, timeZone)}`}
-        />
+        <DetailRow label="When" value={formatDayAndTime(entry.createdAt, today, timeZone)} />
         <DetailRow label="Done by" value={actorName} />
       </Panel>
       <BalancesAfterSection entry={entry} />

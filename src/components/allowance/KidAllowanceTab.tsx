@@ -3,6 +3,7 @@ import { allowancesCollection } from '../../../domain/allowance/allowance';
 import type { Kid } from '../../../domain/family/kid';
 import { useDocument } from '../../hooks/useDocument';
 import { Button } from '../Button';
+import { AllowanceConditionSection } from '../choreSettings/AllowanceConditionSection';
 import { Placeholder } from '../Placeholder';
 import { QueryFallback } from '../QueryView';
 import { AllowanceSheet } from './AllowanceSheet';
@@ -20,6 +21,7 @@ export function KidAllowanceTab({ kid }: { kid: Kid }): ReactElement {
       {allowance ? (
         <>
           <AllowanceSummary allowance={allowance} onEdit={() => setIsEditing(true)} />
+          <AllowanceConditionSection kid={kid} title="Chores" />
           <PaydayHistorySection kid={kid} />
         </>
       ) : (

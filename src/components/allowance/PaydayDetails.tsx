@@ -5,6 +5,7 @@ import { getDayInTimeZone } from '../../../domain/calendar/timeZones';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { useToday } from '../../hooks/useClock';
+import { PaydayChoresSection } from '../chores/PaydayChoresSection';
 import { DetailRow } from '../DetailRow';
 import { DetailSummary } from '../DetailSummary';
 import { Panel } from '../Panel';
@@ -42,6 +43,7 @@ export function PaydayDetails({ payday, kid }: PaydayDetailsProps): ReactElement
         )}
         <SplitRows amountCents={payday.amountCents} vaultPercent={payday.vaultPercent} />
       </Panel>
+      {payday.choreTally && <PaydayChoresSection kid={kid} tally={payday.choreTally} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { formatInlineDay } from '../../../domain/calendar/dayLabels';
 import type { Kid } from '../../../domain/family/kid';
 import { useSession } from '../../context/SessionContext';
 import { useToday } from '../../hooks/useClock';
+import { WithheldPaydayNotice } from '../chores/WithheldPaydayNotice';
 import { Notice } from '../Notice';
 import { PayNowButton } from './PayNowButton';
 
@@ -12,10 +13,11 @@ interface UnpaidPaydayNoticeProps {
   kid: Kid;
 }
 
-/** Explains a waiting or skipped payday, and offers a parent "Pay now". */
+/** Explains an unpaid payday, and offers a parent "Pay now". */
 export function UnpaidPaydayNotice({ payday, kid }: UnpaidPaydayNoticeProps): ReactElement {
   const { role } = useSession();
   const today = useToday();
+  if (payday.status === 'withheld') return <WithheldPaydayNotice payday={payday} kid={kid} />;
   if (role === 'kid')
     return <Notice message="This allowance hasn't been paid. You can ask a parent about it." />;
 

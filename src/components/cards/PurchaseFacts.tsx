@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
 import { cardsCollection } from '../../../domain/cards/card';
 import { CATEGORY_LABELS, type Channel } from '../../../domain/cards/categories';
 import type { Purchase } from '../../../domain/cards/purchase';
 import type { Kid } from '../../../domain/family/kid';
-import { formatTime } from '../../hooks/timeLabels';
+import { formatDayAndTime } from '../../hooks/timeLabels';
 import { useToday } from '../../hooks/useClock';
 import { useDocument } from '../../hooks/useDocument';
 import { DetailRow } from '../DetailRow';
@@ -28,10 +27,7 @@ export function PurchaseFacts({ purchase, kid }: PurchaseFactsProps): ReactEleme
   const last4 = card && getVisibleLast4(card);
   return (
     <Panel>
-      <DetailRow
-        label="When"
-        value={`${formatRelativeDay(purchase.day, today)}, ${formatTime(purchase.createdAt, kid.timeZone)}`}
-      />
+      <DetailRow label="When" value={formatDayAndTime(purchase.createdAt, today, kid.timeZone)} />
       <DetailRow label="Where" value={CHANNEL_LABELS[purchase.channel]} />
       <DetailRow label="Category" value={CATEGORY_LABELS[purchase.category]} />
       <DetailRow label="Card" value={last4 ? `${kid.firstName} •••• ${last4}` : kid.firstName} />

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
-import { getDayInTimeZone, type Instant } from '../../../domain/calendar/timeZones';
 import type { Chore } from '../../../domain/chores/chore';
-import { REPEAT_LABELS } from '../../../domain/chores/choreText';
+import { describeRecurrence } from '../../../domain/chores/choreText';
 import type { Kid } from '../../../domain/family/kid';
 import { useSession } from '../../context/SessionContext';
-import { formatTime } from '../../hooks/timeLabels';
+import { formatDayAndTime } from '../../hooks/timeLabels';
 import { useTimeZone, useToday } from '../../hooks/useClock';
 import { DetailRow } from '../DetailRow';
 import { Panel } from '../Panel';
@@ -15,14 +14,11 @@ export function ChoreDetailPanel({ chore, kid }: { chore: Chore; kid: Kid }): Re
   const today = useToday();
   const timeZone = useTimeZone();
 
-  function formatInstant(instant: Instant): string {
-    const day = getDayInTimeZone(instant, timeZone);
-    return `${formatRelativeDay(day, today)}, ${formatTime(instant, timeZone)}`;
-  }
-
   return (
     <Panel>
-      {role === 'parent' && <DetailRow label="Assigned to" value={kid.firstName} />}
+      {role === 'parent' && (
+        <DetailRow label={chore.isClaimed ? 'Claimed by' : 'Assigned to'} value={kid.firstName} />
+      )}
       {today < chore.firstDay && (
         <DetailRow label="Starts" value={formatRelativeDay(chore.firstDay, today)} />
       )}
@@ -30,12 +26,21 @@ export function ChoreDetailPanel({ chore, kid }: { chore: Chore; kid: Kid }): Re
       {chore.status === 'rejected' && (
         <DetailRow label="Try again by" value={formatRelativeDay(chore.lastDay, today)} />
       )}
-      <DetailRow label="How often" value={REPEAT_LABELS[chore.repeat]} />
+      <DetailRow label="How often" value={describeRecurrence(chore)} />
       {chore.submittedAt !== null && (
-        <DetailRow label="Marked done" value={formatInstant(chore.submittedAt)} />
+        <DetailRow
+          label="Marked done"
+          value={formatDayAndTime(chore.submittedAt, today, timeZone)}
+        />
+      )}
+      {chore.autoApproveAt !== null && !chore.isWaitingForFunds && (
+        <DetailRow
+          label="Pays by itself"
+          value={formatDayAndTime(chore.autoApproveAt, today, timeZone)}
+        />
       )}
       {chore.status === 'approved' && (
-        <DetailRow label="Paid" value={formatInstant(chore.updatedAt)} />
+        <DetailRow label="Paid" value={formatDayAndTime(chore.updatedAt, today, timeZone)} />
       )}
     </Panel>
   );

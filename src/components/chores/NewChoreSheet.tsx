@@ -6,14 +6,18 @@ import { commandContracts } from '../../../domain/commands';
 import { useToday } from '../../hooks/useClock';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useKids } from '../../hooks/useFamily';
-import { MultiChoiceField } from '../form/ChoiceFields';
 import { SubmitButton } from '../form/SubmitButton';
-import { createKidOptions } from '../KidPicker';
 import { Sheet } from '../Sheet';
+import { AssigneeField } from './AssigneeField';
 import { ChoreFormFields, choreFormSchema, convertToFormValues } from './ChoreFormFields';
 import { SuggestionChips } from './SuggestionChips';
 
 const schema = commandContracts.assignChore.input.extend(choreFormSchema.shape);
+
+function getSubmitLabel(kidIds: readonly string[] | null): string {
+  if (kidIds === null) return 'Put it up for grabs';
+  return kidIds.length > 1 ? `Assign to ${kidIds.length} kids` : 'Assign chore';
+}
 
 interface NewChoreSheetProps {
   initialKidId: string | null;
@@ -38,11 +42,12 @@ export function NewChoreSheet({
       repeat: 'none',
       ...(initialFields && convertToFormValues(initialFields)),
     },
-    getSuccessMessage: (input) => `Assigned “${input.title}”`,
+    getSuccessMessage: (input) =>
+      input.kidIds ? `Assigned “${input.title}”` : `“${input.title}” is up for grabs`,
     onSuccess: onClose,
   });
   const [kidIds, title] = useWatch({ control: form.control, name: ['kidIds', 'title'] });
-  const selectedKids = kids.filter((kid) => kidIds.includes(kid.id));
+  const selectedKids = kids.filter((kid) => kidIds?.includes(kid.id));
   const suggestions = listChoreSuggestions(selectedKids.length > 0 ? selectedKids : kids, today);
 
   function applySuggestion(fields: ChoreFields): void {
@@ -52,12 +57,9 @@ export function NewChoreSheet({
   return (
     <Sheet title="New chore" isDirty={form.isDirty} onClose={onClose}>
       {kids.length > 1 && (
-        <MultiChoiceField
-          control={form.control}
-          name="kidIds"
-          label="Who does it"
-          options={createKidOptions(kids)}
-        />
+        <FormProvider {...form}>
+          <AssigneeField kids={kids} />
+        </FormProvider>
       )}
       {!initialFields && (
         <SuggestionChips
@@ -71,8 +73,8 @@ export function NewChoreSheet({
       </FormProvider>
       <SubmitButton
         form={form}
-        label={kidIds.length > 1 ? `Assign to ${kidIds.length} kids` : 'Assign chore'}
-        disabledReason={kidIds.length === 0 ? 'Pick who does it first' : undefined}
+        label={getSubmitLabel(kidIds)}
+        disabledReason={kidIds?.length === 0 ? 'Pick who does it first' : undefined}
       />
     </Sheet>
   );

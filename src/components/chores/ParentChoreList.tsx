@@ -5,10 +5,12 @@ import { useParentChores } from '../../hooks/chores/useParentChores';
 import { Placeholder } from '../Placeholder';
 import { QueryView } from '../QueryView';
 import { ApproveAllButton } from './ApproveAllButton';
+import { AwayNotice } from './AwayNotice';
 import { ChoreSection } from './ChoreSection';
 import { EditableChoreRow } from './EditableChoreRow';
 import { FinishedChoresSection } from './FinishedChoresSection';
 import { ParentChoreRow } from './ParentChoreRow';
+import { ParentOfferRow } from './ParentOfferRow';
 import { PausedSeriesRow } from './PausedSeriesRow';
 import { SubmittedChoreRow } from './SubmittedChoreRow';
 import { SuggestionsSection } from './SuggestionsSection';
@@ -31,9 +33,21 @@ export function ParentChoreList({ kidId }: { kidId: string | null }): ReactEleme
   const query = useParentChores(kidId);
   return (
     <QueryView query={query}>
-      {({ kids, submitted, submittable, upcoming, pausedSeries, suggestions }) => (
+      {({
+        kids,
+        submitted,
+        submittable,
+        upcoming,
+        suspended,
+        offers,
+        pausedSeries,
+        suggestions,
+      }) => (
         <>
-          {[submitted, submittable, upcoming, pausedSeries].every(
+          {kids.map((kid) => (
+            <AwayNotice key={kid.id} kid={kid} />
+          ))}
+          {[submitted, submittable, upcoming, suspended, offers, pausedSeries].every(
             (items) => items.length === 0,
           ) && (
             <Placeholder
@@ -49,7 +63,13 @@ export function ParentChoreList({ kidId }: { kidId: string | null }): ReactEleme
             footer={<ApproveAllButton chores={submitted} />}
           />
           <ChoreSection title="To do" items={submittable} renderRow={renderRow} />
+          <ChoreSection
+            title="Up for grabs"
+            items={offers}
+            renderRow={(offer) => <ParentOfferRow offer={offer} />}
+          />
           <ChoreSection title="Coming up" items={upcoming} renderRow={renderRow} />
+          <ChoreSection title="On hold while away" items={suspended} renderRow={renderRow} />
           <ChoreSection
             title="Paused"
             items={pausedSeries}

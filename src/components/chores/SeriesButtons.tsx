@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Chore } from '../../../domain/chores/chore';
 import type { ChoreFields } from '../../../domain/chores/commands';
 import { getEditableFields } from '../../../domain/chores/editableFields';
-import type { ChoreSeries } from '../../../domain/chores/series';
+import { type ChoreSeries, isSameRecurrence } from '../../../domain/chores/series';
 import { useSeriesActions } from '../../hooks/chores/useSeriesActions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
@@ -31,8 +31,9 @@ export function SeriesButtons({
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  function handleSaved({ dueDate, repeat }: ChoreFields): void {
-    if (isOpen && (dueDate !== chore.dueDate || repeat !== chore.repeat)) leaveScreen();
+  function handleSaved(fields: ChoreFields): void {
+    if (isOpen && (fields.dueDate !== chore.dueDate || !isSameRecurrence(fields, chore)))
+      leaveScreen();
   }
 
   async function togglePaused(): Promise<void> {

@@ -12,6 +12,7 @@ export function SubmittedChoreRow({ chore, kid }: { chore: Chore; kid: Kid }): R
   const subtitleParts = [
     kid.firstName,
     formatCents(chore.rewardCents),
+    chore.isWaitingForFunds && 'Waiting for funds',
     chore.note && 'Note',
     chore.photoUrl && 'Photo',
   ];

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { PHOTO_RETENTION_DAYS } from '../../../domain/chores/photoRetention';
 import type { Kid } from '../../../domain/family/kid';
 import { useSession } from '../../context/SessionContext';
 import { useShowToast } from '../../context/ShowToastContext';
@@ -20,7 +21,7 @@ function MissingPhotoNotice({ kid }: { kid: Kid }): ReactElement {
     <Notice
       icon="photo-camera"
       title="Your photo isn't on this device"
-      message="Photos stay on the device that took them, until you sign out."
+      message={`Photos stay on the device that took them until you sign out, or for ${PHOTO_RETENTION_DAYS} days after the chore is finished.`}
     />
   );
 }

@@ -4,6 +4,7 @@ import { RenewPairingSheet } from '../account/RenewPairingSheet';
 import { CardLockToggle } from '../cards/CardLockToggle';
 import { KidCardsSection } from '../cards/KidCardsSection';
 import { ListRow } from '../ListRow';
+import { MilestonesShortcut } from '../milestones/MilestonesShortcut';
 import { Panel } from '../Panel';
 import { KidVaultSection } from '../vault/KidVaultSection';
 import { KidBalanceCard } from './KidBalanceCard';
@@ -25,6 +26,7 @@ export function KidOverviewTab({ kid }: { kid: Kid }): ReactElement {
           />
         )}
       </Panel>
+      <MilestonesShortcut kid={kid} />
       <KidVaultSection kid={kid} />
       <KidCardsSection kid={kid} />
       {isPairing && <RenewPairingSheet kid={kid} onClose={() => setIsPairing(false)} />}

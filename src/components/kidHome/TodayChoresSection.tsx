@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import type { Kid } from '../../../domain/family/kid';
 import { useTodayChores } from '../../hooks/chores/useTodayChores';
+import { mapQuery } from '../../hooks/queryResult';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { KidChoreRow } from '../chores/KidChoreRow';
+import { KidOfferRow } from '../chores/KidOfferRow';
 import { NoChoresPlaceholder } from '../chores/NoChoresPlaceholder';
 import { Panel } from '../Panel';
 import { QueryView } from '../QueryView';
@@ -9,24 +12,23 @@ import { Section } from '../Section';
 
 const MAX_ROW_COUNT = 5;
 
-export function TodayChoresSection({ kidId }: { kidId: string }): ReactElement {
+export function TodayChoresSection({ kid }: { kid: Kid }): ReactElement {
   const openTab = useOpenTab();
-  const query = useTodayChores(kidId);
-  const choreCount = query.data?.length ?? 0;
-  const seeAllAction = { label: `See all ${choreCount}`, onPress: () => openTab('Chores') };
+  const query = mapQuery(useTodayChores(kid.id), ({ chores, offers }) => [
+    ...chores.map((chore) => <KidChoreRow key={chore.id} chore={chore} isCompact />),
+    ...offers.map((offer) => <KidOfferRow key={offer.id} offer={offer} kidId={kid.id} />),
+  ]);
+  const rowCount = query.data?.length ?? 0;
+  const seeAllAction = { label: `See all ${rowCount}`, onPress: () => openTab('Chores') };
 
   return (
-    <Section title="Today's chores" action={choreCount > MAX_ROW_COUNT ? seeAllAction : undefined}>
+    <Section title="Today's chores" action={rowCount > MAX_ROW_COUNT ? seeAllAction : undefined}>
       <QueryView query={query} loadingRowCount={2}>
-        {(chores) =>
-          chores.length === 0 ? (
-            <NoChoresPlaceholder />
+        {(rows) =>
+          rows.length === 0 ? (
+            <NoChoresPlaceholder kid={kid} />
           ) : (
-            <Panel>
-              {chores.slice(0, MAX_ROW_COUNT).map((chore) => (
-                <KidChoreRow key={chore.id} chore={chore} isCompact />
-              ))}
-            </Panel>
+            <Panel>{rows.slice(0, MAX_ROW_COUNT)}</Panel>
           )
         }
       </QueryView>

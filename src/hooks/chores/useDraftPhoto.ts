@@ -1,8 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { createPhotoFileName } from '../../../domain/chores/photoRetention';
 import { useServices } from '../../context/ServicesContext';
 import type { ChorePhotoKey } from '../../services/ChorePhotoKey';
 import { deleteChorePhoto, saveChorePhoto } from '../../services/chorePhotos';
+import { useToday } from '../useClock';
 
 export interface DraftPhoto {
   photoKey: ChorePhotoKey | null;
@@ -16,10 +18,11 @@ export function useDraftPhoto(
   onChange: (fileName: string | undefined) => void,
 ): DraftPhoto {
   const { crashReporter } = useServices();
+  const today = useToday();
   const [photoKey, setPhotoKey] = useState<ChorePhotoKey | null>(null);
 
   async function savePhoto(capturedUri: string): Promise<void> {
-    const newKey = { kidId, fileName: `${randomUUID()}.jpg` };
+    const newKey = { kidId, fileName: createPhotoFileName(today, randomUUID()) };
     await saveChorePhoto(newKey, capturedUri);
     setPhotoKey(newKey);
     onChange(newKey.fileName);

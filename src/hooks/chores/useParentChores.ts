@@ -38,11 +38,13 @@ export function useParentChores(kidId: string | null): QueryResult<ParentChores>
       ...chores.submittable,
       ...chores.submitted,
       ...chores.upcoming,
+      ...chores.suspended,
+      ...chores.offers,
       ...pausedSeries,
     ];
     const suggestions = kids.flatMap((kid) => {
       const assignedTitles = assignedChores
-        .filter((chore) => chore.kidId === kid.id)
+        .filter((chore) => chore.kidId === kid.id || chore.kidId === null)
         .map((chore) => chore.title);
       return listChoreSuggestions([kid], today, assignedTitles)
         .slice(0, Math.ceil(MIN_SUGGESTION_COUNT / kids.length))

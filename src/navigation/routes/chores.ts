@@ -1,8 +1,12 @@
+import { ChoreSettingsScreen } from '../../screens/parent/ChoreSettingsScreen';
 import { ChoreDetailScreen } from '../../screens/shared/ChoreDetailScreen';
+import { MilestonesScreen } from '../../screens/shared/MilestonesScreen';
 import type { RouteTable } from './RouteTable';
 
 export interface ChoresParams {
   ChoreDetail: { choreId: string };
+  ChoreSettings: { kidId: string };
+  Milestones: { kidId: string };
 }
 
 export const choresRoutes: RouteTable<ChoresParams> = {
@@ -11,4 +15,10 @@ export const choresRoutes: RouteTable<ChoresParams> = {
     path: 'chores/:choreId',
     audiences: ['parent', 'kid'],
   },
+  ChoreSettings: {
+    component: ChoreSettingsScreen,
+    path: 'chore-settings/:kidId',
+    audiences: ['parent'],
+  },
+  Milestones: { component: MilestonesScreen, path: 'badges/:kidId', audiences: ['parent', 'kid'] },
 };

@@ -3,20 +3,24 @@ import { LatestActivitySection } from '../../components/activity/LatestActivityS
 import { KidBalanceCard } from '../../components/kidHome/KidBalanceCard';
 import { KidHomeHeader } from '../../components/kidHome/KidHomeHeader';
 import { TodayChoresSection } from '../../components/kidHome/TodayChoresSection';
+import { MilestonesShortcut } from '../../components/milestones/MilestonesShortcut';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { GoalsSummarySection } from '../../components/vault/GoalsSummarySection';
+import { useChorePhotoPruning } from '../../hooks/chores/useChorePhotoPruning';
 import { useCurrentKid } from '../../hooks/useFamily';
 
 export function KidHomeScreen(): ReactElement {
   const query = useCurrentKid();
+  useChorePhotoPruning();
   return (
     <Screen header={query.data && <KidHomeHeader kid={query.data} />}>
       <QueryView query={query}>
         {(kid) => (
           <>
             <KidBalanceCard kid={kid} />
-            <TodayChoresSection kidId={kid.id} />
+            <TodayChoresSection kid={kid} />
+            <MilestonesShortcut kid={kid} />
             <GoalsSummarySection kid={kid} />
             <LatestActivitySection kidId={kid.id} />
           </>

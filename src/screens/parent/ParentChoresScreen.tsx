@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
+import { ChoreSettingsButton } from '../../components/chores/ChoreSettingsButton';
 import { NewChoreSheet } from '../../components/chores/NewChoreSheet';
 import { ParentChoreList } from '../../components/chores/ParentChoreList';
 import { IconButton } from '../../components/IconButton';
@@ -38,16 +39,20 @@ export function ParentChoresScreen(): ReactElement {
   // The lookup drops a selection whose kid has since been removed.
   const selectedKid = kids.length === 1 ? kids[0] : kids.find(({ id }) => id === selectedKidId);
   const kidId = selectedKid?.id ?? null;
+  const settingsKid = selectedKid ?? kids[0];
   return (
     <Screen
       title="Chores"
       actions={
-        <IconButton
-          icon="add"
-          label="New chore"
-          requiresConnection
-          onPress={() => setIsCreating(true)}
-        />
+        <>
+          {settingsKid && <ChoreSettingsButton kidId={settingsKid.id} />}
+          <IconButton
+            icon="add"
+            label="New chore"
+            requiresConnection
+            onPress={() => setIsCreating(true)}
+          />
+        </>
       }
       header={
         kids.length > 1 && (

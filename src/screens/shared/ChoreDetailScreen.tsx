@@ -5,6 +5,7 @@ import { ChoreSummary } from '../../components/chores/ChoreSummary';
 import { KidChoreActions } from '../../components/chores/KidChoreActions';
 import { ParentChoreActions } from '../../components/chores/ParentChoreActions';
 import { RejectionNotice } from '../../components/chores/RejectionNotice';
+import { ReleaseChoreButton } from '../../components/chores/ReleaseChoreButton';
 import { SeriesSection } from '../../components/chores/SeriesSection';
 import { SubmissionSection } from '../../components/chores/SubmissionSection';
 import { QueryView } from '../../components/QueryView';
@@ -33,6 +34,7 @@ export function ChoreDetailScreen({ route }: ScreenProps<'ChoreDetail'>): ReactE
               <KidChoreActions chore={chore} />
             )}
             <ChoreDetailPanel chore={chore} kid={kid} />
+            <ReleaseChoreButton chore={chore} />
             {role === 'parent' && <SeriesSection chore={chore} />}
           </>
         )}

@@ -127,6 +127,13 @@ export class TestFamily {
     return { choreId, seriesId };
   }
 
+  /** Returns the id of the family's only claimable series. */
+  async createClaimableSeries(fields) {
+    await this.parent.run('assignChore', { ...CHORE_INPUT, kidIds: null, ...fields });
+    const [series] = await this.listDocuments('choreSeries', { kidId: null });
+    return series.id;
+  }
+
   /** Writes the document that the app writes when the parent changes an alert setting. */
   setAlertRule(kind, { enabled = true, thresholdCents = null } = {}) {
     const id = `${this.parent.id}_${kind}`;

@@ -48,6 +48,7 @@ function processDuePaydays(model) {
         lastAttemptDay: today,
         skipDay: shiftDay(today, 7),
       });
+      model.runHooks('onPaydayRecorded', model.paydays.at(-1));
     }
   }
   if (model.paydays.length > previousCount) payWaitingPaydays(model);
@@ -107,7 +108,7 @@ export const allowanceArea = {
       plan(world, { index }) {
         const { model } = world;
         const isPayable = ({ status, amountCents }) =>
-          ['waiting', 'skipped'].includes(status) && amountCents <= model.familyCents;
+          ['waiting', 'skipped', 'withheld'].includes(status) && amountCents <= model.familyCents;
         const payday = pickItem(model.paydays, index, isPayable);
         if (!payday) return null;
         return world.createCommandAction(

@@ -1,7 +1,8 @@
 import { shiftDay } from '../../backend/support/referenceCalendar';
 import { indexArbitrary, pickItem } from '../harness/choices';
 import { sumBy } from '../harness/invariants';
-import { findChore, finishChore } from './choreModel';
+import { isAway } from './awayDays';
+import { findChore, payChore } from './choreModel';
 
 function isSubmittable({ status, firstDay, lastDay }, today) {
   return ['open', 'rejected'].includes(status) && firstDay <= today && today <= lastDay;
@@ -11,15 +12,15 @@ function isSubmitted({ status }) {
   return status === 'submitted';
 }
 
-function payChore(model, chore) {
-  const { kid } = chore.series;
-  model.payKid(kid, chore.rewardCents, kid.allowance?.vaultPercent);
-  finishChore(model, chore, 'approved');
+function submitChore(model, chore) {
+  chore.status = 'submitted';
+  model.runHooks('onChoreSubmitted', chore);
 }
 
 function rejectChore(model, chore) {
   const tomorrow = shiftDay(model.today, 1);
   chore.status = 'rejected';
+  chore.wasRejected = true;
   chore.lastDay = chore.dueDate > tomorrow ? chore.dueDate : tomorrow;
 }
 
@@ -40,10 +41,12 @@ function defineReviewOperation(
         commandName,
         { choreId: target.id, reason: 'Not finished' },
         {
-          member: isByKid ? target.series.kid.member : undefined,
+          member: isByKid ? target.kid.member : undefined,
           isAllowed() {
             const chore = findChore(model, target.id);
             if (!chore || !isReady(chore, model.today)) return false;
+            if (isByKid && (chore.kid !== target.kid || isAway(chore.kid, model.today)))
+              return false;
             return !isPayout || chore.rewardCents <= model.familyCents;
           },
           apply: () => apply(model, findChore(model, target.id)),
@@ -59,7 +62,7 @@ export const choreReviewArea = {
       weight: 14,
       isReady: isSubmittable,
       isByKid: true,
-      apply: (_model, chore) => Object.assign(chore, { status: 'submitted' }),
+      apply: submitChore,
     }),
     completeChore: defineReviewOperation('completeChore', {
       weight: 3,

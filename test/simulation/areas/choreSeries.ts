@@ -2,10 +2,13 @@ import fc from 'fast-check';
 import { shiftDay } from '../../backend/support/referenceCalendar';
 import { indexArbitrary, pickItem, pickKid } from '../harness/choices';
 import { compareCollection } from '../harness/invariants';
+import { isExcused } from './awayDays';
 import {
   advanceSeries,
+  deleteChores,
   deleteSeries,
   deleteSeriesChores,
+  findChore,
   finishChore,
   listSeriesChores,
   updateSeries,
@@ -14,31 +17,42 @@ import {
 const CHORE_CHOICES = {
   index: indexArbitrary,
   rewardCents: fc.integer({ min: 25, max: 2000 }),
-  repeat: fc.constantFrom('none', 'daily', 'daily', 'weekly'),
+  repeat: fc.constantFrom('none', 'daily', 'daily', 'weekly', 'weekdays'),
+  weekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
   daysUntilDue: fc.constantFrom(-1, 0, 0, 0, 0, 1, 3, 9),
 };
 
 /** The title is unique, so that it identifies the series that a command creates. */
-function buildChoreFields(world, { rewardCents, repeat, daysUntilDue }) {
+function buildChoreFields(world, { rewardCents, repeat, weekdays, daysUntilDue }) {
   return {
     title: `Chore ${world.refIdCount}`,
     rewardCents,
     repeat,
+    weekdays: repeat === 'weekdays' ? weekdays : [],
     dueDate: shiftDay(world.model.today, daysUntilDue),
   };
 }
 
+/** A null in `kids` stands for a claimable series. */
 function planCreation(world, commandName, kids, input) {
   const { model, family } = world;
-  const { title, rewardCents, repeat, dueDate } = input;
+  const { title, rewardCents, repeat, weekdays, dueDate } = input;
   return world.createCommandAction(commandName, input, {
-    isAllowed: () => dueDate >= model.today && kids.every((kid) => kid.isActive),
+    isAllowed: () => dueDate >= model.today && kids.every((kid) => !kid || kid.isActive),
     async apply() {
       const documents = await family.listDocuments('choreSeries', { title });
       for (const kid of kids) {
         // Missing when a concurrent `removeKid` has already deleted the series.
-        const id = documents.find(({ kidId }) => kidId === kid.id)?.id ?? 'deleted';
-        const series = { id, kid, rewardCents, repeat, firstDueDate: dueDate, isPaused: false };
+        const id = documents.find(({ kidId }) => kidId === (kid?.id ?? null))?.id ?? 'deleted';
+        const series = {
+          id,
+          kid,
+          rewardCents,
+          repeat,
+          weekdays,
+          firstDueDate: dueDate,
+          isPaused: false,
+        };
         model.choreSeries.push(series);
         advanceSeries(model, series);
       }
@@ -51,19 +65,25 @@ function pickSeries(model, index) {
 }
 
 function isEditable(model, series) {
+  const isUnclaimed = !series.kid && !findChore(model, `${series.id}_${series.firstDueDate}`);
   return (
     !series.isDeleted &&
-    (series.repeat !== 'none' || listSeriesChores(model, series, ['open']).length > 0)
+    (series.repeat !== 'none' ||
+      isUnclaimed ||
+      listSeriesChores(model, series, ['open']).length > 0)
   );
 }
 
 export const choreSeriesArea = {
   createState: () => ({ choreSeries: [], chores: [] }),
-  onFamilyClosed: (model) => Object.assign(model, { chores: [] }),
+  onFamilyClosed: (model) => Object.assign(model, { choreSeries: [], chores: [] }),
   onKidRemoved(model, kid) {
     for (const series of model.choreSeries) {
-      if (series.kid === kid) deleteSeries(model, series, ['open', 'submitted', 'rejected']);
+      if (series.kid === kid) deleteSeries(model, series, []);
     }
+    model.chores = model.chores.filter(
+      (chore) => chore.kid !== kid || ['approved', 'expired'].includes(chore.status),
+    );
   },
   jobs: {
     expireChores: {
@@ -71,7 +91,10 @@ export const choreSeriesArea = {
         chores.filter(
           ({ status, lastDay }) => ['open', 'rejected'].includes(status) && lastDay < today,
         ),
-      process: (model, chore) => finishChore(model, chore, 'expired'),
+      process(model, chore) {
+        if (isExcused(chore)) deleteChores(model, [chore]);
+        else finishChore(model, chore, 'expired');
+      },
     },
     repeatChores: {
       listDue: ({ choreSeries, today }) =>
@@ -101,6 +124,15 @@ export const choreSeriesArea = {
           ...buildChoreFields(world, choices),
         });
       },
+    },
+    createClaimableChore: {
+      weight: 2,
+      choices: CHORE_CHOICES,
+      plan: (world, choices) =>
+        planCreation(world, 'assignChore', [null], {
+          kidIds: null,
+          ...buildChoreFields(world, choices),
+        }),
     },
     updateChore: {
       weight: 2,

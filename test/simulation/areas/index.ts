@@ -29,9 +29,13 @@
  */
 import { allowanceArea } from './allowance';
 import { authorizationsArea } from './authorizations';
+import { awayDaysArea } from './awayDays';
 import { backgroundArea } from './background';
 import { bankAccountsArea } from './bankAccounts';
 import { cardsArea } from './cards';
+import { choreAutoApprovalArea } from './choreAutoApproval';
+import { choreClaimsArea } from './choreClaims';
+import { choreConditionArea } from './choreCondition';
 import { choreReviewArea } from './choreReview';
 import { choreSeriesArea } from './choreSeries';
 import { coParentArea } from './coParent';
@@ -39,6 +43,7 @@ import { declinesArea } from './declines';
 import { familyArea } from './family';
 import { leavingArea } from './leaving';
 import { ledgerArea } from './ledger';
+import { milestonesArea } from './milestones';
 import { purchasesArea } from './purchases';
 import { sharedDeviceArea } from './sharedDevice';
 import { transferEventsArea } from './transferEvents';
@@ -49,9 +54,13 @@ import { vaultArea } from './vault';
 export const areas = [
   allowanceArea,
   authorizationsArea,
+  awayDaysArea,
   backgroundArea,
   bankAccountsArea,
   cardsArea,
+  choreAutoApprovalArea,
+  choreClaimsArea,
+  choreConditionArea,
   choreReviewArea,
   choreSeriesArea,
   coParentArea,
@@ -59,6 +68,7 @@ export const areas = [
   familyArea,
   leavingArea,
   ledgerArea,
+  milestonesArea,
   purchasesArea,
   sharedDeviceArea,
   transferEventsArea,

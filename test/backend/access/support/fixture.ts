@@ -31,6 +31,7 @@ async function createRecords(family, kid) {
     bankAccountId,
     choreId,
     cardId: backend.issuer.getLatestCard(kidId).cardId,
+    claimableSeriesId: await family.createClaimableSeries({ dueDate: '2027-01-12' }),
     deviceId: kid.claims.deviceId,
     goalId: (await kid.run('saveGoal', { kidId, name: 'Bike', targetCents: 9000 })).goalId,
     paydayId: (await family.listDocuments('paydays'))[0].id,

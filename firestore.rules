@@ -52,6 +52,8 @@ service cloud.firestore {
       match /sharedDevices/{sharedDeviceId} { allow read: if isParent(); }
       match /bankAccounts/{bankAccountId} { allow read: if isParent(); }
       match /transfers/{transferId} { allow read: if isParent(); }
+      match /recaps/{recapId} { allow read: if isParent(); }
+      match /recapSubscriptions/{parentId} { allow read: if isParent(); }
 
       // Read by parents, and by the kid whose id is the document's id.
       match /kids/{kidId} { allow read: if isParent() || isKid(kidId); }
@@ -113,6 +115,25 @@ service cloud.firestore {
         }
         allow read: if isParent();
         allow create, update: if isParent() && isValidAlertRule(request.resource.data);
+      }
+
+      match /lessonProgress/{kidId} {
+        function isLessonIdSet(lessonIds) {
+          return lessonIds is list
+            && lessonIds.toSet().size() == lessonIds.size()
+            && lessonIds.hasOnly([
+              'earning', 'payday', 'goal', 'interest', 'card', 'needs_and_wants', 'tips_and_tax',
+              'repeating_charge', 'pending_hold', 'decline', 'refund', 'card_safety'
+            ]);
+        }
+        allow read: if isParent() || isKid(kidId);
+        allow create, update: if isKid(kidId)
+          && hasExactFields(['id', 'kidId', 'completedLessonIds', 'dismissedLessonIds', 'updatedDay'])
+          && request.resource.data.id == kidId
+          && request.resource.data.kidId == kidId
+          && isLessonIdSet(request.resource.data.completedLessonIds)
+          && isLessonIdSet(request.resource.data.dismissedLessonIds)
+          && request.resource.data.updatedDay.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
       }
 
       match /budgets/{kidId} {

@@ -6,15 +6,17 @@ import {
 import type { CollectionQuery } from '../../domain/data/query';
 import { type Kid, kidsCollection } from '../../domain/family/kid';
 import { readFamily } from '../../functions/src/core/commit';
-import { fetchQuery } from '../../functions/src/core/queries';
+import { fetchQuerySnapshot } from '../../functions/src/core/queries';
 import type { SignedInMember } from '../SignedInMember';
 import type { StepContext } from './HistoryStep';
 
-export function fetchRecords<Document extends StoredDocument>(
+export async function fetchRecords<Document extends StoredDocument>(
   { driver, parent }: StepContext,
   query: CollectionQuery<Document>,
 ): Promise<Document[]> {
-  return fetchQuery(driver.sandbox.runtime.firestore, parent.familyId, query);
+  const { firestore } = driver.sandbox.runtime;
+  const snapshot = await fetchQuerySnapshot(firestore, parent.familyId, query);
+  return snapshot.docs.map((document) => query.collection.schema.parse(document.data()));
 }
 
 export async function fetchKid(

@@ -16,6 +16,7 @@ export const refTypeSchema = z.enum([
   'milestones',
   'payday',
   'purchase',
+  'recap',
   'sharedDevice',
   'transfer',
 ]);

@@ -7,7 +7,9 @@ import { cardCommands } from '../cards/commands';
 import { choreCommands } from '../chores/commands';
 import { familyCommands } from '../family/commands';
 import { householdCommands } from '../household/commands';
+import { lessonCommands } from '../lessons/commands';
 import { milestoneCommands } from '../milestones/commands';
+import { recapCommands } from '../recap/commands';
 import { savingsCommands } from '../savings/commands';
 import { reportCommands } from '../statements/commands';
 import { vaultCommands } from '../vault/commands';
@@ -23,7 +25,9 @@ export const commandContracts = {
   ...choreCommands,
   ...familyCommands,
   ...householdCommands,
+  ...lessonCommands,
   ...milestoneCommands,
+  ...recapCommands,
   ...reportCommands,
   ...savingsCommands,
   ...vaultCommands,

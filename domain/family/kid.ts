@@ -45,6 +45,7 @@ const kidSchema = z.object({
   spentCentsByDay: z.record(z.string(), centsSchema),
   /** One lock covers all of the kid's cards. */
   cardLocked: z.boolean(),
+  lessonsEnabled: z.boolean(),
   deviceLinked: z.boolean(),
   pairingExpiresAt: instantSchema.nullable(),
   consent: z.object({ parentId: z.string(), givenAt: instantSchema }).nullable(),

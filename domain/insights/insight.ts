@@ -24,7 +24,8 @@ export interface Insight {
 
 export interface InsightContext {
   kidName: string;
-  dayCount: PeriodDayCount;
+  /** 7 in the weekly recap. */
+  dayCount: 7 | PeriodDayCount;
   totals: PeriodTotals;
   /** Null when the kid joined too recently for the previous period to be complete. */
   previousTotals: PeriodTotals | null;

@@ -18,13 +18,13 @@ export interface Interval extends Period {
   label: string;
 }
 
-export function getPeriodEndingOn(lastDay: Day, dayCount: PeriodDayCount): Period {
+export function getPeriodEndingOn(lastDay: Day, dayCount: number): Period {
   return { firstDay: addDays(lastDay, 1 - dayCount), lastDay };
 }
 
-/** The `dayCount` days before the period that ends on `today`. */
-export function getPreviousPeriod(today: Day, dayCount: PeriodDayCount): Period {
-  return getPeriodEndingOn(addDays(today, -dayCount), dayCount);
+/** The `dayCount` days before the period that ends on `lastDay`. */
+export function getPreviousPeriod(lastDay: Day, dayCount: number): Period {
+  return getPeriodEndingOn(addDays(lastDay, -dayCount), dayCount);
 }
 
 /** Splits the last 30 days into calendar weeks, or the last 90 into calendar months. */

@@ -2,7 +2,7 @@ import type { Day } from '../calendar/days';
 import { getDayInTimeZone } from '../calendar/timeZones';
 import type { Kid } from '../family/kid';
 import type { Rollup } from '../ledger/rollup';
-import type { Insight } from './insight';
+import type { Insight, InsightContext } from './insight';
 import {
   getPeriodEndingOn,
   getPreviousPeriod,
@@ -26,21 +26,36 @@ interface ReportRequest {
   dayCount: PeriodDayCount;
 }
 
+interface ContextRequest extends Pick<ReportRequest, 'kid'>, Pick<InsightContext, 'dayCount'> {
+  lastDay: Day;
+}
+
+/** Totals the `dayCount` days that end on `lastDay`, and the `dayCount` days before them. */
+export function buildInsightContext(
+  rollups: readonly Rollup[],
+  { kid, lastDay, dayCount }: ContextRequest,
+): InsightContext {
+  const previousPeriod = getPreviousPeriod(lastDay, dayCount);
+  const isComparable = getDayInTimeZone(kid.createdAt, kid.timeZone) <= previousPeriod.firstDay;
+  return {
+    kidName: kid.firstName,
+    dayCount,
+    totals: calculateTotals(rollups, getPeriodEndingOn(lastDay, dayCount)),
+    previousTotals: isComparable ? calculateTotals(rollups, previousPeriod) : null,
+  };
+}
+
 export function buildInsightReport(
   rollups: readonly Rollup[],
   { kid, today, dayCount }: ReportRequest,
 ): InsightReport {
-  const totals = calculateTotals(rollups, getPeriodEndingOn(today, dayCount));
-  const previousPeriod = getPreviousPeriod(today, dayCount);
-  const isComparable = getDayInTimeZone(kid.createdAt, kid.timeZone) <= previousPeriod.firstDay;
-  const previousTotals = isComparable ? calculateTotals(rollups, previousPeriod) : null;
-
+  const context = buildInsightContext(rollups, { kid, lastDay: today, dayCount });
   return {
-    totals,
+    totals: context.totals,
     intervals: listIntervals(today, dayCount).map((interval) => ({
       ...interval,
       totals: calculateTotals(rollups, interval),
     })),
-    insights: rankInsights({ kidName: kid.firstName, dayCount, totals, previousTotals }),
+    insights: rankInsights(context),
   };
 }

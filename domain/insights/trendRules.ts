@@ -9,6 +9,7 @@ interface Trend extends Pick<Insight, 'magnitude' | 'title' | 'detail'> {
   isIncrease: boolean;
 }
 
+const PERIOD_NAMES = { 7: 'last week', 30: 'this month', 90: 'these three months' };
 const VERBS = { savedCents: 'saved', spentCents: 'spent' };
 
 function describeTrend(context: InsightContext, field: keyof typeof VERBS): Trend | null {
@@ -23,7 +24,7 @@ function describeTrend(context: InsightContext, field: keyof typeof VERBS): Tren
   const isIncrease = currentCents > previousCents;
   const change =
     currentCents === 0 ? 'nothing' : `${changePercent}% ${isIncrease ? 'more' : 'less'}`;
-  const periodName = context.dayCount === 30 ? 'this month' : 'these three months';
+  const periodName = PERIOD_NAMES[context.dayCount];
   return {
     isIncrease,
     magnitude: Math.min(changePercent, 100),

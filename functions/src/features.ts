@@ -9,7 +9,9 @@ import { processJobPageTask } from './core/jobs';
 import { familyFeature } from './family';
 import { householdFeature } from './household';
 import { leavingFeature } from './leaving';
+import { lessonsFeature } from './lessons';
 import { milestonesFeature } from './milestones';
+import { recapFeature } from './recap';
 import { reconciliationFeature } from './reconciliation';
 import { reportsFeature } from './reports';
 import { savingsFeature } from './savings';
@@ -26,7 +28,9 @@ export const features: readonly Feature[] = [
   familyFeature,
   householdFeature,
   leavingFeature,
+  lessonsFeature,
   milestonesFeature,
+  recapFeature,
   reconciliationFeature,
   reportsFeature,
   savingsFeature,

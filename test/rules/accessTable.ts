@@ -1,3 +1,4 @@
+import { LESSON_IDS } from '../../domain/lessons/progress';
 import { FAMILY_ID } from './support/callers';
 
 const PARENTS = ['parent', 'coParent'];
@@ -85,6 +86,27 @@ export const ACCESS_TABLE = {
   kids: KEYED_BY_KID,
   ledger: KID_RECORD,
   ledgerCheckpoints: SERVER_ONLY,
+  lessonProgress: {
+    ...KEYED_BY_KID,
+    create: ['kid'],
+    update: ['kid'],
+    fields: {
+      kidId: 'kid',
+      completedLessonIds: ['payday'],
+      dismissedLessonIds: [],
+      updatedDay: '2027-01-11',
+    },
+    changes: { completedLessonIds: LESSON_IDS, dismissedLessonIds: LESSON_IDS },
+    invalidChanges: [
+      { id: 'sibling' },
+      { kidId: 'sibling' },
+      { completedLessonIds: ['unknown'] },
+      { completedLessonIds: ['payday', 'payday'] },
+      { dismissedLessonIds: 'payday' },
+      { updatedDay: 'yesterday' },
+      { updatedDay: 20270111 },
+    ],
+  },
   limits: KEYED_BY_KID,
   memberSecrets: { ...SERVER_ONLY, id: 'parent' },
   milestoneProgress: KEYED_BY_KID,
@@ -115,6 +137,8 @@ export const ACCESS_TABLE = {
   },
   purchases: KID_RECORD,
   rateLimits: TOP_LEVEL_SERVER_ONLY,
+  recaps: PARENT_RECORD,
+  recapSubscriptions: { ...PARENT_RECORD, id: 'parent' },
   reconciliationRequests: SERVER_ONLY,
   rollups: KID_RECORD,
   sharedDevices: PARENT_RECORD,

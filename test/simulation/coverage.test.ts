@@ -23,6 +23,7 @@ const COMMANDS_THAT_MOVE_NO_MONEY = [
   'revealCard',
   'revokeInvitation',
   'setDefaultBankAccount',
+  'setLessons',
   'shareDevice',
   'signOut',
   'signOutEverywhere',

@@ -12,7 +12,7 @@ const MAX_DELIVERY_ATTEMPT_COUNT = 5;
 const payloadSchema = z.object({ familyId: z.string(), notificationId: z.string() });
 
 /** Each channel is its own task, so that one failing sender does not repeat another's message. */
-function defineDeliveryTask(
+export function defineDeliveryTask(
   name: string,
   deliver: (
     providers: Providers,

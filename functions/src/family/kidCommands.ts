@@ -60,6 +60,7 @@ export const addKid = defineCommandWithResponder('addKid', {
       nextSavingsRunAt: null,
       spentCentsByDay: {},
       cardLocked: false,
+      lessonsEnabled: false,
       deviceLinked: false,
       pairingExpiresAt: null,
       consent: input.consent ? { parentId: session.memberId, givenAt: now } : null,

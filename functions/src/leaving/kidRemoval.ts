@@ -2,6 +2,7 @@ import { buildPendingPurchasesQuery } from '../../../domain/cards/purchase';
 import { buildKidChoresQuery } from '../../../domain/chores/chore';
 import { kidsCollection } from '../../../domain/family/kid';
 import { type KidRemovalBlocker, listKidRemovalBlockers } from '../../../domain/family/leaving';
+import { lessonProgressCollection } from '../../../domain/lessons/progress';
 import { endKidAllowance } from '../allowance/paydays';
 import { deleteMemberDevices } from '../auth/devices';
 import { memberSecretsCollection } from '../auth/memberSecrets';
@@ -36,6 +37,7 @@ export async function deactivateKid(transaction: FamilyTransaction, kidId: strin
   await deleteMemberDevices(transaction, kidId);
   await removeFromSharedDevices(transaction, kidId);
   transaction.delete(memberSecretsCollection, kidId);
+  transaction.delete(lessonProgressCollection, kidId);
   transaction.update(kidsCollection, kidId, {
     status: 'removed',
     shippingAddress: null,

@@ -1,6 +1,7 @@
 import { alertRulesCollection } from '../../../domain/alerts/alertRule';
 import { preferencesCollection } from '../../../domain/alerts/preferences';
 import { parentsCollection } from '../../../domain/family/parent';
+import { recapSubscriptionsCollection } from '../../../domain/recap/subscription';
 import { notifyParents } from '../alerts/notify';
 import { getAccountReference } from '../auth/accounts';
 import { deleteMemberDevices } from '../auth/devices';
@@ -25,6 +26,7 @@ async function deleteCoParent(transaction: FamilyTransaction, parentId: string):
   });
   for (const { id } of alertRules) transaction.delete(alertRulesCollection, id);
   transaction.delete(preferencesCollection, parentId);
+  transaction.delete(recapSubscriptionsCollection, parentId);
   transaction.delete(memberSecretsCollection, parentId);
   transaction.delete(parentsCollection, parentId);
   transaction.stageExternalWrite((batch, firestore) =>

@@ -17,7 +17,10 @@ import { parentsCollection } from '../../../domain/family/parent';
 import { invitationsCollection } from '../../../domain/household/invitation';
 import { sharedDevicesCollection } from '../../../domain/household/sharedDevice';
 import { ledgerCollection } from '../../../domain/ledger/entry';
+import { lessonProgressCollection } from '../../../domain/lessons/progress';
 import { milestoneProgressCollection } from '../../../domain/milestones/progress';
+import { recapsCollection } from '../../../domain/recap/recap';
+import { recapSubscriptionsCollection } from '../../../domain/recap/subscription';
 import { budgetsCollection } from '../../../domain/vault/budget';
 import { goalsCollection } from '../../../domain/vault/goal';
 import { defineCommandWithResponder } from '../core/command';
@@ -43,6 +46,9 @@ const EXPORTED_COLLECTIONS: readonly Collection<StoredDocument>[] = [
   goalsCollection,
   budgetsCollection,
   ledgerCollection,
+  lessonProgressCollection,
+  recapsCollection,
+  recapSubscriptionsCollection,
   alertRulesCollection,
   preferencesCollection,
   notificationsCollection,

@@ -20,6 +20,7 @@ const ICONS_BY_REF_TYPE: Record<RefType, IconName> = {
   milestones: 'military-tech',
   payday: 'event-repeat',
   purchase: 'shopping-bag',
+  recap: 'forum',
   sharedDevice: 'tablet',
   transfer: 'account-balance',
 };

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import type { Kid } from '../../../domain/family/kid';
 import type { PeriodDayCount } from '../../../domain/insights/periods';
 import { useInsightReport } from '../../hooks/insights/useInsightReport';
+import { KidLessonsSection } from '../lessons/KidLessonsSection';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { QueryFallback } from '../QueryView';
+import { RecapLinkPanel } from '../recap/RecapLinkPanel';
 import { Section } from '../Section';
 import { CategorySection } from './CategorySection';
 import { InsightRow } from './InsightRow';
@@ -49,6 +51,8 @@ export function KidInsights({ kid, dayCount }: KidInsightsProps): ReactElement {
           </Panel>
         </Section>
       )}
+      <KidLessonsSection kid={kid} />
+      <RecapLinkPanel />
     </>
   );
 }

@@ -11,7 +11,7 @@ export const PRIVACY_SECTIONS: readonly { title: string; paragraphs: readonly st
     title: 'What we keep about parents',
     paragraphs: [
       'Your e-mail address, legal name, date of birth, home address and time zone, and your mobile number if you add one for texts. We use them to confirm who you are, run your account and reach you.',
-      "Each linked bank account's nickname and last four digits, a reference that lets us move money, and your transfers and alerts. We never see your bank password.",
+      "Each linked bank account's nickname and last four digits, a reference that lets us move money, and your transfers, alerts and weekly recaps. We never see your bank password.",
       'The last four digits of your ID go to the card issuer. We do not store them.',
       'If you invite a second parent, we keep their e-mail address with the invitation until it is answered or canceled, or for 30 days.',
     ],
@@ -20,7 +20,7 @@ export const PRIVACY_SECTIONS: readonly { title: string; paragraphs: readonly st
     title: 'What we keep about kids',
     paragraphs: [
       `Only a verified parent can add a kid. For a kid under ${TEEN_AGE}, we ask for that parent's consent first and record when it was given.`,
-      "First name, date of birth, avatar color and the card's mailing address. Then, as they use the app: chores and notes, away days, streaks and badges, allowance, limits, goals, budget, balances, alerts and card purchases, including declined ones.",
+      "First name, date of birth, avatar color and the card's mailing address. Then, as they use the app: chores and notes, away days, streaks and badges, allowance, limits, goals, budget, lesson progress, balances, alerts and card purchases, including declined ones.",
       'Chore photos stay on the device that took them. We never upload them. We do not ask kids for an e-mail address, phone number, contacts or location.',
     ],
   },
@@ -46,7 +46,7 @@ export const PRIVACY_SECTIONS: readonly { title: string; paragraphs: readonly st
     title: 'Your choices',
     paragraphs: [
       "A parent can review and export the family's data in Settings, and withdraw consent by removing a kid.",
-      "Removing a kid cancels their cards, signs out their devices, and erases their PIN, mailing address, goals and budget. Their first name, date of birth and history stay in the family's records until the account is closed.",
+      "Removing a kid cancels their cards, signs out their devices, and erases their PIN, mailing address, goals, budget and lesson progress. Their first name, date of birth and history stay in the family's records until the account is closed.",
       'When a second parent leaves or is removed, we erase their profile, PIN, devices and alerts. What they did stays in Activity, without their name.',
       'Closing the account erases names, dates of birth, addresses, chores, goals and alerts. Money records stay without your names: amounts, dates, stores and the last four digits of each card.',
       `We keep your e-mail address and one bank reference for ${CLOSURE_RETENTION_DAYS} days after closing, for late refunds and returned transfers.`,

@@ -20,6 +20,7 @@ export function useOpenRecord(): (reference: RecordReference) => void {
     milestones: (kidId) => navigation.navigate('Milestones', { kidId }),
     payday: (paydayId) => navigation.navigate('PaydayDetail', { paydayId }),
     purchase: (purchaseId) => navigation.navigate('PurchaseDetail', { purchaseId }),
+    recap: (recapId) => navigation.navigate('Recap', { recapId }),
     sharedDevice: () => navigation.navigate('Devices'),
     transfer: (transferId) => navigation.navigate('TransferDetail', { transferId }),
   };

@@ -7,13 +7,21 @@ import { type ActivityParams, activityRoutes } from './activity';
 import { type BankParams, bankRoutes } from './bank';
 import { type CardsParams, cardsRoutes } from './cards';
 import { type ChoresParams, choresRoutes } from './chores';
+import { type LearningParams, learningRoutes } from './learning';
 import type { Audience, RouteTable } from './RouteTable';
 import { type SavingsParams, savingsRoutes } from './savings';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList
-      extends AccountParams, ActivityParams, BankParams, CardsParams, ChoresParams, SavingsParams {
+      extends
+        AccountParams,
+        ActivityParams,
+        BankParams,
+        CardsParams,
+        ChoresParams,
+        LearningParams,
+        SavingsParams {
       Tabs: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
     }
   }
@@ -26,6 +34,7 @@ const ROUTES: RouteTable<StackParams> = {
   ...bankRoutes,
   ...cardsRoutes,
   ...choresRoutes,
+  ...learningRoutes,
   ...savingsRoutes,
 };
 

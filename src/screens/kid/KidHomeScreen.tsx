@@ -3,6 +3,7 @@ import { LatestActivitySection } from '../../components/activity/LatestActivityS
 import { KidBalanceCard } from '../../components/kidHome/KidBalanceCard';
 import { KidHomeHeader } from '../../components/kidHome/KidHomeHeader';
 import { TodayChoresSection } from '../../components/kidHome/TodayChoresSection';
+import { LessonOfferSection } from '../../components/lessons/LessonOfferSection';
 import { MilestonesShortcut } from '../../components/milestones/MilestonesShortcut';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -21,6 +22,7 @@ export function KidHomeScreen(): ReactElement {
             <KidBalanceCard kid={kid} />
             <TodayChoresSection kid={kid} />
             <MilestonesShortcut kid={kid} />
+            <LessonOfferSection kid={kid} />
             <GoalsSummarySection kid={kid} />
             <LatestActivitySection kidId={kid.id} />
           </>

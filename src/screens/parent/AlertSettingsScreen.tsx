@@ -3,6 +3,7 @@ import { AlertRulesSection } from '../../components/alerts/AlertRulesSection';
 import { PushPermissionNotice } from '../../components/alerts/PushPermissionNotice';
 import { UrgentAlertsSection } from '../../components/alerts/UrgentAlertsSection';
 import { QueryView } from '../../components/QueryView';
+import { RecapSettingsSection } from '../../components/recap/RecapSettingsSection';
 import { Screen } from '../../components/Screen';
 import { useAlertSettings } from '../../hooks/alerts/useAlertSettings';
 
@@ -16,6 +17,7 @@ export function AlertSettingsScreen(): ReactElement {
           <>
             <AlertRulesSection settings={settings} />
             <UrgentAlertsSection parent={parent} preferences={preferences} />
+            <RecapSettingsSection />
           </>
         )}
       </QueryView>

@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { ActivityFeed } from '../../components/activity/ActivityFeed';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { KidPicker } from '../../components/KidPicker';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useKids } from '../../hooks/useFamily';
+import { useCurrentKid, useKids } from '../../hooks/useFamily';
 
 function FamilyActivity(): ReactElement {
   const navigation = useAppNavigation();
@@ -40,18 +41,28 @@ function FamilyActivity(): ReactElement {
 
 function OwnActivity({ kidId }: { kidId: string }): ReactElement {
   const navigation = useAppNavigation();
+  const kid = useCurrentKid().data;
   return (
     <Screen
       title="Activity"
       isScrollable={false}
       actions={
-        <Button
-          label="My money"
-          icon="donut-large"
-          variant="secondary"
-          size="compact"
-          onPress={() => navigation.navigate('MoneySummary')}
-        />
+        <>
+          {kid?.lessonsEnabled && (
+            <IconButton
+              icon="school"
+              label="Lessons"
+              onPress={() => navigation.navigate('Lessons', { kidId })}
+            />
+          )}
+          <Button
+            label="My money"
+            icon="donut-large"
+            variant="secondary"
+            size="compact"
+            onPress={() => navigation.navigate('MoneySummary')}
+          />
+        </>
       }
     >
       <ActivityFeed kidId={kidId} />

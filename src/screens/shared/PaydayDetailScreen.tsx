@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { paydaysCollection } from '../../../domain/allowance/payday';
 import { PaydayDetails } from '../../components/allowance/PaydayDetails';
+import { LessonOfferSection } from '../../components/lessons/LessonOfferSection';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
@@ -11,7 +12,12 @@ export function PaydayDetailScreen({ route }: ScreenProps<'PaydayDetail'>): Reac
   return (
     <Screen title="Payday">
       <QueryView query={query} missingTitle="This payday is gone">
-        {({ record: payday, kid }) => <PaydayDetails payday={payday} kid={kid} />}
+        {({ record: payday, kid }) => (
+          <>
+            <PaydayDetails payday={payday} kid={kid} />
+            <LessonOfferSection kid={kid} sourceId={payday.id} />
+          </>
+        )}
       </QueryView>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { DisputeNotice } from '../../components/cards/DisputeNotice';
 import { PurchaseFacts } from '../../components/cards/PurchaseFacts';
 import { PurchaseHistory } from '../../components/cards/PurchaseHistory';
 import { PurchaseSummary } from '../../components/cards/PurchaseSummary';
+import { LessonOfferSection } from '../../components/lessons/LessonOfferSection';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
@@ -24,6 +25,7 @@ export function PurchaseDetailScreen({ route }: ScreenProps<'PurchaseDetail'>): 
             )}
             {purchase.disputeStatus && <DisputeNotice status={purchase.disputeStatus} />}
             <PurchaseFacts purchase={purchase} kid={kid} />
+            <LessonOfferSection kid={kid} sourceId={purchase.id} />
             <PurchaseHistory purchase={purchase} />
             <DisputeButton purchase={purchase} />
           </>

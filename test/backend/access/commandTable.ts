@@ -104,6 +104,7 @@ export const FAMILY_COMMAND_TABLE = {
   setCardLock: [PARENTS_AND_KID, { kidId, locked: true }],
   setChorePaused: [PARENTS, { seriesId: '$seriesId', isPaused: true }],
   setDefaultBankAccount: [OWNER, { bankAccountId }],
+  setLessons: [PARENTS, { kidId, enabled: true }],
   setLimits: [PARENTS, { kidId, dailyCents: 500, blockedCategories: ['gaming'], atmAllowed: true }],
   setSavings: [
     PARENTS,
@@ -111,6 +112,7 @@ export const FAMILY_COMMAND_TABLE = {
   ],
   setMilestonesEnabled: [PARENTS, { kidId, enabled: true }],
   setTimeZone: [PARENTS, { timeZone: 'America/Chicago' }],
+  setWeeklyRecap: [PARENTS, { enabled: true, byEmail: true }],
   shareDevice: [PARENTS, { name: 'Tablet', memberIds: [kidId] }],
   signOut: [[...PARENTS_AND_UNVERIFIED, 'kid', 'sibling'], {}],
   signOutEverywhere: [PARENTS_AND_UNVERIFIED, {}],

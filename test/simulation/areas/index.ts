@@ -45,6 +45,7 @@ import { leavingArea } from './leaving';
 import { ledgerArea } from './ledger';
 import { milestonesArea } from './milestones';
 import { purchasesArea } from './purchases';
+import { recapArea } from './recap';
 import { sharedDeviceArea } from './sharedDevice';
 import { transferEventsArea } from './transferEvents';
 import { transfersArea } from './transfers';
@@ -70,6 +71,7 @@ export const areas = [
   ledgerArea,
   milestonesArea,
   purchasesArea,
+  recapArea,
   sharedDeviceArea,
   transferEventsArea,
   transfersArea,

@@ -1,0 +1,4 @@
+import type { Feature } from '../core/feature';
+import { setLessons } from './setLessons';
+
+export const lessonsFeature: Feature = { commands: [setLessons] };

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { recapSubscriptionsCollection } from '../../../domain/recap/subscription';
+import { useSession } from '../../context/SessionContext';
+import { useCommandAction } from '../../hooks/useCommandAction';
+import { useDocument } from '../../hooks/useDocument';
+import { Panel } from '../Panel';
+import { QueryFallback } from '../QueryView';
+import { Section } from '../Section';
+import { ToggleRow } from '../ToggleRow';
+
+/** The signed-in parent's own subscription. */
+export function RecapSettingsSection(): ReactElement {
+  const query = useDocument(recapSubscriptionsCollection, useSession().memberId);
+  const { run, isPending } = useCommandAction('setWeeklyRecap');
+  const subscription = query.data;
+  if (subscription === undefined) return <QueryFallback query={query} loadingRowCount={1} />;
+
+  return (
+    <Section title="Every Monday">
+      <Panel>
+        <ToggleRow
+          icon="forum"
+          title="Weekly recap"
+          subtitle="In your inbox in the morning"
+          value={subscription !== null}
+          isPending={isPending}
+          onChange={(enabled) => run({ enabled })}
+        />
+        {subscription && (
+          <ToggleRow
+            icon="mail-outline"
+            title="Email me the recap"
+            value={subscription.byEmail}
+            isPending={isPending}
+            onChange={(byEmail) => run({ enabled: true, byEmail })}
+          />
+        )}
+      </Panel>
+    </Section>
+  );
+}

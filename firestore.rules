@@ -64,6 +64,8 @@ service cloud.firestore {
       // Read by parents, and by the kid whom `kidId` names.
       match /cards/{cardId} { allow read: if canReadKidRecord(); }
       match /purchases/{purchaseId} { allow read: if canReadKidRecord(); }
+      match /merchantHistories/{historyId} { allow read: if canReadKidRecord(); }
+      match /requests/{requestId} { allow read: if canReadKidRecord(); }
       match /chores/{choreId} { allow read: if canReadKidRecord(); }
       match /paydays/{paydayId} { allow read: if canReadKidRecord(); }
       match /goals/{goalId} { allow read: if canReadKidRecord(); }

@@ -26,12 +26,18 @@ export async function getFamilyDetail(
   familyId: string,
 ): Promise<FamilyDetail> {
   const reader = await readFamily(runtime, familyId);
-  const [parents, kids, cards, transfers] = await Promise.all([
+  const [parents, kids, storedCards, transfers] = await Promise.all([
     reader.query({ collection: parentsCollection }),
     reader.query(activeKidsQuery),
     reader.query({ collection: cardsCollection }),
     reader.query({ collection: transfersCollection, orderBy: ['createdAt', 'desc'] }),
   ]);
+  // The product hides `last4` until activation, so the sandbox reads it from the issuer.
+  const issuerCards = Object.values(state.cardIssuer.cards);
+  const cards = storedCards.map((card) => ({
+    ...card,
+    last4: issuerCards.find(({ cardId }) => cardId === card.id)?.last4 ?? null,
+  }));
   const purchases = Object.values(state.cardIssuer.purchases)
     .filter(({ fields }) => fields.familyId === familyId)
     .reverse();

@@ -18,6 +18,9 @@ export const refTypeSchema = z.enum([
   'purchase',
   'recap',
   'sharedDevice',
+  /** `refId` is the kid's id. */
+  'repeating_charges',
+  'request',
   'transfer',
 ]);
 export type RefType = z.infer<typeof refTypeSchema>;

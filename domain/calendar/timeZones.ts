@@ -73,3 +73,7 @@ export function addMinutes(instant: Instant, minuteCount: number): Instant {
 export function addHours(instant: Instant, hourCount: number): Instant {
   return addMinutes(instant, hourCount * 60);
 }
+
+export function truncateToMinute(instant: Instant): Instant {
+  return `${instant.slice(0, 16)}:00.000Z`;
+}

@@ -8,8 +8,9 @@ const cardSchema = z.object({
   kidId: z.string(),
   type: z.enum(['virtual', 'physical']),
   state: z.enum(['ordered', 'active', 'locked', 'cancelled']),
-  /** Null, as is `last4`, until the issuer acknowledges the order. */
+  /** Null until the issuer acknowledges the order. */
   issuerCardRef: z.string().nullable(),
+  /** Null until the card is issued and activated, because a physical card's `last4` activates it. */
   last4: z.string().nullable(),
   shippedAt: instantSchema.nullable(),
   createdAt: instantSchema,

@@ -1,18 +1,32 @@
 import { z } from 'zod';
+import { daySchema } from '../calendar/days';
 import type { CommandContracts } from '../commands/contract';
 import { createAmountSchema } from '../input/amount';
 import { createDigitsSchema, pinSchema } from '../input/credentials';
-import { idSchema } from '../input/text';
+import { createTextSchema, idSchema } from '../input/text';
 import { categorySchema, channelSchema } from './categories';
 import { declineReasonSchema, declineSchema } from './decline';
-import { blockSchema } from './limits';
+import { blockSchema, optionalBlockSchema, passSchema } from './limits';
+import { nextStepSchema } from './nextSteps';
 
 export const limitAmountSchema = createAmountSchema(0);
 const optionalLimitSchema = limitAmountSchema.nullable().default(null);
 const purchaseIdSchema = z.object({ purchaseId: idSchema });
+const merchantSchema = createTextSchema(200, 'Pick a store');
+const merchantBlockSchema = z.object({ kidId: idSchema, merchant: merchantSchema });
+
+export const purchaseInputSchema = z.object({
+  kidId: idSchema,
+  amountCents: createAmountSchema(0),
+  category: categorySchema,
+  channel: channelSchema.default('in_person'),
+  merchant: merchantSchema.optional(),
+});
+export type PurchaseInput = z.infer<typeof purchaseInputSchema>;
 
 export const cardCommands = {
   setCardLock: { input: z.object({ kidId: idSchema, locked: z.boolean() }) },
+  /** Replaces every limit and category block. Merchant blocks and passes are kept. */
   setLimits: {
     input: z.object({
       kidId: idSchema,
@@ -23,18 +37,34 @@ export const cardCommands = {
       atmAllowed: z.boolean(),
     }),
   },
-  checkPurchase: {
+  /** Changes one limit, so a stale client cannot overwrite the others. */
+  setSpendingLimit: {
     input: z.object({
       kidId: idSchema,
-      amountCents: createAmountSchema(0),
-      category: categorySchema,
-      channel: channelSchema.default('in_person'),
+      field: z.enum(['perTxnCents', 'dailyCents', 'weeklyCents']),
+      limitCents: limitAmountSchema.nullable(),
     }),
-    result: z.object({
-      approved: z.boolean(),
-      reason: declineReasonSchema.optional(),
-      decline: declineSchema.optional(),
-    }),
+  },
+  setCategoryBlock: {
+    input: z.object({ kidId: idSchema, block: optionalBlockSchema, blocked: z.boolean() }),
+  },
+  blockMerchant: { input: merchantBlockSchema },
+  unblockMerchant: { input: merchantBlockSchema },
+  /** Deletes the unused pass that `requestId` granted. */
+  revokePass: { input: z.object({ kidId: idSchema, requestId: idSchema }) },
+  checkPurchase: {
+    input: purchaseInputSchema,
+    result: z.discriminatedUnion('approved', [
+      z.object({ approved: z.literal(true), pass: passSchema.optional() }),
+      z.object({
+        approved: z.literal(false),
+        reason: declineReasonSchema,
+        decline: declineSchema,
+        /** See `findApprovalDay`. */
+        approvalDay: daySchema.nullable(),
+        nextSteps: z.array(nextStepSchema),
+      }),
+    ]),
   },
   revealCard: {
     input: z.object({ cardId: idSchema, pin: pinSchema }),

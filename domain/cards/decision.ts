@@ -1,28 +1,30 @@
 import type { Day } from '../calendar/days';
+import type { Instant } from '../calendar/timeZones';
 import type { Kid } from '../family/kid';
 import type { Cents } from '../money/cents';
-import type { CardState } from './card';
-import type { Category, Channel } from './categories';
 import type { Decline, DeclineReason } from './decline';
-import { type Block, type Limits, PERMANENT_BLOCKS } from './limits';
+import {
+  type Block,
+  isMerchantBlocked,
+  isOptionalBlock,
+  type Limits,
+  type Pass,
+  type PassTerms,
+  PERMANENT_BLOCKS,
+} from './limits';
+import { applyPass, listMatchingPasses } from './pass';
+import type { PurchaseAttempt } from './purchaseAttempt';
 import { getSpentThisWeek, getSpentToday } from './spendingTotals';
 
-export interface PurchaseAttempt {
-  amountCents: Cents;
-  category: Category;
-  channel: Channel;
-  cardState: CardState;
-  /** For an incremental authorization, what the same purchase has already been charged. */
-  chargedCents?: Cents;
-}
-
 export interface SpendingState {
-  kid: Pick<Kid, 'spendCents' | 'spentCentsByDay'>;
+  kid: Pick<Kid, 'spendCents' | 'vaultCents' | 'spentCentsByDay'>;
   limits: Limits;
   today: Day;
+  now: Instant;
 }
 
-export type CardDecision = { approved: true } | { approved: false; decline: Decline };
+/** `pass` is set only when the approval depends on it. */
+export type CardDecision = { approved: true; pass?: Pass } | { approved: false; decline: Decline };
 
 /** The largest purchase that the balance, or one limit, allows right now. */
 export interface SpendingCap {
@@ -51,9 +53,10 @@ function listSpendingCaps(
   return caps;
 }
 
-function findBlock({ category, channel }: PurchaseAttempt, limits: Limits): Block | undefined {
+/** Lists permanent blocks first. */
+function listMatchingBlocks({ category, channel }: PurchaseAttempt, limits: Limits): Block[] {
   const blocks = [...PERMANENT_BLOCKS, ...limits.blockedCategories];
-  return blocks.find((block) => block === category || block === channel);
+  return blocks.filter((block) => block === category || block === channel);
 }
 
 function findDecline(attempt: PurchaseAttempt, state: SpendingState): Decline | undefined {
@@ -61,8 +64,11 @@ function findDecline(attempt: PurchaseAttempt, state: SpendingState): Decline | 
   if (attempt.cardState === 'locked') return { ...amounts, reason: 'card_locked' };
   if (attempt.cardState !== 'active') return { ...amounts, reason: 'card_inactive' };
 
-  const block = findBlock(attempt, state.limits);
+  const [block] = listMatchingBlocks(attempt, state.limits);
   if (block) return { ...amounts, reason: 'blocked_category', block };
+  if (isMerchantBlocked(state.limits, attempt.merchant)) {
+    return { ...amounts, reason: 'blocked_merchant' };
+  }
 
   // A $0 card verification holds nothing, so no cap applies.
   if (attempt.amountCents === 0) return undefined;
@@ -78,7 +84,32 @@ function findDecline(attempt: PurchaseAttempt, state: SpendingState): Decline | 
 /** The one card decision, used for real authorizations and for `checkPurchase`. */
 export function decidePurchase(attempt: PurchaseAttempt, state: SpendingState): CardDecision {
   const decline = findDecline(attempt, state);
-  return decline ? { approved: false, decline } : { approved: true };
+  if (!decline) return { approved: true };
+
+  for (const pass of listMatchingPasses(attempt, state.limits, state.now)) {
+    const declineWithPass = findDecline(attempt, {
+      ...state,
+      limits: applyPass(state.limits, pass),
+    });
+    if (!declineWithPass) return { approved: true, pass };
+    // Reports the balance, which is the remaining cause, instead of a block that the pass waives.
+    if (declineWithPass.reason === 'insufficient_balance') {
+      return { approved: false, decline: declineWithPass };
+    }
+  }
+  return { approved: false, decline };
+}
+
+/** Returns the narrowest pass for `attempt`, or null when no pass can approve it. */
+export function getPassTerms(attempt: PurchaseAttempt, limits: Limits): PassTerms | null {
+  const waivedBlocks = listMatchingBlocks(attempt, limits);
+  if (attempt.cardState !== 'active' || !waivedBlocks.every(isOptionalBlock)) return null;
+  return {
+    ceilingCents: attempt.amountCents,
+    waivedBlocks,
+    merchant: attempt.merchant ?? null,
+    waivesMerchantBlock: isMerchantBlocked(limits, attempt.merchant),
+  };
 }
 
 /** Returns the tightest cap, floored at zero: what the kid can spend in one purchase now. */

@@ -6,6 +6,7 @@ export const declineReasonSchema = z.enum([
   'card_locked',
   'card_inactive',
   'blocked_category',
+  'blocked_merchant',
   'insufficient_balance',
   'per_purchase_limit',
   'daily_limit',

@@ -34,6 +34,9 @@ export function getDeclineFix(decline: Decline, state: SpendingState): DeclineFi
   switch (decline.reason) {
     case 'card_inactive':
       return null;
+    case 'blocked_merchant':
+      // The decline is the block's purpose, and a blocked subscription retries for weeks.
+      return null;
     case 'card_locked':
       return { type: 'unlock' };
     case 'blocked_category':

@@ -40,6 +40,8 @@ const purchaseSchema = purchaseTotalsSchema.extend({
   entryId: z.string().nullable(),
   /** True for a decline that a parent can fix, until it is fixed or dismissed. */
   needsAttention: z.boolean(),
+  /** True when a later, identical decline represents this one in the parent's list. */
+  isSuperseded: z.boolean(),
   /** What the family paid toward this purchase that no refund has repaid yet. */
   coveredCents: centsSchema,
   /** The change that moved to the vault, or zero. Absent until the purchase clears. */

@@ -13,6 +13,7 @@ export function buildUnresolvedDeclinesQuery(today: Day): CollectionQuery<Purcha
     collection: purchasesCollection,
     where: [
       ['needsAttention', '==', true],
+      ['isSuperseded', '==', false],
       ['day', '>=', addDays(today, -DECLINE_WINDOW_DAYS)],
     ],
     orderBy: ['day', 'desc'],

@@ -10,6 +10,7 @@ import { householdCommands } from '../household/commands';
 import { lessonCommands } from '../lessons/commands';
 import { milestoneCommands } from '../milestones/commands';
 import { recapCommands } from '../recap/commands';
+import { requestCommands } from '../requests/commands';
 import { savingsCommands } from '../savings/commands';
 import { reportCommands } from '../statements/commands';
 import { vaultCommands } from '../vault/commands';
@@ -29,6 +30,7 @@ export const commandContracts = {
   ...milestoneCommands,
   ...recapCommands,
   ...reportCommands,
+  ...requestCommands,
   ...savingsCommands,
   ...vaultCommands,
 };

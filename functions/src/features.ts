@@ -13,7 +13,9 @@ import { lessonsFeature } from './lessons';
 import { milestonesFeature } from './milestones';
 import { recapFeature } from './recap';
 import { reconciliationFeature } from './reconciliation';
+import { repeatingChargesFeature } from './repeatingCharges';
 import { reportsFeature } from './reports';
+import { requestsFeature } from './requests';
 import { savingsFeature } from './savings';
 import { vaultFeature } from './vault';
 
@@ -32,7 +34,9 @@ export const features: readonly Feature[] = [
   milestonesFeature,
   recapFeature,
   reconciliationFeature,
+  repeatingChargesFeature,
   reportsFeature,
+  requestsFeature,
   savingsFeature,
   vaultFeature,
 ];

@@ -1,13 +1,14 @@
 import { useSyncExternalStore } from 'react';
 import type { Day } from '../../domain/calendar/days';
-import { DEFAULT_TIME_ZONE, getDayInTimeZone, type Instant } from '../../domain/calendar/timeZones';
+import {
+  DEFAULT_TIME_ZONE,
+  getDayInTimeZone,
+  type Instant,
+  truncateToMinute,
+} from '../../domain/calendar/timeZones';
 import { useServices } from '../context/ServicesContext';
 import { selectCachedBalances } from '../store/balancesSlice';
 import { useAppSelector } from '../store/store';
-
-function truncateToMinute(instant: Instant): Instant {
-  return `${instant.slice(0, 16)}:00.000Z`;
-}
 
 /** The current time, to the minute. */
 export function useNow(): Instant {

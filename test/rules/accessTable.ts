@@ -32,6 +32,7 @@ const KEYED_BY_KID = {
  */
 export const ACCESS_TABLE = {
   accounts: TOP_LEVEL_SERVER_ONLY,
+  activationCodes: SERVER_ONLY,
   alertRules: {
     ...PARENT_RECORD,
     create: ['parent'],
@@ -110,6 +111,7 @@ export const ACCESS_TABLE = {
   limits: KEYED_BY_KID,
   memberSecrets: { ...SERVER_ONLY, id: 'parent' },
   milestoneProgress: KEYED_BY_KID,
+  merchantHistories: KID_RECORD,
   notifications: {
     ...allowReads(['kid']),
     getMissing: MEMBERS,
@@ -140,6 +142,7 @@ export const ACCESS_TABLE = {
   recaps: PARENT_RECORD,
   recapSubscriptions: { ...PARENT_RECORD, id: 'parent' },
   reconciliationRequests: SERVER_ONLY,
+  requests: KID_RECORD,
   rollups: KID_RECORD,
   sharedDevices: PARENT_RECORD,
   transfers: PARENT_RECORD,

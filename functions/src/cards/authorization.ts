@@ -1,9 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import { cardsCollection } from '../../../domain/cards/card';
 import { decidePurchase } from '../../../domain/cards/decision';
-import type { Decline } from '../../../domain/cards/decline';
-import { getDeclineFix } from '../../../domain/cards/declineFix';
-import { describeDecline } from '../../../domain/cards/declineText';
 import { limitsCollection } from '../../../domain/cards/limits';
 import {
   getChargedCents,
@@ -12,64 +9,21 @@ import {
   purchasesCollection,
 } from '../../../domain/cards/purchase';
 import { kidsCollection } from '../../../domain/family/kid';
-import { formatCents } from '../../../domain/money/cents';
-import { notifyMember, notifySubscribedParents } from '../alerts/notify';
 import { commitFamilyChange, type CommitOptions } from '../core/commit';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
-import { postEntry } from '../core/ledger';
 import { requireProvider, type Runtime } from '../core/runtime';
 import { parseSignedPayload } from '../core/webhooks';
 import { type AuthorizationRequest, authorizationRequestSchema } from '../providers/issuerEvents';
 import type { WebhookRequest, WebhookResponse } from '../providers/webhook';
-import {
-  changePurchaseTotals,
-  getEntryFields,
-  loadOrCreatePurchase,
-  updatePurchase,
-} from './purchaseLedger';
+import { recordDecline } from './declines';
+import { consumePass } from './passes';
+import { changePurchaseTotals, loadOrCreatePurchase, updatePurchase } from './purchaseLedger';
 import { loadSpendingState } from './spendingState';
 
 // Issuers wait 2 to 4 seconds for a decision.
 const DECISION_TIMEOUT_MS = 1800;
 
 type RecordedDecision = Purchase['decisions'][number];
-
-async function recordDecline(
-  transaction: FamilyTransaction,
-  purchase: Purchase,
-  decline: Decline,
-): Promise<void> {
-  const state = await loadSpendingState(transaction, purchase.kidId);
-  updatePurchase(transaction, purchase.id, {
-    decline,
-    needsAttention: getDeclineFix(decline, state) !== null,
-  });
-  await postEntry(transaction, {
-    ...getEntryFields(purchase),
-    kind: 'decline',
-    amountCents: 0,
-    decline,
-  });
-
-  const { kid } = state;
-  if (kid.status === 'removed') return;
-  const { explanation, remedy } = describeDecline(decline);
-  const reference = { refType: 'purchase', refId: purchase.id } as const;
-  notifyMember(transaction, kid.id, {
-    ...reference,
-    title: `Your card was declined at ${purchase.merchant}`,
-    body: `${explanation}. ${remedy}.`,
-  });
-  await notifySubscribedParents(
-    transaction,
-    { type: 'declined' },
-    {
-      ...reference,
-      title: `${kid.firstName}'s card was declined`,
-      body: `${formatCents(decline.attemptedCents)} at ${purchase.merchant}. ${explanation}.`,
-    },
-  );
-}
 
 async function authorizePurchase(
   transaction: FamilyTransaction,
@@ -83,20 +37,30 @@ async function authorizePurchase(
 
   const card = await transaction.get(cardsCollection, request.cardId);
   const authorizedCents = purchase.authorizedCents + request.amountCents;
+  // Less than the requested amount only when a clearing or reversal arrived first.
+  const amountCents = getHoldCents({ ...purchase, authorizedCents }) - getHoldCents(purchase);
+  const state = await loadSpendingState(transaction, purchase.kidId);
   const decision = decidePurchase(
     {
-      // Less than the requested amount only when a clearing or reversal arrived first.
-      amountCents: getHoldCents({ ...purchase, authorizedCents }) - getHoldCents(purchase),
+      amountCents,
+      purchaseId: purchase.id,
+      merchant: purchase.merchant,
       chargedCents: getChargedCents(purchase),
       category: purchase.category,
       channel: purchase.channel,
       cardState: card?.kidId === purchase.kidId ? card.state : 'cancelled',
     },
     // An increment counts toward the purchase's own day, so that day's totals are the ones to check.
-    { ...(await loadSpendingState(transaction, purchase.kidId)), today: purchase.day },
+    { ...state, today: purchase.day },
   );
   if (decision.approved) await changePurchaseTotals(transaction, purchase, { authorizedCents });
   else await recordDecline(transaction, purchase, decision.decline);
+
+  // A $0 card verification leaves the pass for the charge that follows it.
+  if (decision.approved && decision.pass && request.amountCents > 0) {
+    const { requestId } = decision.pass;
+    consumePass(transaction, state.limits, { requestId, purchaseId: purchase.id });
+  }
 
   const reason = decision.approved ? undefined : decision.decline.reason;
   const recordedDecision = { eventId: request.eventId, approved: decision.approved, reason };

@@ -7,6 +7,7 @@ import { defineCommand, defineCommandWithResponder } from '../core/command';
 import { CommandError, createFieldError, createStateError } from '../core/errors';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimit';
 import { requireProvider } from '../core/runtime';
+import { activationCodesCollection } from './activationCodes';
 import { orderCard } from './cardOrders';
 import { changeCardState, setKidCardLock } from './cardState';
 
@@ -42,6 +43,10 @@ export const setCardLock = defineCommand('setCardLock', {
 export const activateCard = defineCommand('activateCard', {
   roles: ['parent', 'kid'],
   providers: ['cardIssuer'],
+  prefetch: ({ cardId }) => [
+    [cardsCollection, cardId],
+    [activationCodesCollection, cardId],
+  ],
   async prepare({ runtime, reader }, { cardId }) {
     await reader.require(cardsCollection, cardId);
     await consumeRateLimit(runtime, ACTIVATION_ATTEMPTS_PER_CARD, cardId);
@@ -49,10 +54,15 @@ export const activateCard = defineCommand('activateCard', {
   async execute(transaction, { cardId, last4 }) {
     const card = await transaction.require(cardsCollection, cardId);
     if (card.state !== 'ordered') throw createStateError("This card isn't waiting to be activated");
-    if (card.last4 !== last4) throw createFieldError('last4', "Those digits don't match this card");
+    const activationCode = await transaction.get(activationCodesCollection, cardId);
+    if (activationCode?.last4 !== last4) {
+      throw createFieldError('last4', "Those digits don't match this card");
+    }
 
     const kid = await transaction.require(kidsCollection, card.kidId);
     changeCardState(transaction, cardId, getActivatedCardState(kid));
+    transaction.update(cardsCollection, cardId, { last4 });
+    transaction.delete(activationCodesCollection, cardId);
   },
 });
 

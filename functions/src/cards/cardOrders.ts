@@ -10,6 +10,7 @@ import { generateId } from '../core/hashing';
 import { defineTask } from '../core/outbox';
 import { requireProvider } from '../core/runtime';
 import type { IssuerEventOf } from '../providers/issuerEvents';
+import { activationCodesCollection } from './activationCodes';
 import { syncCardStateTask } from './cardState';
 
 // The payload is the whole order, so a retry sends the same request even after the kid is removed.
@@ -31,7 +32,9 @@ export const issueCardTask = defineTask({
 
     await commitFamilyChange(runtime, { familyId, refId: cardId }, async (transaction) => {
       const { state } = await transaction.require(cardsCollection, cardId);
-      transaction.update(cardsCollection, cardId, { issuerCardRef, last4 });
+      transaction.update(cardsCollection, cardId, { issuerCardRef });
+      if (state === 'ordered') transaction.set(activationCodesCollection, { id: cardId, last4 });
+      else transaction.update(cardsCollection, cardId, { last4 });
       // A lock or cancellation that preceded the issuer's answer could not be sent until now.
       if (state === 'locked' || state === 'cancelled') {
         transaction.enqueue(syncCardStateTask, { familyId, cardId });

@@ -10,6 +10,7 @@ import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { defineTask } from '../core/outbox';
 import { requireProvider } from '../core/runtime';
 import type { IssuerCardState } from '../providers/CardIssuer';
+import { activationCodesCollection } from './activationCodes';
 
 /**
  * Sends the card's current state, not the state at enqueue time, so a late retry cannot undo a
@@ -37,6 +38,7 @@ export function changeCardState(
   state: IssuerCardState,
 ): void {
   transaction.update(cardsCollection, cardId, { state });
+  if (state === 'cancelled') transaction.delete(activationCodesCollection, cardId);
   transaction.enqueue(syncCardStateTask, { familyId: transaction.familyId, cardId });
 }
 

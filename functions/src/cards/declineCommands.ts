@@ -1,5 +1,5 @@
 import { type DeclineFix, getDeclineFix } from '../../../domain/cards/declineFix';
-import { type Limits, limitsCollection } from '../../../domain/cards/limits';
+import { applyCategoryBlock, type Limits, limitsCollection } from '../../../domain/cards/limits';
 import { type Purchase, purchasesCollection } from '../../../domain/cards/purchase';
 import { notifyMember } from '../alerts/notify';
 import { defineCommand } from '../core/command';
@@ -7,6 +7,7 @@ import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
 import { setKidCardLock } from './cardState';
+import { resolveIdenticalDeclines } from './declines';
 import { loadSpendingState } from './spendingState';
 
 async function applyDeclineFix(
@@ -23,34 +24,10 @@ async function applyDeclineFix(
       transaction.update(limitsCollection, kidId, { [fix.field]: fix.limitCents });
       break;
     case 'remove_block':
-      transaction.update(limitsCollection, kidId, {
-        blockedCategories: limits.blockedCategories.filter((block) => block !== fix.block),
-        atmAllowed: limits.atmAllowed || fix.block === 'atm',
-      });
+      transaction.set(limitsCollection, applyCategoryBlock(limits, fix.block, false));
       break;
     case 'unlock':
       await setKidCardLock(transaction, kidId, false);
-  }
-}
-
-/** A kid who retries at the register causes several identical declines. One answer settles all. */
-async function resolveMatchingDeclines(
-  transaction: FamilyTransaction,
-  purchase: Purchase,
-): Promise<void> {
-  const merchantDeclines = await transaction.query({
-    collection: purchasesCollection,
-    where: [
-      ['needsAttention', '==', true],
-      ['kidId', '==', purchase.kidId],
-      ['merchant', '==', purchase.merchant],
-    ],
-  });
-  for (const { id, decline } of merchantDeclines) {
-    const isSameAttempt =
-      decline?.reason === purchase.decline?.reason &&
-      decline?.attemptedCents === purchase.decline?.attemptedCents;
-    if (isSameAttempt) transaction.update(purchasesCollection, id, { needsAttention: false });
   }
 }
 
@@ -81,7 +58,7 @@ export const fixDecline = defineCommand('fixDecline', {
     const state = await loadSpendingState(transaction, purchase.kidId);
     const fix = getDeclineFix(purchase.decline, state);
     if (fix) await applyDeclineFix(transaction, state.limits, fix);
-    await resolveMatchingDeclines(transaction, purchase);
+    await resolveIdenticalDeclines(transaction, purchase);
     notifyMember(transaction, purchase.kidId, {
       title: `Try again at ${purchase.merchant}`,
       body: 'A parent fixed what stopped your card.',
@@ -95,7 +72,7 @@ export const dismissDecline = defineCommand('dismissDecline', {
   roles: ['parent'],
   prefetch: ({ purchaseId }) => [[purchasesCollection, purchaseId]],
   async execute(transaction, { purchaseId }) {
-    await resolveMatchingDeclines(
+    await resolveIdenticalDeclines(
       transaction,
       await transaction.require(purchasesCollection, purchaseId),
     );

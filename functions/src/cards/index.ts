@@ -2,9 +2,17 @@ import type { Feature } from '../core/feature';
 import { activateCard, replaceCard, revealCard, setCardLock } from './cardCommands';
 import { issueCardTask } from './cardOrders';
 import { syncCardStateTask } from './cardState';
+import { checkPurchase } from './checkPurchase';
 import { dismissDecline, fixDecline } from './declineCommands';
 import { disputePurchase, openDisputeTask } from './disputes';
-import { checkPurchase, setLimits } from './limitCommands';
+import {
+  blockMerchant,
+  setCategoryBlock,
+  setLimits,
+  setSpendingLimit,
+  unblockMerchant,
+} from './limitCommands';
+import { revokePass } from './passes';
 
 export const cardsFeature: Feature = {
   commands: [
@@ -13,6 +21,11 @@ export const cardsFeature: Feature = {
     replaceCard,
     revealCard,
     setLimits,
+    setSpendingLimit,
+    setCategoryBlock,
+    blockMerchant,
+    unblockMerchant,
+    revokePass,
     checkPurchase,
     fixDecline,
     dismissDecline,

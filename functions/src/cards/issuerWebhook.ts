@@ -1,5 +1,6 @@
 import { purchasesCollection } from '../../../domain/cards/purchase';
 import { kidsCollection } from '../../../domain/family/kid';
+import { merchantHistoriesCollection } from '../../../domain/repeatingCharges/merchantHistory';
 import type { DocumentKey } from '../core/commit';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { requireProvider, type Runtime } from '../core/runtime';
@@ -7,9 +8,11 @@ import { applyProviderEvents, parseSignedPayload } from '../core/webhooks';
 import { applyIdentityReview } from '../family/identity';
 import { type IssuerEvent, issuerEventSchema } from '../providers/issuerEvents';
 import type { WebhookRequest, WebhookResponse } from '../providers/webhook';
+import { getMerchantHistoryId, recordCharge } from '../repeatingCharges/recordCharge';
 import { roundUpPurchase } from '../savings/roundUps';
 import { applyCardShipment } from './cardOrders';
 import { closeDispute } from './disputes';
+import { releasePasses } from './passes';
 import { changePurchaseTotals, loadOrCreatePurchase } from './purchaseLedger';
 import { refundPurchase } from './refunds';
 
@@ -24,10 +27,11 @@ async function applyPurchaseEvent(
   const { holdClosedBy } = purchase;
   switch (event.type) {
     case 'purchase_cleared':
-      return changePurchaseTotals(transaction, purchase, {
+      await changePurchaseTotals(transaction, purchase, {
         clearedCents: purchase.clearedCents + event.amountCents,
         holdClosedBy: holdClosedBy ?? (event.isFinal ? 'clearing' : null),
       });
+      return recordCharge(transaction, purchase.id);
     case 'purchase_reversed':
       return changePurchaseTotals(transaction, purchase, {
         reversedCents: purchase.reversedCents + event.amountCents,
@@ -37,6 +41,10 @@ async function applyPurchaseEvent(
         holdClosedBy: holdClosedBy ?? 'expiry',
       });
     case 'purchase_declined':
+      // The card was declined at the register, so the kid's retry needs the pass.
+      if (holdClosedBy === null && purchase.clearedCents === 0) {
+        await releasePasses(transaction, purchase);
+      }
       return changePurchaseTotals(transaction, purchase, {
         holdClosedBy: holdClosedBy ?? 'issuer_decline',
       });
@@ -56,10 +64,14 @@ async function applyIssuerEvent(transaction: FamilyTransaction, event: IssuerEve
 
 function listEventDocuments(event: IssuerEvent): DocumentKey[] {
   if (!('purchaseId' in event)) return [];
-  return [
+  const keys: DocumentKey[] = [
     [purchasesCollection, event.purchaseId],
     [kidsCollection, event.kidId],
   ];
+  if (event.type === 'purchase_cleared') {
+    keys.push([merchantHistoriesCollection, getMerchantHistoryId(event)]);
+  }
+  return keys;
 }
 
 export async function handleIssuerWebhook(

@@ -38,6 +38,7 @@ export async function loadOrCreatePurchase(
     decline: null,
     entryId: null,
     needsAttention: false,
+    isSuperseded: false,
     coveredCents: 0,
     disputeStatus: null,
     day: transaction.today,

@@ -15,6 +15,8 @@ import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
 import { deleteKidMilestones } from '../milestones/settings';
 import { removeFromSharedDevices } from '../household/sharedDevices';
+import { deleteKidMerchantHistories } from '../repeatingCharges/deleteKidMerchantHistories';
+import { cancelKidRequests } from '../requests/openRequests';
 import { endKidSavings } from '../savings/plans';
 import { deleteKidGoalsAndBudget } from '../vault/goals';
 import { emptyVault } from '../vault/vaultMoves';
@@ -29,6 +31,8 @@ const BLOCKER_MESSAGES: Record<KidRemovalBlocker, string> = {
 export async function deactivateKid(transaction: FamilyTransaction, kidId: string): Promise<void> {
   await cancelKidCards(transaction, kidId);
   await dismissKidDeclines(transaction, kidId);
+  await cancelKidRequests(transaction, kidId);
+  await deleteKidMerchantHistories(transaction, kidId);
   await endKidChores(transaction, kidId);
   await endKidAllowance(transaction, kidId);
   endKidSavings(transaction, kidId);

@@ -21,6 +21,8 @@ import { lessonProgressCollection } from '../../../domain/lessons/progress';
 import { milestoneProgressCollection } from '../../../domain/milestones/progress';
 import { recapsCollection } from '../../../domain/recap/recap';
 import { recapSubscriptionsCollection } from '../../../domain/recap/subscription';
+import { merchantHistoriesCollection } from '../../../domain/repeatingCharges/merchantHistory';
+import { requestsCollection } from '../../../domain/requests/request';
 import { budgetsCollection } from '../../../domain/vault/budget';
 import { goalsCollection } from '../../../domain/vault/goal';
 import { defineCommandWithResponder } from '../core/command';
@@ -38,6 +40,8 @@ const EXPORTED_COLLECTIONS: readonly Collection<StoredDocument>[] = [
   cardsCollection,
   limitsCollection,
   purchasesCollection,
+  merchantHistoriesCollection,
+  requestsCollection,
   choreSeriesCollection,
   choresCollection,
   milestoneProgressCollection,

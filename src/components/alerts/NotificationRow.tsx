@@ -22,6 +22,8 @@ const ICONS_BY_REF_TYPE: Record<RefType, IconName> = {
   purchase: 'shopping-bag',
   recap: 'forum',
   sharedDevice: 'tablet',
+  repeating_charges: 'autorenew',
+  request: 'front-hand',
   transfer: 'account-balance',
 };
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Decline } from '../../../domain/cards/decline';
 import { describeDeclineFix } from '../../../domain/cards/declineFixText';
-import { describeDecline } from '../../../domain/cards/declineText';
+import { describeDecline, describeRemedy } from '../../../domain/cards/declineText';
 import type { Purchase } from '../../../domain/cards/purchase';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
@@ -22,7 +22,8 @@ export function DeclineNotice({ purchase, decline, kid }: DeclineNoticeProps): R
   const { role } = useSession();
   const fixQuery = useDeclineFix(purchase, kid);
   const fix = fixQuery.data;
-  const { explanation, remedy } = describeDecline(decline);
+  const explanation = describeDecline(decline);
+  const remedy = describeRemedy(decline, kid.vaultCents);
   const title =
     purchase.status === 'declined'
       ? explanation

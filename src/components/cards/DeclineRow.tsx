@@ -17,7 +17,7 @@ interface DeclineRowProps {
 function summarizeDecline(decline: Decline, kidName: string): string {
   return decline.reason === 'insufficient_balance'
     ? `${kidName} was ${formatCents(decline.excessCents)} short`
-    : `${kidName} · ${describeDecline(decline).explanation}`;
+    : `${kidName} · ${describeDecline(decline)}`;
 }
 
 /** A decline that needs a parent, with its fix on the row. */

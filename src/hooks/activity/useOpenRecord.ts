@@ -22,6 +22,8 @@ export function useOpenRecord(): (reference: RecordReference) => void {
     purchase: (purchaseId) => navigation.navigate('PurchaseDetail', { purchaseId }),
     recap: (recapId) => navigation.navigate('Recap', { recapId }),
     sharedDevice: () => navigation.navigate('Devices'),
+    repeating_charges: () => openTab('Activity'),
+    request: () => openTab('Home'),
     transfer: (transferId) => navigation.navigate('TransferDetail', { transferId }),
   };
   return ({ refType, refId }) => openersByType[refType](refId);

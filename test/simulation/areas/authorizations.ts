@@ -7,49 +7,35 @@ import {
   createChanceArbitrary,
   indexArbitrary,
   pickItem,
-  pickKid,
   resolveAmount,
 } from '../harness/choices';
 import { getCardState, pickIssuedCard } from './cards';
-import { LIMIT_FIELDS_BY_REASON, recordDecline } from './declines';
-import { createPurchase, getChargedCents, getLimitUsage, merchantArbitrary } from './purchaseModel';
+import { findPass, isPassAvailable, listCaps, listDeclineReasons } from './decisionModel';
+import { recordDecline } from './declines';
+import { createPurchase, getChargedCents, merchantArbitrary } from './purchaseModel';
 import { createIssuerEventAction } from './purchases';
 
 const MAX_INCREMENT_AGE_DAYS = 5;
 
-const limitArbitrary = fc.option(fc.nat(2500), { freq: 2 });
-
-/** Lists `[declineReason, largestAllowedCents]` in the order in which the rules apply. */
-function listCaps(model, purchase) {
-  const { kid } = purchase;
-  const usage = {
-    ...getLimitUsage(model, kid, purchase.day ?? model.today),
-    perTxnCents: getChargedCents(purchase),
-  };
-  return [
-    ['insufficient_balance', kid.spendCents],
-    ...Object.entries(LIMIT_FIELDS_BY_REASON).map(([reason, field]) => [
-      reason,
-      (kid.limits[field] ?? Infinity) - usage[field],
-    ]),
-  ];
-}
-
+/** Returns `{ outcome }`, with `pass` when the approval consumes one. */
 function getExpectedDecision(model, purchase, amountCents) {
   const cardState = getCardState(purchase.card);
-  if (purchase.isHoldClosed) return 'hold_closed';
-  if (cardState !== 'active') return cardState === 'locked' ? 'card_locked' : 'card_inactive';
-  if (purchase.block === 'gambling' || purchase.kid.blocks.includes(purchase.block))
-    return 'blocked_category';
-  return (
-    listCaps(model, purchase).find(([, capCents]) => amountCents > capCents)?.[0] ?? 'approved'
-  );
+  if (purchase.isHoldClosed) return { outcome: 'hold_closed' };
+  if (cardState === 'locked') return { outcome: 'card_locked' };
+  if (cardState !== 'active') return { outcome: 'card_inactive' };
+
+  const [reason] = listDeclineReasons(model, purchase, amountCents);
+  if (!reason) return { outcome: 'approved' };
+  const pass = findPass(model, purchase, amountCents);
+  if (!pass) return { outcome: reason };
+  if (amountCents > purchase.kid.spendCents) return { outcome: 'insufficient_balance' };
+  return { outcome: 'approved', pass };
 }
 
 function applyDecision(world, purchase, amountCents, { approved, reason = 'hold_closed' }) {
   const { model } = world;
   const actual = approved ? 'approved' : reason;
-  const expected = getExpectedDecision(model, purchase, amountCents);
+  const { outcome: expected, pass } = getExpectedDecision(model, purchase, amountCents);
   assert.ok(
     actual === expected,
     `The card decision was ${actual}, but the limits and balances give ${expected}`,
@@ -57,6 +43,10 @@ function applyDecision(world, purchase, amountCents, { approved, reason = 'hold_
   world.incrementCount(`decision ${actual}`);
 
   purchase.day ??= model.today;
+  if (pass) {
+    pass.purchase = purchase;
+    world.incrementCount('approvals by pass');
+  }
   if (approved) {
     purchase.heldCents += amountCents;
     purchase.kid.spendCents -= amountCents;
@@ -99,7 +89,6 @@ function planAuthorization(world, purchase, { amount, isResponseLost = false }) 
 }
 
 export const authorizationsArea = {
-  createKidState: () => ({ limits: {}, blocks: ['atm'] }),
   operations: {
     authorizePurchase: {
       weight: 26,
@@ -116,6 +105,25 @@ export const authorizationsArea = {
         );
       },
     },
+    authorizeWithPass: {
+      weight: 6,
+      choices: { index: indexArbitrary, offsetCents: fc.constantFrom(-50, -1, 0, 0, 1) },
+      plan(world, { index, offsetCents }) {
+        const { model } = world;
+        const pass = pickItem(model.passes, index, (candidate) =>
+          isPassAvailable(model, candidate),
+        );
+        const card = pass && pickIssuedCard(world, index, pass.kid);
+        if (!card) return null;
+        const amount = {
+          cents: Math.max(1, pass.ceilingCents + offsetCents),
+          boundaryOffset: null,
+        };
+        return planAuthorization(world, createPurchase(world, card, pass.requestedMerchant), {
+          amount,
+        });
+      },
+    },
     incrementAuthorization: {
       weight: 6,
       choices: { index: indexArbitrary, amount: amountArbitrary },
@@ -128,31 +136,6 @@ export const authorizationsArea = {
           (candidate) => getChargedCents(candidate) > 0,
         );
         return purchase && planAuthorization(world, purchase, choices);
-      },
-    },
-    setLimits: {
-      weight: 5,
-      choices: {
-        kidIndex: indexArbitrary,
-        limits: fc.record({
-          perTxnCents: limitArbitrary,
-          dailyCents: limitArbitrary,
-          weeklyCents: limitArbitrary,
-        }),
-        blocks: fc.subarray(['atm', 'online', 'gaming', 'fast_food']),
-      },
-      plan(world, { kidIndex, limits, blocks }) {
-        const kid = pickKid(world.model, kidIndex);
-        const input = {
-          kidId: kid.id,
-          ...limits,
-          blockedCategories: blocks,
-          atmAllowed: !blocks.includes('atm'),
-        };
-        return world.createCommandAction('setLimits', input, {
-          isAllowed: () => kid.isActive,
-          apply: () => Object.assign(kid, { limits, blocks }),
-        });
       },
     },
   },

@@ -8,10 +8,12 @@ export function getCardState({ kid, isActivated, isCancelled }) {
   return kid.isLocked ? 'locked' : 'active';
 }
 
-/** Picks among the cards that the issuer has received an order for. */
-export function pickIssuedCard({ backend, model }, index) {
+/** Picks among the cards that the issuer has received an order for, optionally of one `kid`. */
+export function pickIssuedCard({ backend, model }, index, kid) {
   const issuedIds = Object.values(backend.issuer.state.cards).map(({ cardId }) => cardId);
-  const issuedCards = model.cards.filter(({ id }) => issuedIds.includes(id));
+  const issuedCards = model.cards.filter(
+    (card) => issuedIds.includes(card.id) && (!kid || card.kid === kid),
+  );
   return pickItem(issuedCards, index, (card) => ['active', 'locked'].includes(getCardState(card)));
 }
 
@@ -57,7 +59,7 @@ export const cardsArea = {
       async plan(world, { index }) {
         const isInactive = (card) => getCardState(card) === 'inactive';
         const card = pickItem(world.model.cards, index, isInactive);
-        const last4 = card && (await world.family.getDocument('cards', card.id)).last4;
+        const last4 = card && (await world.family.getDocument('activationCodes', card.id))?.last4;
         if (!last4) return null;
         return world.createCommandAction(
           'activateCard',

@@ -44,8 +44,10 @@ import { familyArea } from './family';
 import { leavingArea } from './leaving';
 import { ledgerArea } from './ledger';
 import { milestonesArea } from './milestones';
+import { limitsArea } from './limits';
 import { purchasesArea } from './purchases';
 import { recapArea } from './recap';
+import { requestsArea } from './requests';
 import { sharedDeviceArea } from './sharedDevice';
 import { transferEventsArea } from './transferEvents';
 import { transfersArea } from './transfers';
@@ -70,8 +72,10 @@ export const areas = [
   leavingArea,
   ledgerArea,
   milestonesArea,
+  limitsArea,
   purchasesArea,
   recapArea,
+  requestsArea,
   sharedDeviceArea,
   transferEventsArea,
   transfersArea,

@@ -2,13 +2,17 @@ import fc from 'fast-check';
 import { getMonday } from '../../backend/support/referenceCalendar';
 import { sumBy } from '../harness/invariants';
 
-/** `block` names the block that applies to the merchant's category or channel. */
+/**
+ * `block` names the block that applies to the merchant's category or channel. `brand` is set on a
+ * variant of another merchant's descriptor.
+ */
 export const merchantArbitrary = fc.oneof(
   {
     weight: 3,
     arbitrary: fc.constantFrom(
       { merchant: 'Deli', mcc: '5812' },
       { merchant: 'Kiosk', mcc: '0001' },
+      { merchant: 'SQ *KIOSK #0042', mcc: '0001', brand: 'Kiosk' },
     ),
   },
   {
@@ -22,6 +26,10 @@ export const merchantArbitrary = fc.oneof(
     ),
   },
 );
+
+export function getBrand({ brand, merchant }) {
+  return brand ?? merchant;
+}
 
 /** Creates the purchase at the issuer. `day` stays null until the product first hears of it. */
 export function createPurchase({ backend: { issuer }, model }, card, merchant) {
@@ -91,10 +99,11 @@ function applyRefund(model, purchase, { amountCents }) {
 
 export function applyPurchaseEvent(model, purchase, event) {
   const previousFamilyCents = model.familyCents;
+  const wasHoldClosed = purchase.isHoldClosed;
   purchase.day ??= model.today;
   if (event.type === 'purchase_cleared') applyClearing(model, purchase, event);
   else if (event.type === 'purchase_refunded') applyRefund(model, purchase, event);
   else if (event.type === 'purchase_reversed') releaseHold(purchase, event.amountCents);
   else if (event.type !== 'dispute_closed') closeHold(purchase);
-  model.runHooks('onPurchaseEvent', { purchase, event, previousFamilyCents });
+  model.runHooks('onPurchaseEvent', { purchase, event, previousFamilyCents, wasHoldClosed });
 }

@@ -36,6 +36,7 @@ async function createRecords(family, kid) {
     goalId: (await kid.run('saveGoal', { kidId, name: 'Bike', targetCents: 9000 })).goalId,
     paydayId: (await family.listDocuments('paydays'))[0].id,
     purchaseId: (await family.authorizePurchase(kid, 1500)).purchaseId,
+    requestId: (await kid.run('requestMoney', { kidId, amountCents: 100 })).requestId,
     seriesId: (await family.getDocument('chores', choreId)).seriesId,
     sharedDeviceId: (await family.shareDevice([kid])).sharedDeviceId,
     transferId: (await parent.run('createLoad', { bankAccountId, amountCents: 500 })).transferId,

@@ -5,6 +5,10 @@ import { pinSchema } from '../input/credentials';
 const confirmationFields = { pinConfirmation: pinSchema };
 const MISMATCH_ISSUE = { path: ['pinConfirmation'], error: "The PINs don't match" };
 
+export const addKidFormSchema = commandContracts.addKid.input
+  .extend(confirmationFields)
+  .refine((values) => values.pin === values.pinConfirmation, MISMATCH_ISSUE);
+
 export const renewPairingFormSchema = commandContracts.renewPairingCode.input
   .extend(confirmationFields)
   .refine((values) => values.pin === values.pinConfirmation, MISMATCH_ISSUE);

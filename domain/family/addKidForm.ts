@@ -1,15 +1,6 @@
 import { calculateAge, type Day } from '../calendar/days';
-import { pinSchema } from '../input/credentials';
 import { parseDate } from '../input/date';
-import { familyCommands } from './commands';
 import { type AvatarColor, avatarColorSchema, type Kid, TEEN_AGE } from './kid';
-
-export const addKidFormSchema = familyCommands.addKid.input
-  .extend({ pinConfirmation: pinSchema })
-  .refine((values) => values.pin === values.pinConfirmation, {
-    path: ['pinConfirmation'],
-    error: "The PINs don't match",
-  });
 
 /** Returns the first color that none of `siblings` has. */
 export function suggestAvatarColor(siblings: readonly Pick<Kid, 'avatarColor'>[]): AvatarColor {

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import {
-  addKidFormSchema,
-  isConsentRequired,
-  suggestAvatarColor,
-} from '../../../domain/family/addKidForm';
+import { addKidFormSchema } from '../../../domain/auth/formSchemas';
+import { isConsentRequired, suggestAvatarColor } from '../../../domain/family/addKidForm';
 import {
   type Kid,
   KID_LIMIT_MESSAGE,

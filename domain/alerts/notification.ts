@@ -4,11 +4,13 @@ import { defineCollection } from '../data/collection';
 
 /** The type of record that a notification opens. `refId` is that record's id. */
 export const refTypeSchema = z.enum([
+  'autoTopUp',
   'card',
   'chore',
   'choreOffer',
   'device',
   'family',
+  'forecast',
   'goal',
   'kid',
   'ledger',

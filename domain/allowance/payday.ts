@@ -8,7 +8,7 @@ import { centsSchema } from '../money/cents';
 
 export const PAYDAY_RETRY_DAYS = 7;
 
-const paydayKindSchema = z.enum(['allowance', 'interest', 'match']);
+export const paydayKindSchema = z.enum(['allowance', 'interest', 'match']);
 export type PaydayKind = z.infer<typeof paydayKindSchema>;
 
 /** One scheduled payment. Its id comes from `getPaydayId`, so a day cannot be paid twice. */

@@ -1,5 +1,9 @@
 import type { BankAccount } from './bankAccount';
 
+export function isAccountUsable({ status, needsRelink }: BankAccount): boolean {
+  return status === 'active' && !needsRelink;
+}
+
 /** Returns the `accounts` that can make a transfer, with the default one first. */
 export function listUsableAccounts<Account extends Pick<BankAccount, 'isDefault' | 'needsRelink'>>(
   accounts: readonly Account[],

@@ -2,9 +2,19 @@ import type { Cents } from '../money/cents';
 import { MAX_LOAD_CENTS, MIN_LOAD_CENTS } from './transfer';
 
 const FIRST_LOAD_CENTS = 5000;
+const CENTS_PER_DOLLAR = 100;
+
+function clampToLoadLimits(amountCents: Cents): Cents {
+  return Math.min(Math.max(amountCents, MIN_LOAD_CENTS), MAX_LOAD_CENTS);
+}
 
 /** Returns `requiredCents` clamped to the limits of one load, or else the family's usual amount. */
-export function suggestLoadCents(lastLoadCents: Cents | null, requiredCents?: Cents): Cents {
-  if (requiredCents === undefined) return lastLoadCents ?? FIRST_LOAD_CENTS;
-  return Math.min(Math.max(requiredCents, MIN_LOAD_CENTS), MAX_LOAD_CENTS);
+export function suggestLoadCents(usualLoadCents: Cents | null, requiredCents?: Cents): Cents {
+  if (requiredCents === undefined) return usualLoadCents ?? FIRST_LOAD_CENTS;
+  return clampToLoadLimits(requiredCents);
+}
+
+/** Rounds `requiredCents` up to whole dollars, clamped to the limits of one load. */
+export function roundUpToLoadCents(requiredCents: Cents): Cents {
+  return clampToLoadLimits(Math.ceil(requiredCents / CENTS_PER_DOLLAR) * CENTS_PER_DOLLAR);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { addBusinessDays } from '../calendar/businessDays';
-import { type Day, daySchema } from '../calendar/days';
+import { addDays, type Day, daySchema } from '../calendar/days';
 import { instantSchema } from '../calendar/timeZones';
 import { defineCollection } from '../data/collection';
 import type { CollectionQuery } from '../data/query';
@@ -19,6 +19,8 @@ const transferSchema = z.object({
   direction: z.enum(['in', 'out']),
   status: z.enum(['pending', 'settled', 'failed', 'cancelled', 'returned']),
   expectedAt: daySchema,
+  /** True for a load that automatic top-up started. */
+  isAutomatic: z.boolean(),
   /** Null until the provider acknowledges the transfer. */
   providerRef: z.string().nullable(),
   failureReason: z.string().nullable(),
@@ -41,4 +43,10 @@ export const pendingTransfersQuery: CollectionQuery<Transfer> = {
 
 export function getExpectedSettlementDay(requestDay: Day): Day {
   return addBusinessDays(requestDay, SETTLEMENT_BUSINESS_DAYS);
+}
+
+/** Returns the last day on which a new transfer is expected on or before `settlementDay`. */
+export function getLatestRequestDay(settlementDay: Day): Day {
+  const firstProcessingDay = addBusinessDays(addDays(settlementDay, 1), -SETTLEMENT_BUSINESS_DAYS);
+  return addDays(firstProcessingDay, -1);
 }

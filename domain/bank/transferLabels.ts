@@ -5,7 +5,7 @@ import type { Transfer } from './transfer';
 
 type TransferState = Pick<Transfer, 'direction' | 'status'>;
 
-export const TRANSFER_TITLES: Record<Transfer['direction'], string> = {
+const TRANSFER_TITLES: Record<Transfer['direction'], string> = {
   in: 'Load from bank',
   out: 'Transfer to bank',
 };
@@ -17,6 +17,10 @@ const STATUS_LABELS: Record<Transfer['status'], string> = {
   cancelled: 'Canceled',
   returned: 'Returned',
 };
+
+export function getTransferTitle({ direction, isAutomatic }: Transfer): string {
+  return isAutomatic ? 'Automatic top-up' : TRANSFER_TITLES[direction];
+}
 
 export function getTransferStatusLabel({
   status,

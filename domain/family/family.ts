@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { autoTopUpSchema, topUpUsageSchema } from '../bank/autoTopUp';
+import { daySchema } from '../calendar/days';
 import { instantSchema } from '../calendar/timeZones';
+import { forecastInputsSchema } from '../forecast/inputs';
 import { centsSchema } from '../money/cents';
 
 export const FAMILY_SCHEMA_VERSION = 1;
@@ -26,8 +29,15 @@ export const familySchema = z.object({
   ledgerSequence: z.int(),
   /** True from the first ledger entry after a reconciliation until the next one runs. */
   isReconciliationPending: z.boolean().optional(),
-  /** The amount of the latest manual load, which pre-fills the next one. */
-  lastLoadCents: centsSchema.nullable(),
+  /** Pre-fills the next load. Null until a parent has made one. */
+  usualLoadCents: centsSchema.nullable(),
+  /** Null while automatic top-up is off. */
+  autoTopUp: autoTopUpSchema.nullable(),
+  /** Separate from `autoTopUp`, so that turning it off and on does not reset the monthly cap. */
+  topUpUsage: topUpUsageSchema.nullable(),
+  forecastInputs: forecastInputsSchema,
+  /** The latest payday that a shortfall alert has included. */
+  lastAlertedPayday: daySchema.nullable(),
   /** The commands committed in `epochMinute`. Stored here because every commit writes the family. */
   commandWindow: z
     .object({ epochMinute: z.int(), countsByMemberId: z.record(z.string(), z.int()) })

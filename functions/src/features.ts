@@ -7,6 +7,7 @@ import { choresFeature } from './chores';
 import type { Feature } from './core/feature';
 import { processJobPageTask } from './core/jobs';
 import { familyFeature } from './family';
+import { forecastFeature } from './forecast';
 import { householdFeature } from './household';
 import { leavingFeature } from './leaving';
 import { lessonsFeature } from './lessons';
@@ -28,6 +29,7 @@ export const features: readonly Feature[] = [
   cardsFeature,
   choresFeature,
   familyFeature,
+  forecastFeature,
   householdFeature,
   leavingFeature,
   lessonsFeature,

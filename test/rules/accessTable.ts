@@ -81,6 +81,7 @@ export const ACCESS_TABLE = {
   closures: SERVER_ONLY,
   devices: PARENT_RECORD,
   families: { isTopLevel: true, id: FAMILY_ID, get: PARENTS, getMissing: PARENTS },
+  fundingReviews: SERVER_ONLY,
   goals: KID_RECORD,
   idempotencyRecords: SERVER_ONLY,
   invitations: PARENT_RECORD,

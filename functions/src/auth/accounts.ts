@@ -8,6 +8,7 @@ import {
 } from '../../../domain/data/collection';
 import { type Family, FAMILY_SCHEMA_VERSION } from '../../../domain/family/family';
 import { type Parent, parentsCollection } from '../../../domain/family/parent';
+import { EMPTY_FORECAST_INPUTS } from '../../../domain/forecast/inputs';
 import { deriveId, generateId } from '../core/hashing';
 import { awaitConditionalWrite, retryOnConflict } from '../core/retryOnConflict';
 import { getNow, type Runtime } from '../core/runtime';
@@ -37,7 +38,11 @@ function buildFamily({ familyId, parentId }: Account, now: Instant): Family {
     familyBalanceCents: 0,
     overdraftCause: null,
     ledgerSequence: 0,
-    lastLoadCents: null,
+    usualLoadCents: null,
+    autoTopUp: null,
+    topUpUsage: null,
+    forecastInputs: EMPTY_FORECAST_INPUTS,
+    lastAlertedPayday: null,
     createdAt: now,
   };
 }

@@ -8,6 +8,7 @@ import { defineCommand, defineCommandWithResponder } from '../core/command';
 import { createNotFoundError, createStateError } from '../core/errors';
 import { generateId } from '../core/hashing';
 import { requireProvider } from '../core/runtime';
+import { pauseTopUpAndNotify } from './autoTopUpState';
 import { bankTokensCollection } from './bankTokens';
 
 export const startBankLink = defineCommandWithResponder('startBankLink', {
@@ -89,6 +90,9 @@ export const removeBankAccount = defineCommand('removeBankAccount', {
       isDefault: false,
     });
     transaction.delete(bankTokensCollection, bankAccountId);
+    if (transaction.family.autoTopUp?.bankAccountId === bankAccountId) {
+      pauseTopUpAndNotify(transaction, 'account_unavailable');
+    }
 
     const otherAccounts = accounts.filter(({ id }) => id !== bankAccountId);
     const nextDefault = otherAccounts.find(({ needsRelink }) => !needsRelink) ?? otherAccounts[0];

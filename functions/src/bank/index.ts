@@ -5,6 +5,7 @@ import {
   setDefaultBankAccount,
   startBankLink,
 } from './accountCommands';
+import { disableAutoTopUp, setAutoTopUp } from './autoTopUpCommands';
 import { cancelLoad, createLoad, dismissFailedLoad, retryLoad, withdraw } from './transferCommands';
 import { cancelLoadTask, submitTransferTask } from './transferTasks';
 
@@ -19,6 +20,8 @@ export const bankFeature: Feature = {
     retryLoad,
     dismissFailedLoad,
     withdraw,
+    setAutoTopUp,
+    disableAutoTopUp,
   ],
   tasks: [submitTransferTask, cancelLoadTask],
 };

@@ -1,8 +1,11 @@
 import { bankAccountsCollection } from '../../../domain/bank/bankAccount';
+import { suggestLoadCents } from '../../../domain/bank/loadAmount';
 import { transfersCollection } from '../../../domain/bank/transfer';
+import { doesWithdrawalPauseTopUp } from '../../../domain/forecast/topUp';
 import { verifyOwnPin } from '../auth/verifyPin';
 import { defineCommand, defineCommandWithResponder } from '../core/command';
 import { createStateError } from '../core/errors';
+import { pauseTopUpAndNotify } from './autoTopUpState';
 import { assertAccountCanTransfer, startLoad, startWithdrawal } from './transfers';
 import { cancelLoadTask } from './transferTasks';
 
@@ -12,10 +15,13 @@ export const createLoad = defineCommand('createLoad', {
   roles: ['parent'],
   providers: ['bankLink'],
   prefetch: ({ bankAccountId }) => [[bankAccountsCollection, bankAccountId]],
-  async execute(transaction, { bankAccountId, amountCents }) {
+  async execute(transaction, { bankAccountId, amountCents, isOneOff }) {
     await assertAccountCanTransfer(transaction, bankAccountId);
-    transaction.updateFamily({ lastLoadCents: amountCents });
-    return { transferId: startLoad(transaction, bankAccountId, amountCents) };
+    const previousUsualCents = suggestLoadCents(transaction.family.usualLoadCents);
+    transaction.updateFamily({ usualLoadCents: isOneOff ? previousUsualCents : amountCents });
+    return {
+      transferId: startLoad(transaction, { bankAccountId, amountCents, isAutomatic: false }),
+    };
   },
 });
 
@@ -47,7 +53,9 @@ export const retryLoad = defineCommand('retryLoad', {
     if (!needsAttention) throw createStateError('This load was already taken care of');
     await assertAccountCanTransfer(transaction, bankAccountId);
     transaction.update(transfersCollection, transferId, { needsAttention: false });
-    return { transferId: startLoad(transaction, bankAccountId, amountCents) };
+    return {
+      transferId: startLoad(transaction, { bankAccountId, amountCents, isAutomatic: false }),
+    };
   },
 });
 
@@ -66,6 +74,9 @@ export const withdraw = defineCommand('withdraw', {
   prepare: (context, { pin }) => verifyOwnPin(context, pin),
   async execute(transaction, { bankAccountId, amountCents }) {
     await assertAccountCanTransfer(transaction, bankAccountId);
+    if (doesWithdrawalPauseTopUp(transaction.family, amountCents, transaction.today)) {
+      pauseTopUpAndNotify(transaction, 'withdrawal');
+    }
     return { transferId: await startWithdrawal(transaction, bankAccountId, amountCents) };
   },
 });

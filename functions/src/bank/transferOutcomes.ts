@@ -1,3 +1,4 @@
+import { RESUME_INSTRUCTIONS, TOP_UP_PAUSED_TITLE } from '../../../domain/bank/autoTopUpText';
 import { bankAccountsCollection } from '../../../domain/bank/bankAccount';
 import { describeReturnCode, isRelinkRequired } from '../../../domain/bank/returnCodes';
 import { type Transfer, transfersCollection } from '../../../domain/bank/transfer';
@@ -8,6 +9,7 @@ import { payDeferredChores } from '../chores/autoApproval';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
 import type { BankEvent } from '../providers/BankLink';
+import { pauseTopUp, releaseTopUpUsage } from './autoTopUpState';
 
 type TransferOutcome = Pick<BankEvent, 'transferId' | 'type' | 'returnCode'>;
 
@@ -58,6 +60,18 @@ function describeFailure({ direction, status, amountCents }: Transfer): {
   return { title: `Your ${amount} load failed`, effect: 'No money was moved.' };
 }
 
+/** Returns true if this failure paused automatic top-up. */
+function pauseTopUpAfterFailure(
+  transaction: FamilyTransaction,
+  { direction, bankAccountId }: Transfer,
+  returnCode: string | undefined,
+): boolean {
+  if (direction === 'in') return pauseTopUp(transaction, 'load_failed');
+  const isTopUpAccount = bankAccountId === transaction.family.autoTopUp?.bankAccountId;
+  if (!isTopUpAccount || !isRelinkRequired(returnCode)) return false;
+  return pauseTopUp(transaction, 'account_unavailable');
+}
+
 async function failTransfer(
   transaction: FamilyTransaction,
   transfer: Transfer,
@@ -77,10 +91,14 @@ async function failTransfer(
     transaction.update(bankAccountsCollection, account.id, { needsRelink: true });
   }
 
+  releaseTopUpUsage(transaction, transfer);
+  const didPauseTopUp = pauseTopUpAfterFailure(transaction, transfer, returnCode);
+  const pauseText = didPauseTopUp ? ` ${TOP_UP_PAUSED_TITLE}. ${RESUME_INSTRUCTIONS}` : '';
+
   const { title, effect } = describeFailure(transfer);
   notifyParentsUrgently(transaction, {
     title,
-    body: `${failureReason}. ${effect}`,
+    body: `${failureReason}. ${effect}${pauseText}`,
     refType: 'transfer',
     refId: transfer.id,
   });

@@ -3,6 +3,7 @@ import { transfersCollection } from '../../../domain/bank/transfer';
 import { commitFamilyChange, readFamily } from '../core/commit';
 import { defineTask } from '../core/outbox';
 import { requireProvider, type Runtime } from '../core/runtime';
+import { pauseTopUpAndNotify, releaseTopUpUsage } from './autoTopUpState';
 import { bankTokensCollection } from './bankTokens';
 import { applyTransferOutcome } from './transferOutcomes';
 
@@ -72,6 +73,9 @@ export const cancelLoadTask = defineTask({
           status: 'cancelled',
           updatedAt: transaction.now,
         });
+        releaseTopUpUsage(transaction, transfer);
+        // Otherwise the next review would start the same top-up again.
+        if (transfer.isAutomatic) pauseTopUpAndNotify(transaction, 'top_up_cancelled');
       }
     });
   },

@@ -1,3 +1,4 @@
+import { isAccountUsable } from '../../../domain/bank/accountSelection';
 import { bankAccountsCollection } from '../../../domain/bank/bankAccount';
 import {
   getExpectedSettlementDay,
@@ -13,16 +14,29 @@ import { generateId } from '../core/hashing';
 import { postEntry } from '../core/ledger';
 import { submitTransferTask } from './transferTasks';
 
-export async function assertAccountCanTransfer(
+type LoadRequest = Pick<Transfer, 'bankAccountId' | 'amountCents' | 'isAutomatic'>;
+
+export async function assertAccountUsable(
   transaction: FamilyTransaction,
   bankAccountId: string,
 ): Promise<void> {
   const account = await transaction.require(bankAccountsCollection, bankAccountId);
-  if (account.status === 'removed' || account.needsRelink) {
+  if (!isAccountUsable(account)) {
     throw createStateError(`Link ${account.nickname} again to use it`, { field: 'bankAccountId' });
   }
+}
+
+export async function isAtPendingTransferLimit(transaction: FamilyTransaction): Promise<boolean> {
   const pendingTransfers = await transaction.query(pendingTransfersQuery);
-  if (pendingTransfers.length >= MAX_PENDING_TRANSFER_COUNT) {
+  return pendingTransfers.length >= MAX_PENDING_TRANSFER_COUNT;
+}
+
+export async function assertAccountCanTransfer(
+  transaction: FamilyTransaction,
+  bankAccountId: string,
+): Promise<void> {
+  await assertAccountUsable(transaction, bankAccountId);
+  if (await isAtPendingTransferLimit(transaction)) {
     throw createStateError(
       `Up to ${MAX_PENDING_TRANSFER_COUNT} transfers can be pending. Wait for one to finish`,
     );
@@ -31,7 +45,7 @@ export async function assertAccountCanTransfer(
 
 function createTransfer(
   transaction: FamilyTransaction,
-  fields: Pick<Transfer, 'bankAccountId' | 'amountCents' | 'direction'>,
+  fields: LoadRequest & Pick<Transfer, 'direction'>,
 ): string {
   const { familyId, now, today } = transaction;
   const { id: transferId } = transaction.set(transfersCollection, {
@@ -52,12 +66,8 @@ function createTransfer(
 }
 
 /** Returns the transfer's id. The family balance is credited only on settlement. */
-export function startLoad(
-  transaction: FamilyTransaction,
-  bankAccountId: string,
-  amountCents: Cents,
-): string {
-  return createTransfer(transaction, { bankAccountId, amountCents, direction: 'in' });
+export function startLoad(transaction: FamilyTransaction, request: LoadRequest): string {
+  return createTransfer(transaction, { ...request, direction: 'in' });
 }
 
 /** Returns the transfer's id. The family balance is debited at once. */
@@ -66,7 +76,12 @@ export async function startWithdrawal(
   bankAccountId: string,
   amountCents: Cents,
 ): Promise<string> {
-  const transferId = createTransfer(transaction, { bankAccountId, amountCents, direction: 'out' });
+  const transferId = createTransfer(transaction, {
+    bankAccountId,
+    amountCents,
+    direction: 'out',
+    isAutomatic: false,
+  });
   await postEntry(transaction, {
     kind: 'withdrawal',
     kidId: null,

@@ -99,6 +99,11 @@ export class UnitOfWork {
     return [...changedIds].flatMap((id) => documentsById.get(id) ?? []);
   }
 
+  listDeletedIds(collection: Collection<StoredDocument>): string[] {
+    const { documentsById, changedIds } = this.getCache(collection);
+    return [...changedIds].filter((id) => documentsById.get(id) === null);
+  }
+
   hasChanges(): boolean {
     return [...this.cachesByCollectionName.values()].some((cache) => cache.changedIds.size > 0);
   }

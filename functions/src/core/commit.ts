@@ -60,6 +60,7 @@ async function runCommitHooks(
   if (transaction.family.ledgerSequence !== ledgerSequence) {
     for (const feature of features) feature.onLedgerChange?.(transaction);
   }
+  for (const feature of features) feature.beforeCommit?.(transaction);
 }
 
 /**

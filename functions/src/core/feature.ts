@@ -10,6 +10,8 @@ export interface Feature {
   jobs?: readonly Job[];
   /** Runs before the write of every commit that changes the family balance. */
   onFamilyBalanceChange?(transaction: FamilyTransaction): Promise<void>;
-  /** Runs last before the write of every commit that posts a ledger entry. */
+  /** Runs after `onFamilyBalanceChange`, in every commit that posts a ledger entry. */
   onLedgerChange?(transaction: FamilyTransaction): void;
+  /** Runs last in every commit. It is synchronous, so that it cannot add a round trip. */
+  beforeCommit?(transaction: FamilyTransaction): void;
 }

@@ -21,6 +21,7 @@ export const CLOSED_FAMILY_FIELDS: Partial<Family> = {
   name: 'Closed family',
   parentIds: [],
   parentNamesById: {},
+  autoTopUp: null,
 };
 
 // An allowlist, so that a collection added later is erased by default. Late events need these.

@@ -8,11 +8,13 @@ import { Icon, type IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 
 const ICONS_BY_REF_TYPE: Record<RefType, IconName> = {
+  autoTopUp: 'autorenew',
   card: 'credit-card',
   chore: 'task-alt',
   choreOffer: 'front-hand',
   device: 'smartphone',
   family: 'account-balance-wallet',
+  forecast: 'event',
   goal: 'flag',
   kid: 'person',
   ledger: 'swap-horiz',

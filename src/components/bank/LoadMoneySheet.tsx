@@ -36,13 +36,14 @@ export function LoadMoneySheet({
   onSuccess,
   onClose,
 }: LoadMoneySheetProps): ReactElement {
-  const lastLoadCents = useFamily().data?.lastLoadCents ?? null;
+  const usualLoadCents = useFamily().data?.usualLoadCents ?? null;
   const { accountsQuery, bankAccountIdSchema } = useUsableAccounts();
   const form = useCommandForm('createLoad', {
     schema: schema.extend({ bankAccountId: bankAccountIdSchema }),
     defaultValues: {
       bankAccountId: undefined,
-      amountCents: formatAmountInput(suggestLoadCents(lastLoadCents, initialCents)),
+      amountCents: formatAmountInput(suggestLoadCents(usualLoadCents, initialCents)),
+      isOneOff: initialCents !== undefined,
     },
     getSuccessMessage: ({ amountCents }) => `${formatCents(amountCents)} is on its way`,
     onSuccess: () => {

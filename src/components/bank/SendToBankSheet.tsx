@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { commandContracts } from '../../../domain/commands';
+import { doesWithdrawalPauseTopUp } from '../../../domain/forecast/topUp';
 import { createTypedAmountSchema, formatAmountInput } from '../../../domain/input/amount';
 import { type Cents, formatCents } from '../../../domain/money/cents';
+import type { Confirmation } from '../../context/ConfirmContext';
 import { useUsableAccounts } from '../../hooks/bank/useUsableAccounts';
+import { useToday } from '../../hooks/useClock';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useFamily } from '../../hooks/useFamily';
 import { AmountSubmitButton } from '../form/AmountSubmitButton';
@@ -16,13 +19,22 @@ import { SettlementNote } from './SettlementNote';
 const { input } = commandContracts.withdraw;
 const schema = input.extend({ amountCents: createTypedAmountSchema(input.shape.amountCents) });
 
+const PAUSE_CONFIRMATION: Confirmation = {
+  title: 'Pause automatic top-up?',
+  message:
+    'It would pull this money back from your bank, so sending pauses it. You can resume it in Settings.',
+  confirmLabel: 'Send and pause',
+};
+
 interface SendToBankSheetProps {
   initialCents?: Cents;
   onClose: () => void;
 }
 
 export function SendToBankSheet({ initialCents, onClose }: SendToBankSheetProps): ReactElement {
-  const balanceCents = useFamily().data?.familyBalanceCents ?? 0;
+  const today = useToday();
+  const family = useFamily().data;
+  const balanceCents = family?.familyBalanceCents ?? 0;
   const hasFunds = balanceCents > 0;
   const { accountsQuery, bankAccountIdSchema } = useUsableAccounts();
   const form = useCommandForm('withdraw', {
@@ -32,6 +44,8 @@ export function SendToBankSheet({ initialCents, onClose }: SendToBankSheetProps)
       amountCents: formatAmountInput(initialCents ?? null),
       pin: '',
     },
+    getConfirmation: ({ amountCents }) =>
+      family && doesWithdrawalPauseTopUp(family, amountCents, today) ? PAUSE_CONFIRMATION : null,
     getSuccessMessage: ({ amountCents }) =>
       `${formatCents(amountCents)} is on its way to your bank`,
     onSuccess: onClose,

@@ -4,7 +4,7 @@ import {
   describeArrival,
   formatTransferAmount,
   getTransferStatusLabel,
-  TRANSFER_TITLES,
+  getTransferTitle,
 } from '../../../domain/bank/transferLabels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
@@ -21,7 +21,7 @@ export function TransferRow({ transfer }: { transfer: Transfer }): ReactElement 
     <ListRow
       icon={TRANSFER_ICONS[direction]}
       tone={TRANSFER_TONES[status]}
-      title={TRANSFER_TITLES[direction]}
+      title={getTransferTitle(transfer)}
       subtitle={status === 'pending' ? `${statusLabel} · ${arrival}` : statusLabel}
       value={formatTransferAmount(transfer)}
       valueTone={status === 'pending' || status === 'settled' ? 'foreground' : 'muted'}

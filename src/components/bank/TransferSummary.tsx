@@ -5,7 +5,7 @@ import {
   describeFailureEffect,
   formatTransferAmount,
   getTransferStatusLabel,
-  TRANSFER_TITLES,
+  getTransferTitle,
 } from '../../../domain/bank/transferLabels';
 import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
 import { getDayInTimeZone, type Instant } from '../../../domain/calendar/timeZones';
@@ -35,7 +35,7 @@ export function TransferSummary({ transfer }: { transfer: Transfer }): ReactElem
       <DetailSummary
         icon={TRANSFER_ICONS[direction]}
         tone={TRANSFER_TONES[status]}
-        title={TRANSFER_TITLES[direction]}
+        title={getTransferTitle(transfer)}
         amount={formatTransferAmount(transfer)}
       >
         <StatusPill label={statusLabel} tone={TRANSFER_TONES[status]} />

@@ -24,7 +24,7 @@ function SetupStep({ isComplete, ...rowProps }: SetupStepProps): ReactElement {
 export function SetupSection({ family }: { family: Family }): ReactElement | null {
   const navigation = useAppNavigation();
   const [isLoadSheetOpen, setIsLoadSheetOpen] = useState(false);
-  const hasLoad = family.lastLoadCents !== null;
+  const hasLoad = family.usualLoadCents !== null;
   const hasKid = family.kidCount > 0;
   const isSetupComplete = hasLoad && hasKid;
   const accountsQuery = useCollection(isSetupComplete ? null : activeBankAccountsQuery);

@@ -4,6 +4,7 @@ import type { FamilyClosure } from '../../hooks/leaving/useFamilyClosure';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { AutoTopUpStep } from './AutoTopUpStep';
 import { CloseFamilySheet } from './CloseFamilySheet';
 import { FamilyBalanceStep } from './FamilyBalanceStep';
 import { KidFundsStep } from './KidFundsStep';
@@ -13,6 +14,7 @@ import { PendingTransfersStep } from './PendingTransfersStep';
 
 export function ClosureChecklist({
   familyBalanceCents,
+  isTopUpActive,
   kids,
   pendingPurchases,
   pendingTransfers,
@@ -28,6 +30,7 @@ export function ClosureChecklist({
         back at any time.
       </AppText>
       <View className="gap-2.5">
+        <AutoTopUpStep isActive={isTopUpActive} />
         <LockCardsStep kids={kids} />
         <PendingPurchasesStep purchases={pendingPurchases} />
         <KidFundsStep kids={kids} />

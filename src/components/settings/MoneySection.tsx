@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useIsOwner } from '../../hooks/household/useIsOwner';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { AutoTopUpRow } from '../bank/AutoTopUpRow';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { Section } from '../Section';
@@ -23,6 +24,13 @@ export function MoneySection(): ReactElement {
           subtitle="To and from your bank"
           onPress={() => navigation.navigate('Transfers')}
         />
+        <ListRow
+          icon="event"
+          title="Payday forecast"
+          subtitle="What the next two weeks cost"
+          onPress={() => navigation.navigate('Forecast')}
+        />
+        <AutoTopUpRow />
         <ListRow
           icon="description"
           title="Statements"

@@ -8,11 +8,13 @@ export function useOpenRecord(): (reference: RecordReference) => void {
   const openTab = useOpenTab();
 
   const openersByType: Record<RefType, (refId: string) => void> = {
+    autoTopUp: () => navigation.navigate('AutoTopUp'),
     card: (cardId) => navigation.navigate('CardDetail', { cardId }),
     chore: (choreId) => navigation.navigate('ChoreDetail', { choreId }),
     choreOffer: () => openTab('Chores'),
     device: () => navigation.navigate('Devices'),
     family: () => openTab('Home'),
+    forecast: () => navigation.navigate('Forecast'),
     goal: (goalId) => navigation.navigate('GoalDetail', { goalId }),
     kid: (kidId) => navigation.navigate('KidDetail', { kidId }),
     ledger: (entryId) => navigation.navigate('EntryDetail', { entryId }),

@@ -1,3 +1,4 @@
+import { getActiveTopUp } from '../../../domain/bank/autoTopUp';
 import { pendingTransfersQuery, type Transfer } from '../../../domain/bank/transfer';
 import { pendingPurchasesQuery, type Purchase } from '../../../domain/cards/purchase';
 import type { Kid } from '../../../domain/family/kid';
@@ -9,6 +10,7 @@ import { useFamily, useKids } from '../useFamily';
 
 export interface FamilyClosure {
   familyBalanceCents: Cents;
+  isTopUpActive: boolean;
   kids: Kid[];
   pendingPurchases: Purchase[];
   pendingTransfers: Transfer[];
@@ -23,22 +25,21 @@ export function useFamilyClosure(): QueryResult<FamilyClosure> {
     pendingTransfers: useCollection(pendingTransfersQuery),
   });
 
-  return mapQuery(
-    query,
-    ({ family: { familyBalanceCents }, kids, pendingPurchases, pendingTransfers }) => {
-      const blockers = listClosingBlockers({
-        familyBalanceCents,
-        kids,
-        pendingPurchaseCount: pendingPurchases.length,
-        pendingTransferCount: pendingTransfers.length,
-      });
-      return {
-        familyBalanceCents,
-        kids,
-        pendingPurchases,
-        pendingTransfers,
-        canClose: blockers.length === 0,
-      };
-    },
-  );
+  return mapQuery(query, ({ family, kids, pendingPurchases, pendingTransfers }) => {
+    const { familyBalanceCents } = family;
+    const blockers = listClosingBlockers({
+      familyBalanceCents,
+      kids,
+      pendingPurchaseCount: pendingPurchases.length,
+      pendingTransferCount: pendingTransfers.length,
+    });
+    return {
+      familyBalanceCents,
+      isTopUpActive: getActiveTopUp(family) !== null,
+      kids,
+      pendingPurchases,
+      pendingTransfers,
+      canClose: blockers.length === 0,
+    };
+  });
 }

@@ -1,4 +1,6 @@
 import { AddKidScreen } from '../../screens/parent/AddKidScreen';
+import { AutoTopUpScreen } from '../../screens/parent/AutoTopUpScreen';
+import { ForecastScreen } from '../../screens/parent/ForecastScreen';
 import { KidDetailScreen } from '../../screens/parent/KidDetailScreen';
 import { LinkBankScreen } from '../../screens/parent/LinkBankScreen';
 import { TransferDetailScreen } from '../../screens/parent/TransferDetailScreen';
@@ -9,6 +11,8 @@ export interface BankParams {
   LinkBank: undefined;
   Transfers: undefined;
   TransferDetail: { transferId: string };
+  Forecast: undefined;
+  AutoTopUp: undefined;
   AddKid: undefined;
   KidDetail: { kidId: string; tab?: 'overview' | 'chores' | 'allowance' | 'limits' | 'activity' };
 }
@@ -21,6 +25,8 @@ export const bankRoutes: RouteTable<BankParams> = {
     path: 'transfers/:transferId',
     audiences: ['parent'],
   },
+  Forecast: { component: ForecastScreen, path: 'forecast', audiences: ['parent'] },
+  AutoTopUp: { component: AutoTopUpScreen, path: 'top-up', audiences: ['parent'] },
   AddKid: { component: AddKidScreen, path: 'add-kid', audiences: ['parent'] },
   KidDetail: { component: KidDetailScreen, path: 'kids/:kidId', audiences: ['parent'] },
 };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { pendingLoadsQuery } from '../../../domain/bank/queries';
 import { LatestActivitySection } from '../../components/activity/LatestActivitySection';
 import { FamilyBalanceCard } from '../../components/home/FamilyBalanceCard';
+import { FundingWarning } from '../../components/home/FundingWarning';
 import { KidsSection } from '../../components/home/KidsSection';
 import { NeedsYouSection } from '../../components/home/NeedsYouSection';
 import { OverdraftNotice } from '../../components/home/OverdraftNotice';
@@ -43,6 +44,7 @@ export function ParentHomeScreen(): ReactElement {
           <>
             <FamilyBalanceCard family={family} pendingLoads={pendingLoads} />
             <OverdraftNotice family={family} pendingLoads={pendingLoads} />
+            <FundingWarning family={family} />
             <SetupSection family={family} />
             <NeedsYouSection kids={kids} />
             <KidsSection kids={kids} />

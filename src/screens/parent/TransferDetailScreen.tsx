@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { transfersCollection } from '../../../domain/bank/transfer';
 import { CancelLoadButton } from '../../components/bank/CancelLoadButton';
 import { FailedLoadActions } from '../../components/bank/FailedLoadActions';
+import { TopUpPausedNotice } from '../../components/bank/TopUpPausedNotice';
 import { TransferSummary } from '../../components/bank/TransferSummary';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -20,6 +21,7 @@ export function TransferDetailScreen({ route }: ScreenProps<'TransferDetail'>): 
               <CancelLoadButton load={transfer} />
             )}
             {transfer.needsAttention && <FailedLoadActions load={transfer} />}
+            {transfer.failureReason !== null && <TopUpPausedNotice />}
           </>
         )}
       </QueryView>

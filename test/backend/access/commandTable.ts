@@ -61,6 +61,7 @@ export const FAMILY_COMMAND_TABLE = {
   deleteChore: [PARENTS, { seriesId: '$seriesId' }],
   deleteGoal: [PARENTS_AND_KID, { kidId, goalId: '$goalId' }],
   denyRequest: [PARENTS, { requestId: '$requestId', reply: 'Not today' }],
+  disableAutoTopUp: [OWNER, {}],
   dismissDecline: [PARENTS, { purchaseId: '$purchaseId' }],
   dismissFailedLoad: [PARENTS, { transferId: '$transferId' }],
   disputePurchase: [PARENTS_AND_KID, { purchaseId: '$purchaseId' }],
@@ -111,6 +112,14 @@ export const FAMILY_COMMAND_TABLE = {
   setAllowance: [PARENTS, { ...ALLOWANCE, kidId }],
   setAllowanceCondition: [PARENTS, { kidId, requiredPercent: 75 }],
   setAutoApproval: [PARENTS, { kidId, autoApproval: { delayHours: 24, maxRewardCents: 200 } }],
+  setAutoTopUp: [
+    OWNER,
+    {
+      bankAccountId,
+      monthlyCapCents: 20_000,
+      lowBalanceRule: { thresholdCents: 2000, amountCents: 5000 },
+    },
+  ],
   setCardLock: [PARENTS_AND_KID, { kidId, locked: true }],
   setCategoryBlock: [PARENTS, { kidId, block: 'gaming', blocked: true }],
   setChorePaused: [PARENTS, { seriesId: '$seriesId', isPaused: true }],

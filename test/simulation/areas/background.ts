@@ -17,8 +17,12 @@ async function processEntries(runtime, entries) {
 }
 
 /** Dispatches at once, so the page can be stale by the time that its action processes it. */
-async function planJobRun({ backend: { runtime }, model }, job) {
-  const { listDue, process } = model.areas.find((area) => area.jobs?.[job.name]).jobs[job.name];
+async function planJobRun(world, job) {
+  const { model } = world;
+  const { runtime } = world.backend;
+  const { listDue, process, afterRun } = model.areas.find((area) => area.jobs?.[job.name]).jobs[
+    job.name
+  ];
   const dispatchedItems = listDue(model);
   await dispatchJob(runtime, job);
   const pages = await runtime.firestore
@@ -35,8 +39,9 @@ async function planJobRun({ backend: { runtime }, model }, job) {
     name: job.name,
     execute: (faultyRuntime) => processEntries(faultyRuntime, ownPages),
     isLeased: true,
-    apply() {
+    async apply() {
       for (const item of dispatchedItems) if (listDue(model).includes(item)) process(model, item);
+      await afterRun?.(world);
     },
   };
 }

@@ -3,7 +3,8 @@
  *
  *   createState(), createKidState()   fields to add to the model, and to each kid in it
  *   operations                        by name; see below
- *   jobs                              by the product's job name: { listDue(model), process(model, item) }
+ *   jobs                              by the product's job name: { listDue(model), process(model, item) },
+ *                                     or `afterRun(world)` to read what the product decided
  *   invariants                        by name: (world, ledger) => violations; see `checkInvariants`
  *   on<Event>(model, ...)             hooks that other areas call through `model.runHooks`
  *
@@ -41,6 +42,7 @@ import { choreSeriesArea } from './choreSeries';
 import { coParentArea } from './coParent';
 import { declinesArea } from './declines';
 import { familyArea } from './family';
+import { fundingArea } from './funding';
 import { leavingArea } from './leaving';
 import { ledgerArea } from './ledger';
 import { milestonesArea } from './milestones';
@@ -69,6 +71,7 @@ export const areas = [
   coParentArea,
   declinesArea,
   familyArea,
+  fundingArea,
   leavingArea,
   ledgerArea,
   milestonesArea,

@@ -104,7 +104,7 @@ export const transfersArea = {
             isAllowed: () => transfer.needsAttention && isAccountUsable(transfer.account),
             apply({ transferId }) {
               transfer.needsAttention = false;
-              addTransfer(world.model, { ...transfer, id: transferId });
+              addTransfer(world.model, { ...transfer, id: transferId, topUpMonth: null });
             },
           },
         );

@@ -144,3 +144,20 @@ describe('cancelLoad', () => {
     expect(await family.getFamilyBalance()).toBe(5000);
   });
 });
+
+test('a load becomes the usual amount', async () => {
+  const { family } = await setUpFamily({ familyCents: 7500 });
+
+  await family.createLoad(2000);
+
+  expect((await family.getFamilyDocument()).usualLoadCents).toBe(2000);
+});
+
+test('a one-off load leaves the usual amount unchanged', async () => {
+  const { family, parent } = await setUpFamily({ familyCents: 7500 });
+  const { bankAccountId } = family;
+
+  await parent.run('createLoad', { bankAccountId, amountCents: 500, isOneOff: true });
+
+  expect((await family.getFamilyDocument()).usualLoadCents).toBe(7500);
+});

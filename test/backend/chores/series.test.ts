@@ -113,3 +113,32 @@ test('a due date in the past is rejected', async () => {
 
   await expect(family.createChore(kid, { dueDate: '2027-01-10' })).rejects.toThrow('Pick today');
 });
+
+describe('a chore on chosen weekdays', () => {
+  const TUESDAYS_AND_FRIDAYS = { repeat: 'weekdays', weekdays: [5, 2] };
+
+  test('has instances on those days only', async () => {
+    const { backend, family } = await setUpSeries(TUESDAYS_AND_FRIDAYS);
+
+    await backend.runJobsAt('2027-01-13T05:00:00Z');
+
+    expect(await listInstances(family)).toEqual(['2027-01-12 expired', '2027-01-15 open']);
+  });
+
+  test('moves its open instance when the days change', async () => {
+    const { family, parent, seriesId } = await setUpSeries(TUESDAYS_AND_FRIDAYS);
+
+    await parent.run('updateChore', {
+      ...CHORE_INPUT,
+      seriesId,
+      repeat: 'weekdays',
+      weekdays: [4],
+    });
+
+    expect(await listInstances(family)).toEqual(['2027-01-14 open']);
+  });
+
+  test('needs at least one day', async () => {
+    await expect(setUpSeries({ repeat: 'weekdays' })).rejects.toThrow('Pick at least one day');
+  });
+});

@@ -4,6 +4,8 @@ import { z } from 'zod';
 export const centsSchema = z.int();
 export type Cents = z.infer<typeof centsSchema>;
 
+export const CENTS_PER_DOLLAR = 100;
+
 /** Formats 123450 as "$1,234.50" and -500 as "−$5.00". */
 export function formatCents(cents: Cents): string {
   const digits = String(Math.abs(cents)).padStart(3, '0');

@@ -4,6 +4,8 @@ import { createAmountSchema } from '../input/amount';
 import { percentSchema } from '../input/percent';
 import { idSchema } from '../input/text';
 
+export const matchCapSchema = createAmountSchema(0);
+
 export const savingsCommands = {
   setSavings: {
     input: z.object({
@@ -11,7 +13,7 @@ export const savingsCommands = {
       interestPercent: percentSchema,
       matchPercent: percentSchema,
       roundUps: z.boolean(),
-      matchCapCents: createAmountSchema(0).nullable().default(null),
+      matchCapCents: matchCapSchema.nullable().default(null),
     }),
   },
   /** Returns a reached gift goal's money to the family balance, for a parent to donate. */

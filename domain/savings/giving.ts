@@ -1,5 +1,5 @@
 import type { Allowance } from '../allowance/allowance';
-import { calculatePercentOf, type Cents, splitEarnings } from '../money/cents';
+import { calculatePercentOf, type Cents, splitEarnings, sumCents } from '../money/cents';
 import { getRemainingGoalCents, type Goal } from '../vault/goal';
 
 interface GiftShare {
@@ -27,6 +27,10 @@ export function listGiftShares(
     if (amountCents > 0) shares.push({ goal, amountCents });
   }
   return shares;
+}
+
+export function sumGiftShares(shares: readonly GiftShare[]): Cents {
+  return sumCents(shares.map((share) => share.amountCents));
 }
 
 /** The percentage of the allowance that neither the vault nor any of `goals` takes. */

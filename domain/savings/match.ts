@@ -2,7 +2,7 @@ import type { Month } from '../calendar/days';
 import { calculatePercentOf, type Cents, sumCents } from '../money/cents';
 import type { SavingsPlan, SavingsTerms, VaultMoves } from './plan';
 
-const NO_MOVES: VaultMoves = { kidCents: 0, parentCents: 0 };
+export const NO_MOVES: VaultMoves = { kidCents: 0, parentCents: 0 };
 
 function sumMoves(moves: readonly VaultMoves[]): VaultMoves {
   return {
@@ -22,8 +22,9 @@ export function calculateMatch(newSavingsCents: Cents, terms: SavingsTerms): Cen
 }
 
 /** What the kid must put back before a deposit counts as new savings again. */
-export function getWithdrawnCents(plan: SavingsPlan): Cents {
-  const moves = sumMoves(Object.values(plan.unmatchedMovesByMonth ?? {}));
+export function getWithdrawnCents({ unmatchedMoves }: SavingsPlan): Cents {
+  if (unmatchedMoves === null) return 0;
+  const moves = sumMoves([unmatchedMoves.carried, ...Object.values(unmatchedMoves.byMonth)]);
   return Math.max(0, -getNetSavedCents(moves));
 }
 
@@ -32,18 +33,18 @@ export function consumeNewSavings(
   plan: SavingsPlan,
   month: Month,
 ): { newSavingsCents: Cents; plan: SavingsPlan } {
-  if (plan.unmatchedMovesByMonth === null) return { newSavingsCents: 0, plan };
+  if (plan.unmatchedMoves === null) return { newSavingsCents: 0, plan };
 
-  const entries = Object.entries(plan.unmatchedMovesByMonth);
-  const dueEntries = entries.filter(([moveMonth]) => moveMonth <= month);
-  const laterEntries = entries.filter(([moveMonth]) => moveMonth > month);
-  const dueMoves = sumMoves(dueEntries.map(([, moves]) => moves));
+  const { carried, byMonth } = plan.unmatchedMoves;
+  const dueEntries = Object.entries(byMonth).filter(([moveMonth]) => moveMonth <= month);
+  const laterEntries = Object.entries(byMonth).filter(([moveMonth]) => moveMonth > month);
+  const dueMoves = sumMoves([carried, ...dueEntries.map(([, moves]) => moves)]);
   const newSavingsCents = Math.max(0, getNetSavedCents(dueMoves));
-  const unmatchedMovesByMonth = {
-    [month]: { ...dueMoves, kidCents: dueMoves.kidCents - newSavingsCents },
-    ...Object.fromEntries(laterEntries),
+  const unmatchedMoves = {
+    carried: { ...dueMoves, kidCents: dueMoves.kidCents - newSavingsCents },
+    byMonth: Object.fromEntries(laterEntries),
   };
-  return { newSavingsCents, plan: { ...plan, unmatchedMovesByMonth } };
+  return { newSavingsCents, plan: { ...plan, unmatchedMoves } };
 }
 
 /** While the match is off, deposits earn nothing and withdrawals still count. */
@@ -52,11 +53,10 @@ export function discardSavingsIfMatchOff(plan: SavingsPlan, month: Month): Savin
 }
 
 export function addVaultMoves(plan: SavingsPlan, month: Month, moves: VaultMoves): SavingsPlan {
-  if (plan.unmatchedMovesByMonth === null) return plan;
+  if (plan.unmatchedMoves === null) return plan;
 
-  const unmatchedMovesByMonth = {
-    ...plan.unmatchedMovesByMonth,
-    [month]: sumMoves([plan.unmatchedMovesByMonth[month] ?? NO_MOVES, moves]),
-  };
-  return discardSavingsIfMatchOff({ ...plan, unmatchedMovesByMonth }, month);
+  const { carried, byMonth } = plan.unmatchedMoves;
+  const monthMoves = sumMoves([byMonth[month] ?? NO_MOVES, moves]);
+  const unmatchedMoves = { carried, byMonth: { ...byMonth, [month]: monthMoves } };
+  return discardSavingsIfMatchOff({ ...plan, unmatchedMoves }, month);
 }

@@ -21,7 +21,13 @@ export const savingsPlanSchema = savingsTermsSchema.extend({
   /** The earliest 1st that has no payout yet. Null while interest and the match are both off. */
   nextPayday: daySchema.nullable(),
   /** The moves that no match has consumed. Null until the match is first turned on. */
-  unmatchedMovesByMonth: z.record(z.string(), vaultMovesSchema).nullable(),
+  unmatchedMoves: z
+    .object({
+      /** What closed months left over: withdrawals that were not put back, and a parent's deposits. */
+      carried: vaultMovesSchema,
+      byMonth: z.record(z.string(), vaultMovesSchema),
+    })
+    .nullable(),
 });
 export type SavingsPlan = z.infer<typeof savingsPlanSchema>;
 
@@ -31,11 +37,15 @@ export const DEFAULT_SAVINGS_PLAN: SavingsPlan = {
   matchCapCents: null,
   roundUps: false,
   nextPayday: null,
-  unmatchedMovesByMonth: null,
+  unmatchedMoves: null,
 };
 
 export function hasMonthlyPayout({ interestPercent, matchPercent }: SavingsTerms): boolean {
   return interestPercent > 0 || matchPercent > 0;
+}
+
+export function hasAnyIncentive(terms: SavingsTerms): boolean {
+  return hasMonthlyPayout(terms) || terms.roundUps;
 }
 
 export function getNextMonthStart(day: Day): Day {

@@ -1,6 +1,4 @@
-import type { Cents } from '../money/cents';
-
-const CENTS_PER_DOLLAR = 100;
+import { type Cents, CENTS_PER_DOLLAR } from '../money/cents';
 
 /** The change from `clearedCents` up to the next dollar, or zero when `spendCents` cannot cover it. */
 export function calculateRoundUp(clearedCents: Cents, spendCents: Cents): Cents {

@@ -26,7 +26,16 @@ describe('forecastGoals', () => {
   });
 
   test('fills a later goal after the earlier ones', () => {
-    expect(listForecasts([GOAL, GOAL])[1]).toEqual({ paydayCount: 8, expectedDay: '2027-02-26' });
+    expect(listForecasts([GOAL, { ...GOAL }])[1]).toEqual({
+      paydayCount: 8,
+      expectedDay: '2027-02-26',
+    });
+  });
+
+  test("fills a gift goal from its own share, and leaves the vault's share to other goals", () => {
+    const forecasts = listForecasts([{ ...GOAL, allowancePercent: 60 }, GOAL]);
+
+    expect(forecasts.map(({ paydayCount }) => paydayCount)).toEqual([2, 4]);
   });
 
   test('gives a finished goal no forecast', () => {

@@ -17,12 +17,47 @@ export interface ForecastedGoal extends Goal {
   forecast: GoalForecast | null;
 }
 
-function forecastSavings(
-  requiredCents: Cents,
-  centsPerPayday: Cents,
-  allowance: Allowance,
+interface GoalFunding {
+  centsPerPayday: Cents;
+  /** What earlier goals take from the same share before this goal gets any. */
+  queuedCents: Cents;
+}
+
+function hasOwnShare(goal: Goal): boolean {
+  return goal.allowancePercent > 0;
+}
+
+/**
+ * A gift goal with a share of the allowance fills from that share. The other `goals` fill in order
+ * from the vault's share, so no payday is counted twice.
+ */
+export function getGoalFunding(
+  goal: Goal,
+  goals: readonly Goal[],
+  allowance: Allowance | null,
+): GoalFunding {
+  if (!allowance) return { centsPerPayday: 0, queuedCents: 0 };
+
+  const { vaultCents, spendCents } = splitEarnings(allowance.amountCents, allowance.vaultPercent);
+  if (hasOwnShare(goal)) {
+    const shareCents = calculatePercentOf(allowance.amountCents, goal.allowancePercent);
+    return { centsPerPayday: Math.min(shareCents, spendCents), queuedCents: 0 };
+  }
+  const earlierGoals = goals.slice(0, goals.indexOf(goal)).filter((other) => !hasOwnShare(other));
+  return {
+    centsPerPayday: vaultCents,
+    queuedCents: sumCents(earlierGoals.map(getRemainingGoalCents)),
+  };
+}
+
+function forecastGoal(
+  goal: Goal,
+  goals: readonly Goal[],
+  allowance: Allowance | null,
 ): GoalForecast | null {
-  if (!allowance.nextPayday) return null;
+  if (goal.done || !allowance?.nextPayday) return null;
+  const { centsPerPayday, queuedCents } = getGoalFunding(goal, goals, allowance);
+  const requiredCents = queuedCents + getRemainingGoalCents(goal);
   if (requiredCents > centsPerPayday * MAX_FORECAST_PAYDAY_COUNT) return null;
 
   const paydayCount = Math.ceil(requiredCents / centsPerPayday);
@@ -30,38 +65,9 @@ function forecastSavings(
   return expectedDay ? { paydayCount, expectedDay } : null;
 }
 
-function hasOwnShare(goal: Goal): boolean {
-  return goal.allowancePercent > 0;
-}
-
-function forecastGoal(
-  goal: Goal,
-  earlierGoals: readonly Goal[],
-  allowance: Allowance,
-): GoalForecast | null {
-  const { vaultCents, spendCents } = splitEarnings(allowance.amountCents, allowance.vaultPercent);
-  if (hasOwnShare(goal)) {
-    const shareCents = calculatePercentOf(allowance.amountCents, goal.allowancePercent);
-    return forecastSavings(
-      getRemainingGoalCents(goal),
-      Math.min(shareCents, spendCents),
-      allowance,
-    );
-  }
-  const queuedGoals = [...earlierGoals, goal].filter((queuedGoal) => !hasOwnShare(queuedGoal));
-  return forecastSavings(sumCents(queuedGoals.map(getRemainingGoalCents)), vaultCents, allowance);
-}
-
-/**
- * Fills `goals` in order from the allowance's vault share, so no payday is counted twice. A gift
- * goal with a share of its own fills from that share instead.
- */
 export function forecastGoals(
   goals: readonly Goal[],
   allowance: Allowance | null,
 ): ForecastedGoal[] {
-  return goals.map((goal, index) => ({
-    ...goal,
-    forecast: goal.done || !allowance ? null : forecastGoal(goal, goals.slice(0, index), allowance),
-  }));
+  return goals.map((goal) => ({ ...goal, forecast: forecastGoal(goal, goals, allowance) }));
 }

@@ -5,9 +5,12 @@ import type { ForecastedGoal } from './goalForecast';
 
 /** "$48 of $60 · ready Jan 29". The year is added when it is not the year of `today`. */
 export function describeGoalProgress(goal: ForecastedGoal, today: Day): string {
+  if (goal.done && goal.isGift)
+    return `${formatCompactCents(goal.savedCents)} to give · Waiting for a parent`;
   if (goal.done) return `${formatCompactCents(goal.savedCents)} saved · Goal reached!`;
 
-  const progress = `${formatCompactCents(goal.savedCents)} of ${formatCompactCents(goal.targetCents)}`;
+  const amounts = `${formatCompactCents(goal.savedCents)} of ${formatCompactCents(goal.targetCents)}`;
+  const progress = goal.isGift ? `${amounts} to give` : amounts;
   if (!goal.forecast) return progress;
 
   const { expectedDay } = goal.forecast;

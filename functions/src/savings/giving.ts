@@ -1,6 +1,6 @@
 import type { Payday } from '../../../domain/allowance/payday';
-import { type Cents, formatCents, sumCents } from '../../../domain/money/cents';
-import { listGiftShares } from '../../../domain/savings/giving';
+import { type Cents, formatCents } from '../../../domain/money/cents';
+import { listGiftShares, sumGiftShares } from '../../../domain/savings/giving';
 import { buildGoalsQuery, goalsCollection } from '../../../domain/vault/goal';
 import { notifyMember } from '../alerts/notify';
 import { defineCommand } from '../core/command';
@@ -27,7 +27,7 @@ export async function payGiftShares(
     });
     await changeGoalSavings(transaction, goal, amountCents);
   }
-  return sumCents(shares.map((share) => share.amountCents));
+  return sumGiftShares(shares);
 }
 
 /** The goal stays and starts again from zero, with the same share of the allowance. */

@@ -22,7 +22,6 @@ export function KidAllowanceTab({ kid }: { kid: Kid }): ReactElement {
         <>
           <AllowanceSummary allowance={allowance} onEdit={() => setIsEditing(true)} />
           <AllowanceConditionSection kid={kid} title="Chores" />
-          <PaydayHistorySection kid={kid} />
         </>
       ) : (
         <Placeholder
@@ -33,6 +32,7 @@ export function KidAllowanceTab({ kid }: { kid: Kid }): ReactElement {
           <Button label="Set up allowance" requiresConnection onPress={() => setIsEditing(true)} />
         </Placeholder>
       )}
+      <PaydayHistorySection kid={kid} />
       {isEditing && (
         <AllowanceSheet kid={kid} allowance={allowance} onClose={() => setIsEditing(false)} />
       )}

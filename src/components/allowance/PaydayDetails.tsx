@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Payday } from '../../../domain/allowance/payday';
+import { describePaydayBasis, formatPaydayTitle } from '../../../domain/allowance/paydayText';
 import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
 import { getDayInTimeZone } from '../../../domain/calendar/timeZones';
 import type { Kid } from '../../../domain/family/kid';
@@ -8,6 +9,7 @@ import { useToday } from '../../hooks/useClock';
 import { PaydayChoresSection } from '../chores/PaydayChoresSection';
 import { DetailRow } from '../DetailRow';
 import { DetailSummary } from '../DetailSummary';
+import { Notice } from '../Notice';
 import { Panel } from '../Panel';
 import { StatusPill } from '../StatusPill';
 import { PAYDAY_STATUSES } from './paydayStatuses';
@@ -22,12 +24,13 @@ interface PaydayDetailsProps {
 export function PaydayDetails({ payday, kid }: PaydayDetailsProps): ReactElement {
   const today = useToday();
   const { label, icon, tone } = PAYDAY_STATUSES[payday.status];
+  const basisText = describePaydayBasis(payday);
   return (
     <>
       <DetailSummary
         icon={icon}
         tone={tone}
-        title={`${kid.firstName}'s allowance`}
+        title={formatPaydayTitle(payday, kid.firstName)}
         amount={formatCents(payday.amountCents)}
       >
         <StatusPill label={label} tone={tone} />
@@ -41,9 +44,14 @@ export function PaydayDetails({ payday, kid }: PaydayDetailsProps): ReactElement
             value={formatRelativeDay(getDayInTimeZone(payday.paidAt, kid.timeZone), today)}
           />
         )}
-        <SplitRows amountCents={payday.amountCents} vaultPercent={payday.vaultPercent} />
+        {payday.kind === 'allowance' ? (
+          <SplitRows terms={payday} givingCents={payday.givingCents} />
+        ) : (
+          <DetailRow label="To the vault" value={formatCents(payday.amountCents)} tone="saving" />
+        )}
       </Panel>
       {payday.choreTally && <PaydayChoresSection kid={kid} tally={payday.choreTally} />}
+      {basisText !== null && <Notice tone="saving" message={basisText} />}
     </>
   );
 }

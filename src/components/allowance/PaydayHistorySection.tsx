@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { formatPaydayDate } from '../../../domain/allowance/paydayText';
 import { buildRecentPaydaysQuery } from '../../../domain/allowance/queries';
-import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
 import type { Kid } from '../../../domain/family/kid';
 import { usePagedCollection } from '../../hooks/activity/usePagedCollection';
 import { useToday } from '../../hooks/useClock';
@@ -30,7 +30,7 @@ export function PaydayHistorySection({ kid }: { kid: Kid }): ReactElement | null
                 key={payday.id}
                 payday={payday}
                 kid={kid}
-                title={formatRelativeDay(payday.day, today)}
+                title={formatPaydayDate(payday, today)}
               />
             ))}
             {paging.hasNextPage && (

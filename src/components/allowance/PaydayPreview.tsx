@@ -4,7 +4,10 @@ import type { Allowance } from '../../../domain/allowance/allowance';
 import type { PaySchedule } from '../../../domain/allowance/schedule';
 import { listUpcomingPaydays } from '../../../domain/allowance/upcomingPaydays';
 import { type Day, formatDay } from '../../../domain/calendar/days';
+import { listGiftShares, sumGiftShares } from '../../../domain/savings/giving';
+import { buildGoalsQuery } from '../../../domain/vault/goal';
 import { useToday } from '../../hooks/useClock';
+import { useCollection } from '../../hooks/useCollection';
 import { AppText } from '../AppText';
 import { Panel } from '../Panel';
 import { Section } from '../Section';
@@ -13,12 +16,13 @@ import { SplitRows } from './SplitRows';
 const PREVIEW_PAYDAY_COUNT = 3;
 
 interface PaydayPreviewProps {
-  terms: PaySchedule & Pick<Allowance, 'amountCents' | 'vaultPercent'>;
+  terms: PaySchedule & Pick<Allowance, 'kidId' | 'amountCents' | 'vaultPercent'>;
   fromDay: Day;
 }
 
 export function PaydayPreview({ terms, fromDay }: PaydayPreviewProps): ReactElement {
   const today = useToday();
+  const { data: goals = [] } = useCollection(buildGoalsQuery(terms.kidId));
   return (
     <Section title="Next paydays">
       <Panel>
@@ -39,7 +43,7 @@ export function PaydayPreview({ terms, fromDay }: PaydayPreviewProps): ReactElem
             </View>
           ))}
         </View>
-        <SplitRows amountCents={terms.amountCents} vaultPercent={terms.vaultPercent} />
+        <SplitRows terms={terms} givingCents={sumGiftShares(listGiftShares(goals, terms))} />
       </Panel>
     </Section>
   );

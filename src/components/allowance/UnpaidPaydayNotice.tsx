@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type Payday, PAYDAY_RETRY_DAYS } from '../../../domain/allowance/payday';
+import { PAYDAY_KIND_NAMES } from '../../../domain/allowance/paydayText';
 import { formatInlineDay } from '../../../domain/calendar/dayLabels';
 import type { Kid } from '../../../domain/family/kid';
 import { useSession } from '../../context/SessionContext';
@@ -19,7 +20,11 @@ export function UnpaidPaydayNotice({ payday, kid }: UnpaidPaydayNoticeProps): Re
   const today = useToday();
   if (payday.status === 'withheld') return <WithheldPaydayNotice payday={payday} kid={kid} />;
   if (role === 'kid')
-    return <Notice message="This allowance hasn't been paid. You can ask a parent about it." />;
+    return (
+      <Notice
+        message={`This ${PAYDAY_KIND_NAMES[payday.kind]} hasn't been paid. You can ask a parent about it.`}
+      />
+    );
 
   const message =
     payday.status === 'waiting'

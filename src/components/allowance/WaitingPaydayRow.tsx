@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Payday } from '../../../domain/allowance/payday';
+import { formatPaydayTitle } from '../../../domain/allowance/paydayText';
 import type { Kid } from '../../../domain/family/kid';
 import { PaydayRow } from './PaydayRow';
 
@@ -9,5 +10,5 @@ interface WaitingPaydayRowProps {
 }
 
 export function WaitingPaydayRow({ payday, kid }: WaitingPaydayRowProps): ReactElement {
-  return <PaydayRow payday={payday} kid={kid} title={`${kid.firstName}'s allowance`} />;
+  return <PaydayRow payday={payday} kid={kid} title={formatPaydayTitle(payday, kid.firstName)} />;
 }

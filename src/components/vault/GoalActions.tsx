@@ -1,11 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { Kid } from '../../../domain/family/kid';
-import { formatCents } from '../../../domain/money/cents';
 import { getUnassignedCents, type Goal } from '../../../domain/vault/goal';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button } from '../Button';
-import { CommandButton } from '../CommandButton';
 import { GoalSheet } from './GoalSheet';
 import { MoveOutSheet } from './MoveOutSheet';
 import { SaveToGoalSheet } from './SaveToGoalSheet';
@@ -17,7 +14,6 @@ interface GoalActionsProps {
 }
 
 export function GoalActions({ kid, goal, goals }: GoalActionsProps): ReactElement {
-  const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'save' | 'moveOut' | 'edit' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const hasSavings = goal.savedCents > 0;
@@ -36,7 +32,7 @@ export function GoalActions({ kid, goal, goals }: GoalActionsProps): ReactElemen
         {hasSavings && (
           <Button
             label="Move out"
-            variant={goal.done ? 'primary' : 'secondary'}
+            variant={goal.done && !goal.isGift ? 'primary' : 'secondary'}
             className="flex-1"
             requiresConnection
             onPress={() => setOpenSheet('moveOut')}
@@ -50,22 +46,6 @@ export function GoalActions({ kid, goal, goals }: GoalActionsProps): ReactElemen
           onPress={() => setOpenSheet('edit')}
         />
       </View>
-      <CommandButton
-        command="deleteGoal"
-        input={{ kidId: kid.id, goalId: goal.id }}
-        label="Delete goal"
-        variant="danger"
-        confirmation={{
-          title: 'Delete this goal?',
-          message: hasSavings
-            ? `Its ${formatCents(goal.savedCents)} stays in the vault.`
-            : undefined,
-          confirmLabel: 'Delete',
-          isDestructive: true,
-        }}
-        successMessage="Goal deleted"
-        onSuccess={() => navigation.goBack()}
-      />
       {openSheet === 'save' && (
         <SaveToGoalSheet
           kid={kid}

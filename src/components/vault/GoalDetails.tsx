@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import type { Kid } from '../../../domain/family/kid';
 import { useGoals } from '../../hooks/vault/useGoals';
 import { QueryFallback } from '../QueryView';
+import { GiftStatus } from '../savings/GiftStatus';
+import { WhatIfSection } from '../savings/WhatIfSection';
+import { DeleteGoalButton } from './DeleteGoalButton';
 import { GoalActions } from './GoalActions';
 import { GoalCelebration } from './GoalCelebration';
 import { GoalProgress } from './GoalProgress';
@@ -21,7 +24,10 @@ export function GoalDetails({ kid, goalId }: GoalDetailsProps): ReactElement {
   return (
     <>
       {goal.done ? <GoalCelebration goal={goal} /> : <GoalProgress goal={goal} />}
+      {goal.isGift && <GiftStatus goal={goal} kid={kid} />}
       <GoalActions kid={kid} goal={goal} goals={goals} />
+      {!goal.done && <WhatIfSection kid={kid} goal={goal} goals={goals} />}
+      <DeleteGoalButton goal={goal} />
     </>
   );
 }

@@ -12,6 +12,13 @@ import { Panel } from '../Panel';
 import { ProgressBar } from '../ProgressBar';
 import { GOAL_ICONS } from './goalIcons';
 
+function describeFunding({ allowancePercent, forecast }: ForecastedGoal): string {
+  if (allowancePercent > 0) return `${allowancePercent}% of each allowance goes to this gift.`;
+  return forecast
+    ? "That's if you put your saved allowance into your goals, oldest goal first."
+    : 'A ready date shows here when enough allowance goes to the vault.';
+}
+
 /** The summary and forecast of an unfinished goal. */
 export function GoalProgress({ goal }: { goal: ForecastedGoal }): ReactElement {
   const today = useToday();
@@ -28,7 +35,10 @@ export function GoalProgress({ goal }: { goal: ForecastedGoal }): ReactElement {
         <View className="px-1 pb-1 pt-3.5">
           <ProgressBar label={name} value={savedCents} max={targetCents} tone="saving" />
         </View>
-        <DetailRow label="It costs" value={formatCents(targetCents)} />
+        <DetailRow
+          label={goal.isGift ? 'Gift amount' : 'It costs'}
+          value={formatCents(targetCents)}
+        />
         <DetailRow label="Still to save" value={formatCents(getRemainingGoalCents(goal))} />
         {forecast && (
           <>
@@ -37,9 +47,7 @@ export function GoalProgress({ goal }: { goal: ForecastedGoal }): ReactElement {
           </>
         )}
         <AppText variant="caption" className="px-1 pb-2.5">
-          {forecast
-            ? "That's if you put your saved allowance into your goals, oldest goal first."
-            : 'A ready date shows here when enough allowance goes to the vault.'}
+          {describeFunding(goal)}
         </AppText>
       </Panel>
     </>

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { commandContracts } from '../../../domain/commands';
 import { createTypedAmountSchema, formatAmountInput } from '../../../domain/input/amount';
 import type { Goal } from '../../../domain/vault/goal';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { AmountField } from '../form/AmountField';
+import { ToggleField } from '../form/BooleanFields';
+import { PercentField } from '../form/PercentField';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';
 import { Sheet } from '../Sheet';
@@ -30,15 +33,34 @@ export function GoalSheet({ kidId, goal, onClose }: GoalSheetProps): ReactElemen
       name: goal?.name ?? '',
       targetCents: formatAmountInput(goal?.targetCents ?? null),
       icon: goal?.icon ?? 'star',
+      isGift: goal?.isGift ?? false,
+      allowancePercent: goal?.allowancePercent ?? 0,
     },
     getSuccessMessage: () => (goal ? 'Goal saved' : 'Goal added'),
     onSuccess: onClose,
   });
+  const isGift = useWatch({ control: form.control, name: 'isGift' });
   return (
     <Sheet title={goal ? 'Edit goal' : 'New goal'} isDirty={form.isDirty} onClose={onClose}>
       <TextField control={form.control} name="name" label="What is it?" />
       <AmountField control={form.control} name="targetCents" label="How much does it cost?" />
       <GoalIconField control={form.control} name="icon" label="Pick a picture" />
+      <ToggleField
+        control={form.control}
+        name="isGift"
+        icon="favorite"
+        tone="saving"
+        label="A gift to a cause"
+        hint="When it is full, a parent passes the money on."
+      />
+      {isGift && (
+        <PercentField
+          control={form.control}
+          name="allowancePercent"
+          label="Share of each allowance"
+          hint="Set aside for this gift on every payday."
+        />
+      )}
       <SubmitButton form={form} label={goal ? 'Save goal' : 'Add goal'} />
     </Sheet>
   );

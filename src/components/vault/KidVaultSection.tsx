@@ -9,6 +9,7 @@ import { useCollection } from '../../hooks/useCollection';
 import { useDocument } from '../../hooks/useDocument';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
+import { KidSavingsSection } from '../savings/KidSavingsSection';
 import { Section } from '../Section';
 import { BudgetPanel } from './BudgetPanel';
 import { GoalList } from './GoalList';
@@ -39,6 +40,7 @@ export function KidVaultSection({ kid }: { kid: Kid }): ReactElement {
         </Panel>
         <GoalList kid={kid} />
       </Section>
+      <KidSavingsSection kid={kid} />
       {budget && (
         <Section title={`${kid.firstName}'s own budget`}>
           <BudgetPanel budget={budget} />

@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
+import { hasAnyIncentive } from '../../../domain/savings/plan';
 import { LatestActivitySection } from '../../components/activity/LatestActivitySection';
 import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
+import { SavingsPlanPanel } from '../../components/savings/SavingsPlanPanel';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { BudgetSection } from '../../components/vault/BudgetSection';
@@ -32,6 +34,11 @@ export function VaultScreen(): ReactElement {
             <Section title="Goals">
               <GoalList kid={kid} />
             </Section>
+            {hasAnyIncentive(kid.savings) && (
+              <Section title="Savings boosts">
+                <SavingsPlanPanel kid={kid} />
+              </Section>
+            )}
             <BudgetSection kid={kid} />
             <LatestActivitySection kidId={kid.id} filter="vault" />
             {isAddingGoal && <GoalSheet kidId={kid.id} onClose={() => setIsAddingGoal(false)} />}

@@ -7,6 +7,7 @@ import {
   KID_INPUT,
   KID_PIN,
   NO_LIMITS,
+  NO_SAVINGS,
   PARENT_EMAIL,
   PARENT_PIN,
 } from './inputs';
@@ -118,6 +119,10 @@ export class TestFamily {
 
   setAllowance(kid, fields) {
     return this.parent.run('setAllowance', { ...FRIDAY_ALLOWANCE, kidId: kid.id, ...fields });
+  }
+
+  setSavings(kid, fields) {
+    return this.parent.run('setSavings', { ...NO_SAVINGS, kidId: kid.id, ...fields });
   }
 
   async createChore(kid, fields) {

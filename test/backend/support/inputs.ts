@@ -38,6 +38,13 @@ export const FRIDAY_ALLOWANCE = {
   enabled: true,
 };
 
+export const NO_SAVINGS = {
+  interestPercent: 0,
+  matchPercent: 0,
+  matchCapCents: null,
+  roundUps: false,
+};
+
 export const CHORE_INPUT = {
   title: 'Walk the dog',
   rewardCents: 500,

@@ -8,7 +8,7 @@ function findNextPayday(allowance, fromDay) {
 }
 
 function hasPaydayRecord(model, kid, day) {
-  return model.paydays.some((payday) => payday.kid === kid && payday.day === day);
+  return model.paydays.some((payday) => payday.id === `${kid.id}_${day}`);
 }
 
 function listDueKids(model) {
@@ -18,12 +18,25 @@ function listDueKids(model) {
 function payPayday(model, payday) {
   model.payKid(payday.kid, payday.amountCents, payday.vaultPercent);
   payday.status = 'paid';
+  model.runHooks('onPaydayPaid', payday);
 }
 
-function payWaitingPaydays(model) {
+export function addWaitingPayday(model, fields) {
+  const { today } = model;
+  model.paydays.push({
+    ...fields,
+    status: 'waiting',
+    lastAttemptDay: today,
+    skipDay: shiftDay(today, 7),
+  });
+}
+
+export function payWaitingPaydays(model) {
   const waitingPaydays = model.kids
     .flatMap((kid) =>
-      model.paydays.filter((payday) => payday.kid === kid && payday.status === 'waiting'),
+      model.paydays
+        .filter((payday) => payday.kid === kid && payday.status === 'waiting')
+        .sort((first, second) => first.kind.localeCompare(second.kind)),
     )
     .sort((first, second) => first.day.localeCompare(second.day));
   for (const payday of waitingPaydays) {
@@ -39,14 +52,12 @@ function processDuePaydays(model) {
       const day = kid.nextPayday;
       kid.nextPayday = findNextPayday(kid.allowance, shiftDay(day, 1));
       if (hasPaydayRecord(model, kid, day)) continue;
-      model.paydays.push({
+      addWaitingPayday(model, {
         ...kid.allowance,
         id: `${kid.id}_${day}`,
+        kind: 'allowance',
         kid,
         day,
-        status: 'waiting',
-        lastAttemptDay: today,
-        skipDay: shiftDay(today, 7),
       });
       model.runHooks('onPaydayRecorded', model.paydays.at(-1));
     }

@@ -43,6 +43,7 @@ import { coParentArea } from './coParent';
 import { declinesArea } from './declines';
 import { familyArea } from './family';
 import { fundingArea } from './funding';
+import { givingArea } from './giving';
 import { leavingArea } from './leaving';
 import { ledgerArea } from './ledger';
 import { milestonesArea } from './milestones';
@@ -50,6 +51,7 @@ import { limitsArea } from './limits';
 import { purchasesArea } from './purchases';
 import { recapArea } from './recap';
 import { requestsArea } from './requests';
+import { savingsArea } from './savings';
 import { sharedDeviceArea } from './sharedDevice';
 import { transferEventsArea } from './transferEvents';
 import { transfersArea } from './transfers';
@@ -72,6 +74,7 @@ export const areas = [
   declinesArea,
   familyArea,
   fundingArea,
+  givingArea,
   leavingArea,
   ledgerArea,
   milestonesArea,
@@ -79,6 +82,7 @@ export const areas = [
   purchasesArea,
   recapArea,
   requestsArea,
+  savingsArea,
   sharedDeviceArea,
   transferEventsArea,
   transfersArea,

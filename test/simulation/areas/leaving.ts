@@ -29,6 +29,7 @@ function planFundsReturn(world, kid) {
     {
       isAllowed: () => kid.isActive,
       apply() {
+        model.runHooks('onVaultMoved', kid, { changeCents: -kid.vaultCents, isByKid: false });
         model.familyCents += kid.spendCents + kid.vaultCents;
         Object.assign(kid, { spendCents: 0, vaultCents: 0 });
         model.runHooks('onVaultEmptied', kid);

@@ -9,6 +9,8 @@ const SINGLE_ENTRY_KINDS = [
   'withdrawal_return',
   'chore',
   'allowance',
+  'interest',
+  'match',
   'purchase',
 ];
 

@@ -61,6 +61,7 @@ export const vaultArea = {
               kid.spendCents -= changeCents;
               kid.vaultCents += changeCents;
               if (goal) changeSavings(goal, changeCents);
+              world.model.runHooks('onVaultMoved', kid, { changeCents, isByKid });
             },
           },
         );

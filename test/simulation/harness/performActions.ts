@@ -70,6 +70,7 @@ async function applyCall(world, call) {
   world.resultsByAction.set(action, result);
   world.incrementCount(`accepted ${action.name}`);
   await action.apply?.(result ?? {});
+  world.model.runHooks('onActionApplied');
 }
 
 async function assertBalancesMatchModel({ backend, family, model }) {

@@ -63,6 +63,7 @@ const scenarioArbitrary = fc.tuple(
     'addKid',
     'fundFamily',
     'setAllowance',
+    'setSavings',
     'assignChore',
     'sendToKid',
     'sendToKid',

@@ -5,6 +5,7 @@ import { WaitingPaydayRow } from '../allowance/WaitingPaydayRow';
 import { FailedLoadRow } from '../bank/FailedLoadRow';
 import { DeclineRow } from '../cards/DeclineRow';
 import { SubmittedChoreRow } from '../chores/SubmittedChoreRow';
+import { ReachedGiftRow } from '../savings/ReachedGiftRow';
 
 /** Omits a removed kid's records. */
 function joinKids<Item extends { kidId: string }>(items: Item[], kids: Kid[]): [Item, Kid][] {
@@ -24,6 +25,9 @@ export function createAttentionRows(items: AttentionItems, kids: Kid[]): ReactEl
     )),
     ...items.failedLoads.visibleDocuments.map((load) => (
       <FailedLoadRow key={load.id} load={load} />
+    )),
+    ...joinKids(items.gifts.visibleDocuments, kids).map(([goal, kid]) => (
+      <ReachedGiftRow key={goal.id} goal={goal} kid={kid} />
     )),
     // Last, so that "Approve all" directly follows them.
     ...joinKids(items.chores.visibleDocuments, kids).map(([chore, kid]) => (

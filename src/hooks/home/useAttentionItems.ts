@@ -7,6 +7,8 @@ import type { Chore } from '../../../domain/chores/chore';
 import { submittedChoresQuery } from '../../../domain/chores/queries';
 import type { StoredDocument } from '../../../domain/data/collection';
 import type { CollectionQuery } from '../../../domain/data/query';
+import { reachedGiftsQuery } from '../../../domain/savings/queries';
+import type { Goal } from '../../../domain/vault/goal';
 import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
 import { useToday } from '../useClock';
 import { useCollection } from '../useCollection';
@@ -34,6 +36,7 @@ export interface AttentionItems {
   declines: Preview<Purchase>;
   paydays: Preview<Payday>;
   failedLoads: Preview<Transfer>;
+  gifts: Preview<Goal>;
 }
 
 function usePreview<Document extends StoredDocument>(
@@ -56,5 +59,6 @@ export function useAttentionItems(isExpanded: boolean): QueryResult<AttentionIte
     declines: usePreview(buildUnresolvedDeclinesQuery(useToday()), isExpanded),
     paydays: usePreview(waitingPaydaysQuery, isExpanded),
     failedLoads: usePreview(failedLoadsQuery, isExpanded),
+    gifts: usePreview(reachedGiftsQuery, isExpanded),
   });
 }

@@ -9,6 +9,7 @@ import { cardSteps } from './steps/cards';
 import { choreSteps } from './steps/chores';
 import { fundingSteps, linkBankAndLoad } from './steps/funding';
 import { inboxSteps } from './steps/inbox';
+import { learningSteps } from './steps/learning';
 import { purchaseSteps } from './steps/purchases';
 import { savingSteps } from './steps/saving';
 import { spendingHabitSteps } from './steps/spendingHabits';
@@ -25,6 +26,7 @@ const STEPS = [
   ...savingSteps,
   ...spendingHabitSteps,
   ...purchaseSteps,
+  ...learningSteps,
   ...inboxSteps,
 ].sort((first, second) => first.hour - second.hour);
 

@@ -8,34 +8,59 @@ import type { DemoDriver } from './DemoDriver';
 
 export const DEMO_TIME_ZONE = 'America/New_York';
 
-export type DemoMembers = Record<'parent' | 'ava' | 'leo' | 'mia', SignedInMember>;
+export type DemoMembers = Record<'parent' | 'coParent' | 'ava' | 'leo' | 'mia', SignedInMember>;
 
 const ADDRESS = { line1: '48 Maple Street', city: 'Montclair', state: 'NJ', zip: '07042' };
 
-async function signUpParent(driver: DemoDriver): Promise<SignedInMember> {
-  const { email, parentPin } = DEMO_LOGIN;
+async function signIn(driver: DemoDriver, email: string): Promise<SignedInMember> {
   await driver.sendSignInCommand('requestEmailCode', { email });
   const { token } = await driver.sendSignInCommand('verifyEmailCode', {
     email,
     code: driver.sandbox.mailSender.getLatestCode(email),
     deviceName: SANDBOX_DEVICE_NAME,
   });
-  const parent = driver.createMember(token);
+  return driver.createMember(token);
+}
+
+async function verifyIdentity(
+  driver: DemoDriver,
+  parent: SignedInMember,
+  identity: { legalName: string; dob: Day; idLast4: string },
+): Promise<void> {
   await parent.sendCommand('submitIdentity', {
-    legalName: 'Jordan Rivera',
-    dob: '1986-04-12',
+    ...identity,
     address: ADDRESS,
-    idLast4: '4821',
     timeZone: DEMO_TIME_ZONE,
-    pin: parentPin,
+    pin: DEMO_LOGIN.parentPin,
   });
   await setIdentityResult(driver.sandbox, { familyId: parent.familyId, result: 'verified' });
-  return parent;
+}
+
+async function addCoParent(driver: DemoDriver, owner: SignedInMember): Promise<SignedInMember> {
+  const email = DEMO_LOGIN.coParentEmail;
+  await owner.sendCommand('inviteParent', { email });
+  const invitee = await signIn(driver, email);
+  const [invitation] = (await invitee.sendCommand('listInvitations', {})).invitations;
+  if (!invitation) throw new Error(`listInvitations returned no invitation for ${email}`);
+
+  const { token } = await invitee.sendCommand('acceptInvitation', { invitationId: invitation.id });
+  const coParent = driver.createMember(token);
+  await verifyIdentity(driver, coParent, {
+    legalName: 'Sam Rivera',
+    dob: '1985-09-23',
+    idLast4: '7306',
+  });
+  return coParent;
 }
 
 /** Birth dates are relative to `today`, so that the kids' ages are the same in any year. */
 export async function createMembers(driver: DemoDriver, today: Day): Promise<DemoMembers> {
-  const parent = await signUpParent(driver);
+  const parent = await signIn(driver, DEMO_LOGIN.email);
+  await verifyIdentity(driver, parent, {
+    legalName: 'Jordan Rivera',
+    dob: '1986-04-12',
+    idLast4: '4821',
+  });
 
   async function addKid(
     firstName: string,
@@ -53,6 +78,7 @@ export async function createMembers(driver: DemoDriver, today: Day): Promise<Dem
 
   return {
     parent,
+    coParent: await addCoParent(driver, parent),
     ava: await addKid('Ava', 14, 'pink'),
     leo: await addKid('Leo', 10, 'teal'),
     mia: await addKid('Mia', 7, 'amber'),

@@ -10,6 +10,7 @@ import { fetchRecords } from '../records';
 import { getSeededFraction } from '../seededRandom';
 
 const DAILY_CHORE_TITLE = 'Feed the dog';
+const MONDAY_WEDNESDAY_FRIDAY = [1, 3, 5];
 const COMPLETION_PROBABILITY = 0.8;
 /** No chore is missed in this many most recent days. */
 const STREAK_DAY_COUNT = 12;
@@ -39,6 +40,27 @@ function assignDailyChore({ parent, ava, day }: StepContext): Promise<unknown> {
   });
 }
 
+function assignWeekdayChore({ coParent, mia, day }: StepContext): Promise<unknown> {
+  return coParent.sendCommand('createChore', {
+    kidId: mia.memberId,
+    title: 'Set the table',
+    rewardCents: 50,
+    dueDate: day,
+    repeat: 'weekdays',
+    weekdays: MONDAY_WEDNESDAY_FRIDAY,
+  });
+}
+
+function createClaimableChore({ parent, day }: StepContext): Promise<void> {
+  return parent.sendCommand('assignChore', {
+    kidIds: null,
+    title: 'Wash the car',
+    rewardCents: 500,
+    dueDate: addDays(day, 4),
+    repeat: 'none',
+  });
+}
+
 function fetchDueChores(context: StepContext): Promise<Chore[]> {
   return fetchRecords(context, {
     collection: choresCollection,
@@ -54,12 +76,13 @@ function isCompleted({ title }: Chore, daysAgo: number): boolean {
 }
 
 async function completeDueChores(context: StepContext): Promise<void> {
-  const { parent, ava, leo, mia, daysAgo } = context;
+  const { parent, coParent, ava, leo, mia, daysAgo } = context;
+  const reviewer = daysAgo % 2 === 0 ? parent : coParent;
   for (const chore of await fetchDueChores(context)) {
     const kid = [ava, leo, mia].find(({ memberId }) => memberId === chore.kidId);
     if (!kid || !isCompleted(chore, daysAgo)) continue;
     await kid.sendCommand('submitChore', { choreId: chore.id });
-    await parent.sendCommand('approveChore', { choreId: chore.id });
+    await reviewer.sendCommand('approveChore', { choreId: chore.id });
   }
 }
 
@@ -84,6 +107,8 @@ async function submitDailyChore(context: StepContext): Promise<void> {
 export const choreSteps: HistoryStep[] = [
   { daysAgo: HISTORY_DAY_COUNT, hour: 9, run: assignWeeklyChores },
   { daysAgo: 24, hour: 9, run: assignDailyChore },
+  { daysAgo: 14, hour: 9, run: assignWeekdayChore },
+  { daysAgo: 1, hour: 9, run: createClaimableChore },
   { daysAgo: EVERY_PAST_DAY, hour: 18, run: completeDueChores },
   { daysAgo: 1, hour: 19, run: createRejectedChore },
   { daysAgo: 0, hour: 17, run: submitDailyChore },

@@ -14,7 +14,7 @@ async function createMainGoals({ ava, leo, mia }: StepContext): Promise<void> {
   for (const [kid, goal] of [
     [ava, { name: 'Concert ticket', icon: 'music', targetCents: 9500 }],
     [leo, { name: 'Skateboard', icon: 'skateboard', targetCents: 18_000 }],
-    [mia, { name: 'Stuffed dragon', icon: 'toy', targetCents: 1200 }],
+    [mia, { name: 'Stuffed dragon', icon: 'toy', targetCents: 900 }],
   ] as const) {
     await kid.sendCommand('saveGoal', { ...goal, kidId: kid.memberId });
   }
@@ -23,6 +23,27 @@ async function createMainGoals({ ava, leo, mia }: StepContext): Promise<void> {
 function createSecondGoal({ mia }: StepContext): Promise<unknown> {
   const goal = { name: 'Bike bell', icon: 'bike', targetCents: 1500 } as const;
   return mia.sendCommand('saveGoal', { ...goal, kidId: mia.memberId });
+}
+
+function createGiftGoal({ leo }: StepContext): Promise<unknown> {
+  return leo.sendCommand('saveGoal', {
+    kidId: leo.memberId,
+    name: 'Animal shelter',
+    icon: 'pet',
+    targetCents: 1000,
+    isGift: true,
+    allowancePercent: 10,
+  });
+}
+
+async function setSavingsPlans({ parent, ava, leo, mia }: StepContext): Promise<void> {
+  const plans = [
+    { kidId: ava.memberId, matchPercent: 0, roundUps: true },
+    { kidId: leo.memberId, matchPercent: 25, matchCapCents: 500, roundUps: false },
+    { kidId: mia.memberId, matchPercent: 0, roundUps: false },
+  ];
+  for (const plan of plans)
+    await parent.sendCommand('setSavings', { ...plan, interestPercent: 12 });
 }
 
 /** Leo saves every whole dollar above `RETAINED_SPEND_CENTS`. */
@@ -34,12 +55,12 @@ async function saveSurplus(context: StepContext): Promise<void> {
   }
 }
 
-/** Each kid earmarks their unassigned vault money for their oldest unfinished goal. */
+/** Each kid earmarks their unassigned vault money for their oldest unfinished personal goal. */
 async function assignSavingsToGoals(context: StepContext): Promise<void> {
   for (const kid of [context.ava, context.leo, context.mia]) {
     const { id: kidId, vaultCents } = await fetchKid(context, kid);
     const goals = await fetchRecords(context, buildGoalsQuery(kidId));
-    const goal = goals.find(({ done }) => !done);
+    const goal = goals.find(({ done, isGift }) => !done && !isGift);
     if (!goal) continue;
 
     const remainingCents = goal.targetCents - goal.savedCents;
@@ -59,7 +80,9 @@ function setBudgets(context: StepContext): Promise<void> {
 
 export const savingSteps: HistoryStep[] = [
   { daysAgo: HISTORY_DAY_COUNT - 2, hour: 19, run: createMainGoals },
+  { daysAgo: 75, hour: 19, run: setSavingsPlans },
   { daysAgo: 60, hour: 19, run: setBudgets },
+  { daysAgo: 45, hour: 19, run: createGiftGoal },
   { daysAgo: 20, hour: 19, run: createSecondGoal },
   { daysAgo: listDayOffsets(84, 0, 14), hour: 11, run: saveSurplus },
   { daysAgo: listDayOffsets(69, 6, 21), hour: 20, run: assignSavingsToGoals },

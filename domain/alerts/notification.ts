@@ -21,7 +21,7 @@ export const refTypeSchema = z.enum([
   'recap',
   'sharedDevice',
   /** `refId` is the kid's id. */
-  'repeating_charges',
+  'repeatingCharges',
   'request',
   'transfer',
 ]);

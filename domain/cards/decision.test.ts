@@ -1,25 +1,10 @@
+import { createAttempt, createSpendingState } from '../../test/support/createSpendingState';
 import { decidePurchase, getTightestSpendingCap } from './decision';
-import { createDefaultLimits, normalizeBlocks } from './limits';
+import { normalizeBlocks } from './limits';
 
-/** On a Tuesday, with $2 spent today, $3 on Monday and $50 on the Sunday before. */
-function buildState({ spendCents = 10_000, ...limits }) {
-  const spentCentsByDay = { '2027-01-10': 5000, '2027-01-11': 300, '2027-01-12': 200 };
-  return {
-    kid: { spendCents, spentCentsByDay },
-    limits: { ...createDefaultLimits('kid'), ...limits },
-    today: '2027-01-12',
-  };
-}
-
-function getOutcome(attemptFields, stateFields = {}) {
-  const attempt = {
-    amountCents: 1000,
-    category: 'food',
-    channel: 'in_person',
-    cardState: 'active',
-    ...attemptFields,
-  };
-  return decidePurchase(attempt, buildState(stateFields)).decline?.reason ?? 'approved';
+function getOutcome(attemptFields, stateFields) {
+  const decision = decidePurchase(createAttempt(attemptFields), createSpendingState(stateFields));
+  return decision.decline?.reason ?? 'approved';
 }
 
 const ZERO_CAPS = { spendCents: 0, perTxnCents: 0, dailyCents: 0, weeklyCents: 0 };
@@ -62,7 +47,7 @@ test.each([
 });
 
 test('the tightest cap is never negative', () => {
-  expect(getTightestSpendingCap(buildState({ dailyCents: 100 }))).toEqual({
+  expect(getTightestSpendingCap(createSpendingState({ dailyCents: 100 }))).toEqual({
     reason: 'daily_limit',
     remainingCents: 0,
   });

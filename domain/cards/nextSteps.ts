@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { centsSchema } from '../money/cents';
+import { type Cents, centsSchema } from '../money/cents';
+import type { KidRequest } from '../requests/request';
+import type { Category } from './categories';
 import { decidePurchase, getPassTerms, type SpendingState } from './decision';
 import type { PurchaseAttempt } from './purchaseAttempt';
 
@@ -15,18 +17,27 @@ export function isRestricted(attempt: PurchaseAttempt, state: SpendingState): bo
   return !decidePurchase(attempt, { ...state, kid: fundedKid }).approved;
 }
 
+export function listFundingSteps(shortfallCents: Cents, vaultCents: Cents): NextStep[] {
+  if (shortfallCents <= 0) return [];
+  const requestStep: NextStep = { type: 'request_money', amountCents: shortfallCents };
+  if (shortfallCents > vaultCents) return [requestStep];
+  return [{ type: 'move_from_vault', amountCents: shortfallCents }, requestStep];
+}
+
 /** Lists the kid's steps for every cause of a decline, not only for the first cause. */
 export function listNextSteps(attempt: PurchaseAttempt, state: SpendingState): NextStep[] {
   const isApprovable = getPassTerms(attempt, state.limits) !== null;
   if (!isApprovable) return [];
 
-  const steps: NextStep[] = [];
-  const shortfallCents = attempt.amountCents - state.kid.spendCents;
-  if (shortfallCents > 0 && shortfallCents <= state.kid.vaultCents) {
-    steps.push({ type: 'move_from_vault', amountCents: shortfallCents });
-  }
-  if (shortfallCents > 0) steps.push({ type: 'request_money', amountCents: shortfallCents });
+  const steps = listFundingSteps(attempt.amountCents - state.kid.spendCents, state.kid.vaultCents);
   if (isRestricted(attempt, state))
     steps.push({ type: 'request_pass', amountCents: attempt.amountCents });
   return steps;
+}
+
+/** Whether `request` already asks for what `step` needs, for a purchase in `category`. */
+export function isRequestForStep(request: KidRequest, step: NextStep, category: Category): boolean {
+  if (request.amountCents < step.amountCents) return false;
+  if (request.passTerms) return step.type === 'request_pass' && request.category === category;
+  return step.type === 'request_money';
 }

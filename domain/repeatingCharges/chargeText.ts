@@ -2,10 +2,10 @@ import { formatInlineDay } from '../calendar/dayLabels';
 import type { Day } from '../calendar/days';
 import { formatCents } from '../money/cents';
 import type { Recurrence } from './detection';
-import type { RepeatingCharge } from './repeatingCharge';
+import { isUncovered, type RepeatingCharge, sumYearlyCents } from './repeatingCharge';
 
 /** "$5.99 a month" */
-export function describePrice({ amountCents, intervalUnit }: Recurrence): string {
+function describePrice({ amountCents, intervalUnit }: Recurrence): string {
   return `${formatCents(amountCents)} a ${intervalUnit}`;
 }
 
@@ -24,4 +24,10 @@ export function describeDueDay({ dueDay }: Recurrence, today: Day): string {
 export function describeUpcomingCharge(charge: RepeatingCharge, today: Day): string {
   const amount = formatCents(charge.amountCents);
   return `${charge.merchant} may charge ${amount} ${describeDueDay(charge, today)}`;
+}
+
+export function summarizeRepeatingCharges(charges: readonly RepeatingCharge[]): string {
+  if (charges.length === 0) return 'None found';
+  if (charges.some(isUncovered)) return 'Not enough money for the next one';
+  return `${formatCents(sumYearlyCents(charges))} a year`;
 }

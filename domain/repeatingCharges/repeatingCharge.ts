@@ -62,6 +62,10 @@ export function listRepeatingCharges(
   });
 }
 
+export function isUncovered({ shortfallCents }: RepeatingCharge): boolean {
+  return shortfallCents > 0;
+}
+
 /** Excludes blocked merchants. */
 export function sumYearlyCents(charges: readonly RepeatingCharge[]): Cents {
   return sumCents(

@@ -11,6 +11,7 @@ import {
 } from '../../../domain/repeatingCharges/merchantHistory';
 import {
   findNextCheckDay,
+  isUncovered,
   listRepeatingCharges,
   type RepeatingCharge,
 } from '../../../domain/repeatingCharges/repeatingCharge';
@@ -27,7 +28,7 @@ function notifyOfShortfall(
   const shortfall = formatCents(charge.shortfallCents);
   const content = {
     title: describeUpcomingCharge(charge, transaction.today),
-    refType: 'repeating_charges',
+    refType: 'repeatingCharges',
     refId: kid.id,
   } as const;
   notifyMember(transaction, kid.id, {
@@ -50,7 +51,7 @@ async function warnOfShortfalls(
     loadSpendingState(transaction, kidId),
   ]);
   const uncoveredCharges = listRepeatingCharges(histories, pendingPurchases, state).filter(
-    (charge) => charge.historyId === historyId && charge.shortfallCents > 0,
+    (charge) => charge.historyId === historyId && isUncovered(charge),
   );
   for (const charge of uncoveredCharges) {
     if (warnedDueDay !== null && charge.dueDay <= warnedDueDay) continue;

@@ -34,7 +34,7 @@ function notifyRepeatingChargeDetected(
   const { intervalUnit } = recurrence;
   const content = {
     body: `${describeYearlyCost(recurrence)}.`,
-    refType: 'repeating_charges',
+    refType: 'repeatingCharges',
     refId: kid.id,
   } as const;
   notifyMember(transaction, kid.id, {

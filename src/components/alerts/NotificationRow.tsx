@@ -24,7 +24,7 @@ const ICONS_BY_REF_TYPE: Record<RefType, IconName> = {
   purchase: 'shopping-bag',
   recap: 'forum',
   sharedDevice: 'tablet',
-  repeating_charges: 'autorenew',
+  repeatingCharges: 'autorenew',
   request: 'front-hand',
   transfer: 'account-balance',
 };

@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { BLOCK_LABELS } from '../../../domain/cards/limitLabels';
-import type { Block, Limits } from '../../../domain/cards/limits';
+import type { Limits, OptionalBlock } from '../../../domain/cards/limits';
 import { useCommandAction } from '../../hooks/useCommandAction';
 import { Icon, type IconName } from '../Icon';
 import { ListRow } from '../ListRow';
@@ -9,49 +9,41 @@ import { Section } from '../Section';
 import { ToggleRow } from '../ToggleRow';
 import { CATEGORY_ICONS } from './categoryIcons';
 
-const OPTIONAL_BLOCKS: readonly { block: Block; icon: IconName }[] = [
+const OPTIONAL_BLOCKS: readonly { block: OptionalBlock; icon: IconName }[] = [
   { block: 'atm', icon: CATEGORY_ICONS.atm },
   { block: 'online', icon: 'language' },
   { block: 'gaming', icon: CATEGORY_ICONS.gaming },
   { block: 'fast_food', icon: CATEGORY_ICONS.fast_food },
 ];
 
+interface BlockToggleProps {
+  limits: Limits;
+  block: OptionalBlock;
+  icon: IconName;
+}
+
+function BlockToggle({ limits, block, icon }: BlockToggleProps): ReactElement {
+  const { run, isPending } = useCommandAction('setCategoryBlock');
+  const isBlocked = limits.blockedCategories.includes(block);
+  return (
+    <ToggleRow
+      icon={icon}
+      title={BLOCK_LABELS[block]}
+      subtitle={isBlocked ? 'Blocked' : 'Allowed'}
+      value={!isBlocked}
+      isPending={isPending}
+      onChange={(isAllowed) => run({ kidId: limits.kidId, block, blocked: !isAllowed })}
+    />
+  );
+}
+
 export function BlocksSection({ limits }: { limits: Limits }): ReactElement {
-  const setLimits = useCommandAction('setLimits');
-  const [pendingBlock, setPendingBlock] = useState<Block | null>(null);
-
-  async function saveBlock(block: Block, isAllowed: boolean): Promise<void> {
-    // `setLimits` replaces the whole document, so a concurrent call would revert the pending one.
-    if (pendingBlock) return;
-    const otherBlocks = limits.blockedCategories.filter((otherBlock) => otherBlock !== block);
-    const blockedCategories = isAllowed ? otherBlocks : [...otherBlocks, block];
-
-    setPendingBlock(block);
-    await setLimits.run({
-      ...limits,
-      blockedCategories,
-      atmAllowed: !blockedCategories.includes('atm'),
-    });
-    setPendingBlock(null);
-  }
-
   return (
     <Section title="Where the card works">
       <Panel>
-        {OPTIONAL_BLOCKS.map(({ block, icon }) => {
-          const isBlocked = limits.blockedCategories.includes(block);
-          return (
-            <ToggleRow
-              key={block}
-              icon={icon}
-              title={BLOCK_LABELS[block]}
-              subtitle={isBlocked ? 'Blocked' : 'Allowed'}
-              value={!isBlocked}
-              isPending={pendingBlock === block}
-              onChange={(isAllowed) => saveBlock(block, isAllowed)}
-            />
-          );
-        })}
+        {OPTIONAL_BLOCKS.map(({ block, icon }) => (
+          <BlockToggle key={block} limits={limits} block={block} icon={icon} />
+        ))}
         <ListRow
           icon="block"
           tone="danger"

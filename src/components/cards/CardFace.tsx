@@ -7,7 +7,7 @@ import { AVATAR_COLORS, FLOATING_SHADOW, PALETTES } from '../../theme/colors';
 import { AppText } from '../AppText';
 import { BalanceBadge } from '../BalanceCardParts';
 import { CardArtwork } from './CardArtwork';
-import { CARD_TYPE_LABELS, getCardStatus, getVisibleLast4 } from './cardLabels';
+import { CARD_TYPE_LABELS, getCardStatus } from './cardLabels';
 
 /** ISO/IEC 7810 ID-1, the size of a payment card. */
 const ASPECT_RATIO = 85.6 / 53.98;
@@ -27,7 +27,7 @@ function groupDigits(cardNumber: string): string {
 
 export function CardFace({ card, kid, credentials }: CardFaceProps): ReactElement {
   const status = getCardStatus(card);
-  const maskedNumber = `•••• •••• •••• ${getVisibleLast4(card) ?? '••••'}`;
+  const maskedNumber = `•••• •••• •••• ${card.last4 ?? '••••'}`;
   const color = card.state === 'cancelled' ? PALETTES.light.muted : AVATAR_COLORS[kid.avatarColor];
 
   return (

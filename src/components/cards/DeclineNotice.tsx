@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Decline } from '../../../domain/cards/decline';
 import { describeDeclineFix } from '../../../domain/cards/declineFixText';
-import { describeDecline, describeRemedy } from '../../../domain/cards/declineText';
+import { describeDecline } from '../../../domain/cards/declineText';
 import type { Purchase } from '../../../domain/cards/purchase';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
@@ -10,6 +10,7 @@ import { useDeclineFix } from '../../hooks/cards/useDeclineFix';
 import { Notice } from '../Notice';
 import { QueryFallback } from '../QueryView';
 import { DismissDeclineButton, FixDeclineButton } from './DeclineButtons';
+import { KidDeclineNotice } from './KidDeclineNotice';
 
 interface DeclineNoticeProps {
   purchase: Purchase;
@@ -23,14 +24,15 @@ export function DeclineNotice({ purchase, decline, kid }: DeclineNoticeProps): R
   const fixQuery = useDeclineFix(purchase, kid);
   const fix = fixQuery.data;
   const explanation = describeDecline(decline);
-  const remedy = describeRemedy(decline, kid.vaultCents);
   const title =
     purchase.status === 'declined'
       ? explanation
       : `A ${formatCents(decline.attemptedCents)} charge was declined. ${explanation}`;
   const noticeProps = { tone: 'warning', icon: 'credit-card-off', title } as const;
 
-  if (role === 'kid') return <Notice {...noticeProps} message={`${remedy}.`} />;
+  if (role === 'kid') {
+    return <KidDeclineNotice {...noticeProps} purchase={purchase} decline={decline} kid={kid} />;
+  }
   if (!purchase.needsAttention)
     return <Notice {...noticeProps} message="There's nothing left for you to do." />;
   if (fix === undefined) return <QueryFallback query={fixQuery} loadingRowCount={1} />;

@@ -3,6 +3,7 @@ import type { Kid } from '../../../domain/family/kid';
 import { useCurrentCards } from '../../hooks/cards/useCurrentCards';
 import { Panel } from '../Panel';
 import { QueryView } from '../QueryView';
+import { RepeatingChargesLink } from '../repeatingCharges/RepeatingChargesLink';
 import { Section } from '../Section';
 import { CardRow } from './CardRow';
 
@@ -16,6 +17,7 @@ export function KidCardsSection({ kid }: { kid: Kid }): ReactElement {
             {cards.map((card) => (
               <CardRow key={card.id} card={card} />
             ))}
+            <RepeatingChargesLink kid={kid} />
           </Panel>
         )}
       </QueryView>

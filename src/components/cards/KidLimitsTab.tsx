@@ -4,7 +4,9 @@ import type { Kid } from '../../../domain/family/kid';
 import { useSpendingState } from '../../hooks/cards/useSpendingState';
 import { Panel } from '../Panel';
 import { QueryView } from '../QueryView';
+import { RequestsSection } from '../requests/RequestsSection';
 import { Section } from '../Section';
+import { BlockedMerchantsSection } from './BlockedMerchantsSection';
 import { BlocksSection } from './BlocksSection';
 import { LimitRow } from './LimitRow';
 import { LimitSheet } from './LimitSheet';
@@ -16,6 +18,7 @@ export function KidLimitsTab({ kid }: { kid: Kid }): ReactElement {
     <QueryView query={query} loadingRowCount={6}>
       {(spendingState) => (
         <>
+          <RequestsSection kid={kid} />
           <Section title="Spending limits">
             <Panel>
               {listLimitUsages(spendingState).map((usage) => (
@@ -28,6 +31,7 @@ export function KidLimitsTab({ kid }: { kid: Kid }): ReactElement {
             </Panel>
           </Section>
           <BlocksSection limits={spendingState.limits} />
+          <BlockedMerchantsSection kid={kid} merchants={spendingState.limits.blockedMerchants} />
           {editedField && (
             <LimitSheet
               kidName={kid.firstName}

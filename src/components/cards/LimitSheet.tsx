@@ -30,8 +30,9 @@ interface LimitSheetProps {
 }
 
 export function LimitSheet({ kidName, limits, field, onClose }: LimitSheetProps): ReactElement {
-  const form = useCommandForm('setLimits', {
-    schema: limitFormSchema.transform(({ limitCents }) => ({ ...limits, [field]: limitCents })),
+  const { kidId } = limits;
+  const form = useCommandForm('setSpendingLimit', {
+    schema: limitFormSchema.transform(({ limitCents }) => ({ kidId, field, limitCents })),
     defaultValues: { limitCents: formatAmountInput(limits[field]) },
     getSuccessMessage: () => 'Limit saved',
     onSuccess: onClose,
@@ -52,8 +53,8 @@ export function LimitSheet({ kidName, limits, field, onClose }: LimitSheetProps)
       <SubmitButton form={form} label="Save limit" />
       {limits[field] !== null && (
         <CommandButton
-          command="setLimits"
-          input={{ ...limits, [field]: null }}
+          command="setSpendingLimit"
+          input={{ kidId, field, limitCents: null }}
           label="Remove limit"
           variant="plain"
           successMessage="Limit removed"

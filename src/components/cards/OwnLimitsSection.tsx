@@ -30,6 +30,14 @@ export function OwnLimitsSection({ kid }: { kid: Kid }): ReactElement {
                 .map((block) => BLOCK_NAMES[block])
                 .join(', ')}
             />
+            {spendingState.limits.blockedMerchants.length > 0 && (
+              <ListRow
+                icon="storefront"
+                tone="danger"
+                title="Blocked stores"
+                subtitle={spendingState.limits.blockedMerchants.join(', ')}
+              />
+            )}
           </Panel>
         )}
       </QueryView>

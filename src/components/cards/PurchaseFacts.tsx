@@ -8,7 +8,6 @@ import { useToday } from '../../hooks/useClock';
 import { useDocument } from '../../hooks/useDocument';
 import { DetailRow } from '../DetailRow';
 import { Panel } from '../Panel';
-import { getVisibleLast4 } from './cardLabels';
 
 const CHANNEL_LABELS: Record<Channel, string> = {
   in_person: 'In person',
@@ -24,7 +23,7 @@ interface PurchaseFactsProps {
 export function PurchaseFacts({ purchase, kid }: PurchaseFactsProps): ReactElement {
   const today = useToday();
   const { data: card } = useDocument(cardsCollection, purchase.cardId);
-  const last4 = card && getVisibleLast4(card);
+  const last4 = card?.last4;
   return (
     <Panel>
       <DetailRow label="When" value={formatDayAndTime(purchase.createdAt, today, kid.timeZone)} />

@@ -24,8 +24,3 @@ const CARD_STATUSES: Record<CardState | 'shipped', CardStatus> = {
 export function getCardStatus({ state, shippedAt }: Card): CardStatus {
   return CARD_STATUSES[state === 'ordered' && shippedAt ? 'shipped' : state];
 }
-
-/** Null for an ordered card, whose `last4` must be read from the card itself to activate it. */
-export function getVisibleLast4({ state, last4 }: Card): string | null {
-  return state === 'ordered' ? null : last4;
-}

@@ -14,9 +14,9 @@ export function NeedsYouSection({ kids }: { kids: Kid[] }): ReactElement | null 
   const query = useAttentionItems(isExpanded);
   if (!query.data) return query.error ? <QueryFallback query={query} /> : null;
 
-  const { chores, declines, paydays, failedLoads, gifts } = query.data;
+  const { chores, requests, declines, paydays, failedLoads, gifts } = query.data;
   const rows = createAttentionRows(query.data, kids);
-  const hasHiddenRows = [chores, declines, paydays, failedLoads, gifts].some(
+  const hasHiddenRows = [chores, requests, declines, paydays, failedLoads, gifts].some(
     ({ documents, visibleDocuments }) => documents.length > visibleDocuments.length,
   );
   if (rows.length === 0 && !hasHiddenRows) return null;

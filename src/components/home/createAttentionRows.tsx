@@ -5,6 +5,7 @@ import { WaitingPaydayRow } from '../allowance/WaitingPaydayRow';
 import { FailedLoadRow } from '../bank/FailedLoadRow';
 import { DeclineRow } from '../cards/DeclineRow';
 import { SubmittedChoreRow } from '../chores/SubmittedChoreRow';
+import { OpenRequestRow } from '../requests/OpenRequestRow';
 import { ReachedGiftRow } from '../savings/ReachedGiftRow';
 
 /** Omits a removed kid's records. */
@@ -17,6 +18,9 @@ function joinKids<Item extends { kidId: string }>(items: Item[], kids: Kid[]): [
 
 export function createAttentionRows(items: AttentionItems, kids: Kid[]): ReactElement[] {
   return [
+    ...joinKids(items.requests.visibleDocuments, kids).map(([request, kid]) => (
+      <OpenRequestRow key={request.id} request={request} kid={kid} />
+    )),
     ...joinKids(items.declines.visibleDocuments, kids).map(([purchase, kid]) => (
       <DeclineRow key={purchase.id} purchase={purchase} kid={kid} />
     )),

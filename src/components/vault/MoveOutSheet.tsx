@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Kid } from '../../../domain/family/kid';
-import { parseAmount } from '../../../domain/input/amount';
+import { formatAmountInput, parseAmount } from '../../../domain/input/amount';
 import { idSchema } from '../../../domain/input/text';
-import { formatCents, formatCompactCents } from '../../../domain/money/cents';
+import { type Cents, formatCents, formatCompactCents } from '../../../domain/money/cents';
 import { getUnassignedCents, type Goal } from '../../../domain/vault/goal';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { AmountSubmitButton } from '../form/AmountSubmitButton';
@@ -22,6 +22,7 @@ const moveOutFormSchema = moveFormSchema.extend({
 interface MoveOutSheetProps {
   kid: Kid;
   goals: readonly Goal[];
+  initialCents?: Cents;
   initialGoalId?: string;
   onClose: () => void;
 }
@@ -29,6 +30,7 @@ interface MoveOutSheetProps {
 export function MoveOutSheet({
   kid,
   goals,
+  initialCents,
   initialGoalId,
   onClose,
 }: MoveOutSheetProps): ReactElement {
@@ -37,7 +39,7 @@ export function MoveOutSheet({
     defaultValues: {
       kidId: kid.id,
       direction: 'out',
-      amountCents: '',
+      amountCents: formatAmountInput(initialCents ?? null),
       goalId: initialGoalId ?? null,
     },
     getSuccessMessage: ({ amountCents }) => `${formatCents(amountCents)} is ready to spend`,

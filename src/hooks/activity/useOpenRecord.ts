@@ -24,8 +24,8 @@ export function useOpenRecord(): (reference: RecordReference) => void {
     purchase: (purchaseId) => navigation.navigate('PurchaseDetail', { purchaseId }),
     recap: (recapId) => navigation.navigate('Recap', { recapId }),
     sharedDevice: () => navigation.navigate('Devices'),
-    repeating_charges: () => openTab('Activity'),
-    request: () => openTab('Home'),
+    repeatingCharges: (kidId) => navigation.navigate('RepeatingCharges', { kidId }),
+    request: (requestId) => navigation.navigate('RequestDetail', { requestId }),
     transfer: (transferId) => navigation.navigate('TransferDetail', { transferId }),
   };
   return ({ refType, refId }) => openersByType[refType](refId);

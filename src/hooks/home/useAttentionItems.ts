@@ -7,6 +7,7 @@ import type { Chore } from '../../../domain/chores/chore';
 import { submittedChoresQuery } from '../../../domain/chores/queries';
 import type { StoredDocument } from '../../../domain/data/collection';
 import type { CollectionQuery } from '../../../domain/data/query';
+import { buildOpenRequestsQuery, type KidRequest } from '../../../domain/requests/request';
 import { reachedGiftsQuery } from '../../../domain/savings/queries';
 import type { Goal } from '../../../domain/vault/goal';
 import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
@@ -33,6 +34,7 @@ interface Preview<Document> {
 
 export interface AttentionItems {
   chores: Preview<Chore>;
+  requests: Preview<KidRequest>;
   declines: Preview<Purchase>;
   paydays: Preview<Payday>;
   failedLoads: Preview<Transfer>;
@@ -54,9 +56,11 @@ function usePreview<Document extends StoredDocument>(
 
 /** The records that await a parent. Until `isExpanded`, it reads only a few of each kind. */
 export function useAttentionItems(isExpanded: boolean): QueryResult<AttentionItems> {
+  const today = useToday();
   return combineQueries({
     chores: usePreview(submittedChoresQuery, isExpanded, CHORE_PREVIEW_SIZE),
-    declines: usePreview(buildUnresolvedDeclinesQuery(useToday()), isExpanded),
+    requests: usePreview(buildOpenRequestsQuery(today), isExpanded),
+    declines: usePreview(buildUnresolvedDeclinesQuery(today), isExpanded),
     paydays: usePreview(waitingPaydaysQuery, isExpanded),
     failedLoads: usePreview(failedLoadsQuery, isExpanded),
     gifts: usePreview(reachedGiftsQuery, isExpanded),

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { KidSpendingSection } from '../../components/cards/KidSpendingSection';
 import { KidWallet } from '../../components/cards/KidWallet';
 import { OwnLimitsSection } from '../../components/cards/OwnLimitsSection';
 import { QueryView } from '../../components/QueryView';
+import { RequestsSection } from '../../components/requests/RequestsSection';
 import { Screen } from '../../components/Screen';
 import { useCurrentKid } from '../../hooks/useFamily';
 
@@ -13,6 +15,8 @@ export function KidCardScreen(): ReactElement {
         {(kid) => (
           <>
             <KidWallet kid={kid} />
+            <KidSpendingSection kid={kid} />
+            <RequestsSection kid={kid} />
             <OwnLimitsSection kid={kid} />
           </>
         )}

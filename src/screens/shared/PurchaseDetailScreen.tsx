@@ -3,6 +3,7 @@ import { purchasesCollection } from '../../../domain/cards/purchase';
 import { DeclineNotice } from '../../components/cards/DeclineNotice';
 import { DisputeButton } from '../../components/cards/DisputeButton';
 import { DisputeNotice } from '../../components/cards/DisputeNotice';
+import { MerchantBlockButton } from '../../components/cards/MerchantBlockButton';
 import { PurchaseFacts } from '../../components/cards/PurchaseFacts';
 import { PurchaseHistory } from '../../components/cards/PurchaseHistory';
 import { PurchaseSummary } from '../../components/cards/PurchaseSummary';
@@ -27,6 +28,7 @@ export function PurchaseDetailScreen({ route }: ScreenProps<'PurchaseDetail'>): 
             <PurchaseFacts purchase={purchase} kid={kid} />
             <LessonOfferSection kid={kid} sourceId={purchase.id} />
             <PurchaseHistory purchase={purchase} />
+            <MerchantBlockButton kid={kid} merchant={purchase.merchant} />
             <DisputeButton purchase={purchase} />
           </>
         )}

@@ -102,3 +102,13 @@ test.each([
   await expect(kid.run('revealCard', { cardId, pin: rejectedPin })).rejects.toThrow('PIN');
   expect(await kid.run('revealCard', { cardId, pin: acceptedPin })).toEqual(credentials);
 });
+
+test("a physical card's document has last4 only after activation", async () => {
+  const { backend, family, kid } = await setUpFamily();
+  const { cardId, last4 } = backend.issuer.getLatestCard(kid.id, 'physical');
+  expect(await family.getDocument('cards', cardId)).toMatchObject({ last4: null });
+
+  await kid.run('activateCard', { cardId, last4 });
+
+  expect(await family.getDocument('cards', cardId)).toMatchObject({ last4 });
+});

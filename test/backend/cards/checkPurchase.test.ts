@@ -20,30 +20,48 @@ const scenarioArbitrary = fc.record({
   amountCents: amountArbitrary,
   mcc: fc.constantFrom('5812', '5942', '5816', '7995', '6011', '5814', '5411', '0000'),
   channel: fc.constantFrom('in_person', 'online', 'atm', 'in_person'),
+  merchant: fc.constantFrom('Corner Deli', 'Kiosk', 'Steam', 'PAYPAL *STEAM 4029357733'),
+  merchantCommand: fc.constantFrom('blockMerchant', 'unblockMerchant'),
+  passCeilingCents: fc.option(
+    amountArbitrary.map((cents) => cents + 500),
+    { freq: 2 },
+  ),
 });
+
+/** Does nothing when the purchase needs no pass, or when no pass can cover it. */
+async function grantPassIfOffered({ parent, kid }, input) {
+  const { nextSteps = [] } = await kid.run('checkPurchase', input);
+  if (!nextSteps.some(({ type }) => type === 'request_pass')) return;
+  await parent.run('approveRequest', await kid.run('requestPass', input));
+}
 
 test('checkPurchase and the real decision never disagree', async () => {
   const { backend, family, parent, kid } = await setUpFamily({ familyCents: 100_000 });
   const kidId = kid.id;
+  const outcomes = new Set();
 
   await assertProperty(
-    60,
-    fc.asyncProperty(
-      scenarioArbitrary,
-      async ({ limits, locked, elapsedHours, amountCents, mcc, channel }) => {
-        backend.clock.advanceMinutes(elapsedHours * 60);
-        await parent.run('sendToKid', { kidId, amountCents: 500 });
-        await parent.run('setCardLock', { kidId, locked });
-        await family.setLimits(kid, limits);
+    80,
+    fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+      const { amountCents, mcc, channel, merchant, passCeilingCents } = scenario;
+      const input = { kidId, amountCents, category: getCategoryForMcc(mcc), channel, merchant };
+      backend.clock.advanceMinutes(scenario.elapsedHours * 60);
+      await parent.run('sendToKid', { kidId, amountCents: 1000 });
+      await parent.run('setCardLock', { kidId, locked: scenario.locked });
+      await parent.run(scenario.merchantCommand, { kidId, merchant: 'Steam' });
+      await family.setLimits(kid, scenario.limits);
+      if (passCeilingCents) {
+        await grantPassIfOffered({ parent, kid }, { ...input, amountCents: passCeilingCents });
+      }
 
-        const category = getCategoryForMcc(mcc);
-        const check = await kid.run('checkPurchase', { kidId, amountCents, category, channel });
-        const decision = await family.authorizePurchase(kid, amountCents, { mcc, channel });
+      const check = await kid.run('checkPurchase', input);
+      const decision = await family.authorizePurchase(kid, amountCents, { mcc, channel, merchant });
 
-        expect([check.approved, check.reason]).toEqual([decision.approved, decision.reason]);
-      },
-    ),
+      expect([check.approved, check.reason]).toEqual([decision.approved, decision.reason]);
+      outcomes.add(check.pass ? 'approved_by_pass' : check.reason);
+    }),
   );
+  expect([...outcomes]).toEqual(expect.arrayContaining(['approved_by_pass', 'blocked_merchant']));
 });
 
 test('checkPurchase writes nothing', async () => {

@@ -88,3 +88,30 @@ test('fixing identical declines sends the shortfall once', async () => {
 
   expect(await family.getBalances(kid)).toMatchObject({ familyCents: 1700, spendCents: 800 });
 });
+
+test('only the latest of identical declines is listed for the parent', async () => {
+  const { family, kid } = await setUpFamily();
+  await family.authorizePurchase(kid, 800);
+
+  const { purchaseId } = await family.authorizePurchase(kid, 800);
+
+  const filter = { needsAttention: true, isSuperseded: false };
+  expect(await family.listDocuments('purchases', filter)).toMatchObject([{ id: purchaseId }]);
+});
+
+test('concurrent changes to different limits and blocks all apply', async () => {
+  const { family, parent, kid } = await setUpFamily();
+  const kidId = kid.id;
+
+  await Promise.all([
+    parent.run('setSpendingLimit', { kidId, field: 'dailyCents', limitCents: 500 }),
+    parent.run('setCategoryBlock', { kidId, block: 'gaming', blocked: true }),
+    parent.run('setCategoryBlock', { kidId, block: 'atm', blocked: false }),
+  ]);
+
+  expect(await family.getDocument('limits', kidId)).toMatchObject({
+    dailyCents: 500,
+    atmAllowed: true,
+    blockedCategories: ['gambling', 'adult', 'gaming'],
+  });
+});

@@ -3,9 +3,9 @@ const { expo } = require('../../app.json');
 
 const ROOT_DIRECTORY = '../..';
 
-function rebaseAssetPath(_key, value) {
-  const isAssetPath = typeof value === 'string' && value.startsWith('./assets/');
-  return isAssetPath ? path.join(ROOT_DIRECTORY, value) : value;
+function rebaseRelativePath(_key, value) {
+  const isRelativePath = typeof value === 'string' && value.startsWith('./');
+  return isRelativePath ? path.join(ROOT_DIRECTORY, value) : value;
 }
 
-module.exports = JSON.parse(JSON.stringify(expo), rebaseAssetPath);
+module.exports = JSON.parse(JSON.stringify(expo), rebaseRelativePath);

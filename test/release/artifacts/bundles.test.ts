@@ -20,6 +20,30 @@ test.each(['web', 'ios', 'android'])('the %s bundle holds no development code', 
   expect(listDevelopmentSources(sourcePaths)).toEqual([]);
 });
 
+describe.each(['ios', 'android'])('the %s bundle', (platform) => {
+  test("holds Firebase's React Native builds", () => {
+    expect(listAppSources(platform)).toEqual(
+      expect.arrayContaining([
+        '/node_modules/@firebase/auth/dist/rn/index.js',
+        '/node_modules/@firebase/firestore/dist/index.rn.js',
+      ]),
+    );
+  });
+
+  // With two, Auth registers with one and the app fails at launch on the other.
+  test('holds one build of @firebase/app', () => {
+    expect(
+      listAppSources(platform).filter((sourcePath) => sourcePath.includes('/@firebase/app/')),
+    ).toHaveLength(1);
+  });
+
+  test("holds none of the app's web implementations", () => {
+    expect(
+      listAppSources(platform).filter((sourcePath) => /^\/src\/.*\.web\.tsx?$/.test(sourcePath)),
+    ).toEqual([]);
+  });
+});
+
 test('the functions bundle holds no development code', () => {
   const sourcePaths = Object.keys(
     JSON.parse(readProjectFile('functions/lib/metafile.json')).inputs,

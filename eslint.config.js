@@ -4,6 +4,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const PRODUCT_PATHS = ['./index.ts', './App.tsx', './src', './domain', './functions/src'];
 const PRODUCT_FILES = ['index.ts', 'App.tsx', '{src,domain,functions/src}/**/*.{ts,tsx}'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const HERMES_MESSAGE = 'Hermes does not support this reliably. See docs/phones.md.';
 
 // Outermost first: a layer imports only the layers after it.
 const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'context', 'store', 'services'];
@@ -22,6 +23,26 @@ const importZones = [
   { target: './functions/src/core', from: './functions/src', except: ['./core', './providers'] },
   { target: './functions/src/providers', from: './functions/src', except: ['./providers'] },
 ];
+
+// These pass in Node, Chromium and tsc, and are missing or wrong in Hermes, the phones' engine.
+const hermesRestrictions = [
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
+  },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'crypto' },
+  ...['toSorted', 'formatToParts', 'formatRange', 'tz'].map((property) => ({ property })),
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const iteratorHelperRestriction = {
+  selector:
+    'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+    '[object.callee.object.name!="Object"][property.name!="next"]',
+  message: `Spread the iterator into an array first. ${HERMES_MESSAGE}`,
+};
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/lib', '**/.expo', '**/.cache', 'test-results']),
@@ -60,13 +81,34 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        ...['window', 'document', 'navigator', 'location', 'localStorage'].map((name) => ({
+          name,
+          message: 'Browser APIs belong in a .web.ts file.',
+        })),
+      ],
+      'no-restricted-properties': ['error', ...hermesRestrictions],
+      'no-restricted-syntax': ['error', iteratorHelperRestriction],
+    },
+  },
+  {
     files: ['domain/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { patterns: ['firebase*', 'react*', 'expo*', 'node:*'] }],
-      'no-restricted-properties': ['error', { object: 'Date', property: 'now' }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now' },
+        ...hermesRestrictions,
+      ],
       'no-restricted-syntax': [
         'error',
+        iteratorHelperRestriction,
         {
           selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
           message: 'domain/ has no clock. Pass the current time as a parameter.',

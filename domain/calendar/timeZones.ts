@@ -12,22 +12,28 @@ const HOUR_MS = 60 * MINUTE_MS;
 // Every current UTC offset and DST transition is a multiple of 15 minutes.
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 
-// The dayjs timezone plugin is wrong across DST transitions, so zones go through Intl instead.
-const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
-function getDayFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formattersByTimeZone.get(timeZone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
+/**
+ * Returns a function that formats an instant in a time zone, which the dayjs plugin gets wrong
+ * across DST transitions. It keeps one formatter for each zone, as Hermes is slow to create them.
+ */
+export function createInstantFormatter(
+  options: Intl.DateTimeFormatOptions,
+): (instant: Instant, timeZone: string) => string {
+  const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+  return (instant, timeZone) => {
+    const formatter =
+      formattersByTimeZone.get(timeZone) ??
+      new Intl.DateTimeFormat('en-US', { ...options, timeZone });
     formattersByTimeZone.set(timeZone, formatter);
-  }
-  return formatter;
+    return formatter.format(new Date(instant));
+  };
 }
+
+const formatNumericDate = createInstantFormatter({
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
 
 function isValidTimeZone(timeZone: string): boolean {
   try {
@@ -45,7 +51,7 @@ export const timeZoneSchema = z
   .refine(isValidTimeZone, "We don't know that time zone");
 
 export function getDayInTimeZone(instant: Instant, timeZone: string): Day {
-  const [month, dayOfMonth, year] = getDayFormatter(timeZone).format(new Date(instant)).split('/');
+  const [month, dayOfMonth, year] = formatNumericDate(instant, timeZone).split('/');
   return `${year}-${month}-${dayOfMonth}`;
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { TINT_CLASSES, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -29,6 +30,7 @@ export function Notice({
   icon,
   children,
 }: NoticeProps): ReactElement {
+  useVoiceOverAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

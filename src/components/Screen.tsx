@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '../hooks/useBottomClearance';
+import { KEYBOARD_CLEARANCE } from '../hooks/useFocusedInputScroll';
 import { OfflineBanner } from './OfflineBanner';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
-// Leaves room under the focused field for its error and the next control.
-const KEYBOARD_CLEARANCE = 96;
 const COLUMN_CLASSES = 'w-full max-w-column self-center px-3 xs:px-5';
 
 interface ScreenLayoutProps extends Partial<TitleBarProps> {
@@ -47,6 +46,8 @@ export function Screen({
           key={scrollKey}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
+          // An iPhone's number pad has no key that dismisses it.
+          keyboardDismissMode="interactive"
           tabIndex={0}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomClearance }}
         >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import type { ChoiceOption } from './ChoiceChips';
+import { TAB_ROLE } from './tabRole';
 
 // Below this window width per tab, the labels need smaller text.
 const MIN_REGULAR_TAB_WIDTH = 76;
@@ -38,7 +39,7 @@ export function SegmentedTabs<Value>({
             return (
               <Pressable
                 key={option.label}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={isSelected}
                 onPress={() => onChange(option.value)}
                 className="min-h-11 min-w-11 grow py-1 active:opacity-60"

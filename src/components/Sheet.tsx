@@ -6,6 +6,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useLayoutEffect,
   useRef,
 } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
@@ -52,6 +53,15 @@ function PresentedSheet({ title, onClose, isDirty = false, children }: SheetProp
     return () => Keyboard.dismiss();
   }, []);
 
+  // The library leaves a modal on screen when it unmounts before its opening animation starts.
+  const hasAnimatedRef = useRef(false);
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    return () => {
+      if (!hasAnimatedRef.current) modal?.dismiss();
+    };
+  }, []);
+
   const requestClose = useCallback(async () => {
     if (latestPropsRef.current?.isDirty && !(await requestConfirmation(DISCARD_CONFIRMATION)))
       return;
@@ -88,6 +98,9 @@ function PresentedSheet({ title, onClose, isDirty = false, children }: SheetProp
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onAnimate={() => {
+        hasAnimatedRef.current = true;
+      }}
       onDismiss={() => latestPropsRef.current?.onClose()}
     >
       <NavigationContext value={navigation}>

@@ -1,15 +1,13 @@
 import { formatInlineDay, formatRelativeDay } from '../../domain/calendar/dayLabels';
 import type { Day } from '../../domain/calendar/days';
-import { getDayInTimeZone, type Instant } from '../../domain/calendar/timeZones';
+import {
+  createInstantFormatter,
+  getDayInTimeZone,
+  type Instant,
+} from '../../domain/calendar/timeZones';
 
 /** "3:05 PM" */
-export function formatTime(instant: Instant, timeZone: string): string {
-  return new Date(instant).toLocaleTimeString('en-US', {
-    timeZone,
-    hour: 'numeric',
-    minute: '2-digit',
-  });
-}
+export const formatTime = createInstantFormatter({ hour: 'numeric', minute: '2-digit' });
 
 /** "Today, 3:05 PM" or "Fri, Jan 15, 3:05 PM" */
 export function formatDayAndTime(instant: Instant, today: Day, timeZone: string): string {

@@ -5,9 +5,11 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { clearInitialURL } from 'expo-linking';
 import { type ReactElement, useMemo, useState } from 'react';
 import { SheetProvider } from '../components/overlays/SheetProvider';
 import { useAppearance } from '../context/AppearanceContext';
+import { useOptionalSession } from '../context/SessionContext';
 import { useIsOwner } from '../hooks/household/useIsOwner';
 import { type ColorScheme, PALETTES } from '../theme/colors';
 import { createLinkingOptions } from './linking';
@@ -41,6 +43,8 @@ export function StackNavigator({ audience }: { audience: Audience }): ReactEleme
   const [initialAudience] = useState(audience);
   const isOwner = useIsOwner();
   const hasFinishedOnboarding = initialAudience === 'onboarding' && audience === 'parent';
+  // A link that a member has opened must not open again for the next member to sign in.
+  const consumeLink = useOptionalSession() ? clearInitialURL : undefined;
 
   return (
     <NavigationContainer
@@ -49,6 +53,8 @@ export function StackNavigator({ audience }: { audience: Audience }): ReactEleme
       linking={linking}
       initialState={hasFinishedOnboarding && isOwner ? STATE_AFTER_ONBOARDING : undefined}
       documentTitle={{ enabled: false }}
+      onReady={consumeLink}
+      onStateChange={consumeLink}
     >
       <SheetProvider>
         <Stack.Navigator

@@ -7,6 +7,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { TAB_ROLE } from '../components/tabRole';
 import { FLOATING_SHADOW } from '../theme/colors';
 import type { TabDefinition } from './tabs';
 
@@ -40,7 +41,7 @@ export function TabPill({ tabs, state, navigation, insets }: TabPillProps): Reac
           return (
             <Pressable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

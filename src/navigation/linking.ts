@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
 import type { StackParams } from '../hooks/useAppNavigation';
 import { listRoutes, ROOT_ROUTE_NAMES } from './routes';
 import type { Audience } from './routes/RouteTable';
@@ -16,6 +16,8 @@ export function createLinkingOptions(audience: Audience): LinkingOptions<StackPa
   const hasTabs = audience === 'parent' || audience === 'kid';
   return {
     prefixes: [createURL('/'), 'pennyburrow://'],
+    // Returns the latest link, so one that arrives while signed out opens after sign-in.
+    getInitialURL: getLinkingURL,
     config: {
       initialRouteName: ROOT_ROUTE_NAMES[audience],
       screens: {

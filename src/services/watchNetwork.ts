@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
+import { AppState } from 'react-native';
 
 // The default reachability check requests a Google URL. `watchDevice` checks our own back end.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -22,4 +23,14 @@ export function watchNetwork(
     wasConnected = isConnected;
     onChange(isConnected);
   });
+}
+
+/** A phone cuts a background app's connections, and iOS sends it no network events. */
+export function reconnectOnForeground(firestore: Firestore): () => void {
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState !== 'active') return;
+    void NetInfo.refresh();
+    void reconnectFirestore(firestore);
+  });
+  return () => subscription.remove();
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type OnboardingStepName, useOnboarding } from '../../hooks/account/useOnboarding';
 import { useIsOwner } from '../../hooks/household/useIsOwner';
-import { useDismissKey } from '../../hooks/useDismissKey';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { SubmitButton } from '../form/SubmitButton';
@@ -46,12 +45,6 @@ const CO_PARENT_STEP_INTROS: typeof STEP_INTROS = {
   },
 };
 
-/** A component, so that the first step can leave Android's back button to the system. */
-function BackKeyHandler({ onBack }: { onBack: () => void }): null {
-  useDismissKey(onBack);
-  return null;
-}
-
 export function OnboardingWizard({ email }: { email: string }): ReactElement {
   const { form, stepName, stepNumber, stepCount, goToNextStep, goToPreviousStep } = useOnboarding();
   const isOwner = useIsOwner();
@@ -73,7 +66,7 @@ export function OnboardingWizard({ email }: { email: string }): ReactElement {
       ) : (
         <SubmitButton form={form} label="Verify my identity" />
       )}
-      {isFirstStep ? (
+      {isFirstStep && (
         <View className="mt-auto">
           <AppText variant="caption" className="text-center">
             Signed in as {email}
@@ -84,8 +77,6 @@ export function OnboardingWizard({ email }: { email: string }): ReactElement {
             {!isOwner && <LeaveFamilyButton variant="plain" size="compact" />}
           </View>
         </View>
-      ) : (
-        <BackKeyHandler onBack={goToPreviousStep} />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { type ReactElement, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 import { OtpInput, type OtpInputRef, type Theme } from 'react-native-otp-entry';
 import { CODE_LENGTH, PIN_LENGTH } from '../../../domain/input/credentials';
 import { useAppearance } from '../../context/AppearanceContext';
@@ -9,6 +9,11 @@ import type { Palette } from '../../theme/colors';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 const NO_AUTOFILL: TextInputProps = { autoComplete: 'off', textContentType: 'none' };
+
+// TalkBack skips a view with the library's opacity of 0. These are the values that it uses on iOS.
+const HIDDEN_INPUT_PROPS = Platform.select<TextInputProps>({
+  android: { caretHidden: true, style: { opacity: 0.02, color: 'transparent' } },
+});
 
 const KINDS = {
   code: { digitCount: CODE_LENGTH, isMasked: false, inputProps: {} },
@@ -84,6 +89,7 @@ export function CodeField<Values extends FieldValues, Output>({
         textProps={{ maxFontSizeMultiplier: 1.3, 'aria-hidden': true }}
         textInputProps={{
           ...inputProps,
+          ...HIDDEN_INPUT_PROPS,
           'aria-label': label,
           value: digits,
           maxLength: undefined,

@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, Pressable } from 'react-native';
@@ -10,7 +10,7 @@ import { Icon } from '../Icon';
 import type { DayPickerProps } from './DayPickerProps';
 import { getInputBoxClasses } from './FieldFrame';
 
-/** The system picker works in device-local dates, so days convert through local time both ways. */
+/** A button that opens Android's date dialog, or expands an inline calendar on iOS. */
 export function DayPicker({
   label,
   value,
@@ -21,38 +21,49 @@ export function DayPicker({
 }: DayPickerProps): ReactElement {
   const today = useToday();
   const { colors, scheme } = useAppearance();
-  const [isOpen, setIsOpen] = useState(false);
+  // A change does not collapse the calendar, because its month and year wheels also emit changes.
+  const [isExpanded, setIsExpanded] = useState(false);
   const dayLabel = value ? formatRelativeDay(value, today) : 'Pick a day';
+  const selectedDay = value || minDay || today;
+
+  // The system picker works in device-local dates, so days convert through local time both ways.
+  const pickerProps = {
+    value: dayjs(selectedDay).toDate(),
+    minimumDate: minDay ? dayjs(minDay).toDate() : undefined,
+    maximumDate: maxDay ? dayjs(maxDay).endOf('day').toDate() : undefined,
+    onValueChange: (_event: unknown, date: Date) => onChange(dayjs(date).format('YYYY-MM-DD')),
+  };
+
+  function handlePress(): void {
+    Keyboard.dismiss();
+    // On Android the component would reset the open dialog's selection on every render.
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open(pickerProps);
+
+    // iOS emits no change for a tap on the day that is already selected.
+    if (!value) onChange(selectedDay);
+    setIsExpanded(!isExpanded);
+  }
 
   return (
     <>
       <Pressable
         role="button"
         aria-label={`${label}, ${dayLabel}`}
-        aria-expanded={isOpen}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(!isOpen);
-        }}
-        className={`active:opacity-70 ${getInputBoxClasses(hasError, isOpen)}`}
+        aria-expanded={Platform.select({ ios: isExpanded })}
+        onPress={handlePress}
+        className={`active:opacity-70 ${getInputBoxClasses(hasError, isExpanded)}`}
       >
         <AppText className="flex-1">{dayLabel}</AppText>
-        <Icon name="event" tone="brand" />
+        <Icon name={isExpanded ? 'expand-less' : 'event'} tone="brand" />
       </Pressable>
-      {isOpen && (
+      {isExpanded && (
         <DateTimePicker
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          value={dayjs(value || today).toDate()}
-          minimumDate={minDay ? dayjs(minDay).toDate() : undefined}
-          maximumDate={maxDay ? dayjs(maxDay).endOf('day').toDate() : undefined}
+          {...pickerProps}
+          testID="inline-calendar"
+          display="inline"
           accentColor={colors.brand}
           themeVariant={scheme}
-          onDismiss={() => setIsOpen(false)}
-          onValueChange={(_event, date) => {
-            setIsOpen(false);
-            onChange(dayjs(date).format('YYYY-MM-DD'));
-          }}
+          style={{ alignSelf: 'center' }}
         />
       )}
     </>

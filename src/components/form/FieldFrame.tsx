@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -19,6 +20,7 @@ interface FieldMessageProps {
 
 /** A field's error, or its hint when there is no error. */
 export function FieldMessage({ hint, error }: FieldMessageProps): ReactElement | null {
+  useVoiceOverAnnouncement(error?.message);
   if (!error?.message)
     return hint ? (
       <AppText variant="caption" className="px-1">

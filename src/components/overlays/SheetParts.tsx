@@ -7,6 +7,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { moveFocus } from '../../services/moveFocus';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -47,9 +48,11 @@ interface SheetContentProps {
 
 export function SheetContent({ title, onClosePress, children }: SheetContentProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { contentRef, scrollViewProps } = useFocusedInputScroll();
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...scrollViewProps}>
       <View
+        ref={contentRef}
         role="dialog"
         aria-modal
         aria-label={title}

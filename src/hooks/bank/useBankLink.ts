@@ -1,9 +1,13 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { useShowToast } from '../../context/ShowToastContext';
 import { getBankLinkReturnUrl, requestPublicToken } from '../../services/bankLinkPage';
 import { useCommandAction } from '../useCommandAction';
 
-const PAGE_BLOCKED_MESSAGE = "We couldn't open your bank's page. Allow pop-ups and try again.";
+const PAGE_BLOCKED_MESSAGE = Platform.select({
+  web: "We couldn't open your bank's page. Allow pop-ups and try again.",
+  default: "We couldn't open your bank's page. Check that this device has a web browser.",
+});
 
 interface BankLink {
   linkAccount: () => Promise<void>;

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Announces `message` whenever it changes on iOS, which ignores `aria-live`. */
+export function useVoiceOverAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (Platform.OS === 'ios' && message) {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message]);
+}

@@ -1,0 +1,51 @@
+import { fireEventAsync, renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { App } from '../../../App';
+import { NOW, writeFamily } from './family';
+import { setAuthSession } from './firebase/auth';
+// `App` imports this lazily. Loading it here keeps a cold transform out of the first test's timeout.
+import '../../../src/navigation/AppRoot';
+
+const user = userEvent.setup();
+
+/** Starts the app with the test family stored, signed in as `session` or signed out when null. */
+export async function launchApp(session) {
+  writeFamily();
+  setAuthSession(session);
+  const services = {
+    profileName: 'default',
+    firebaseOptions: { projectId: 'demo-pennyburrow' },
+    supportEmail: 'support@pennyburrow.example',
+    clock: { getNow: () => NOW, subscribe: () => () => {} },
+    crashReporter: { recordError: (error) => console.error(error) },
+  };
+  await renderAsync(<App services={services} />);
+  await screen.findAllByRole('heading');
+}
+
+export function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
+export function findHeading(name) {
+  return screen.findByRole('heading', { name });
+}
+
+export function queryHeading(name) {
+  return screen.queryByRole('heading', { name });
+}
+
+export async function pressButton(name) {
+  await user.press(await findButton(name));
+}
+
+export async function openTab(name) {
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  await user.press(await screen.findByRole(role, { name }));
+}
+
+export async function fillField(label, text) {
+  const input = await screen.findByLabelText(label);
+  await fireEventAsync(input, 'focus');
+  await fireEventAsync.changeText(input, text);
+}

@@ -1,0 +1,2 @@
+// Replaces global.css, which only Metro can import. setUpEachTest.ts registers its compiled styles.
+module.exports = {};

@@ -88,7 +88,7 @@ export function ChoiceChips<Value>({
     <ChipGroup role="radiogroup" {...groupProps}>
       {options.map((option) => (
         <Chip
-          key={String(option.value)}
+          key={JSON.stringify(option.value)}
           role="radio"
           option={option}
           isSelected={option.value === value}
@@ -120,7 +120,7 @@ export function MultiChoiceChips<Value>({
     <ChipGroup role="group" {...groupProps}>
       {options.map((option) => (
         <Chip
-          key={String(option.value)}
+          key={JSON.stringify(option.value)}
           role="checkbox"
           option={option}
           isSelected={values.includes(option.value)}

@@ -11,6 +11,7 @@ import { fundingSteps, linkBankAndLoad } from './steps/funding';
 import { inboxSteps } from './steps/inbox';
 import { learningSteps } from './steps/learning';
 import { purchaseSteps } from './steps/purchases';
+import { requestSteps } from './steps/requests';
 import { savingSteps } from './steps/saving';
 import { spendingHabitSteps } from './steps/spendingHabits';
 
@@ -26,6 +27,7 @@ const STEPS = [
   ...savingSteps,
   ...spendingHabitSteps,
   ...purchaseSteps,
+  ...requestSteps,
   ...learningSteps,
   ...inboxSteps,
 ].sort((first, second) => first.hour - second.hour);

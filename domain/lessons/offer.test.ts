@@ -16,6 +16,12 @@ const HOLD = {
   clearedCents: 0,
   holdClosedBy: null,
 };
+const MONTHLY_CHARGES = ['2026-12-10', YESTERDAY].map((day) => ({
+  day,
+  purchaseId: day,
+  amountCents: 599,
+  channel: 'online',
+}));
 
 function findOffer(records, progress = NO_PROGRESS, sourceId = undefined) {
   return findOfferedLessonId(createLessonRecords(records), progress, sourceId);
@@ -32,6 +38,10 @@ test.each([
   ['interest', { entries: [createLedgerEntry('interest', 12)] }],
   ['card', { entries: [createLedgerEntry('purchase', 400)] }],
   ['tips_and_tax', { entries: [createLedgerEntry('purchase_increase', 200)] }],
+  [
+    'repeating_charge',
+    { merchantHistories: [{ merchant: 'TuneStream', charges: MONTHLY_CHARGES }] },
+  ],
   ['pending_hold', { pendingPurchases: [HOLD] }],
   ['decline', { entries: [DECLINE] }],
   ['refund', { entries: [createLedgerEntry('refund', 400)] }],

@@ -4,6 +4,8 @@ import type { Category } from '../cards/categories';
 import { getHoldCents, type Purchase } from '../cards/purchase';
 import type { Kid } from '../family/kid';
 import type { EntryKind, LedgerEntry } from '../ledger/entry';
+import { detectRecurrences } from '../repeatingCharges/detection';
+import type { MerchantHistory } from '../repeatingCharges/merchantHistory';
 import type { Goal } from '../vault/goal';
 import type { LessonFigures } from './definition';
 import type { LessonId } from './progress';
@@ -15,6 +17,7 @@ export interface LessonRecords {
   entries: readonly LedgerEntry[];
   goals: readonly Goal[];
   pendingPurchases: readonly Purchase[];
+  merchantHistories: readonly MerchantHistory[];
 }
 
 /** An event in the kid's own records that a lesson explains. */
@@ -73,6 +76,22 @@ function listHoldEvents({ pendingPurchases }: LessonRecords): LessonEvent[] {
   }));
 }
 
+function listRepeatingChargeEvents({ merchantHistories, today }: LessonRecords): LessonEvent[] {
+  return merchantHistories.flatMap(({ merchant, charges }) => {
+    const latestIds = detectRecurrences(charges, today).map(
+      ({ latestPurchaseId }) => latestPurchaseId,
+    );
+    return charges
+      .filter(({ purchaseId }) => latestIds.includes(purchaseId))
+      .map(({ day, purchaseId, amountCents }) => ({
+        day,
+        sourceId: purchaseId,
+        amountCents,
+        subject: merchant,
+      }));
+  });
+}
+
 function listCardLockEvents({ kid, today }: LessonRecords): LessonEvent[] {
   return [
     { day: kid.cardLocked ? today : null, amountCents: kid.spendCents, subject: 'Spending money' },
@@ -87,7 +106,7 @@ export const TRIGGERS_BY_LESSON_ID: Record<LessonId, LessonTrigger> = {
   card: createEntryTrigger('purchase'),
   needs_and_wants: createEntryTrigger('purchase', DISCRETIONARY_CATEGORIES),
   tips_and_tax: createEntryTrigger('purchase_increase'),
-  repeating_charge: { listEvents: () => [] },
+  repeating_charge: { listEvents: listRepeatingChargeEvents },
   pending_hold: { listEvents: listHoldEvents },
   decline: createEntryTrigger('decline'),
   refund: createEntryTrigger('refund'),

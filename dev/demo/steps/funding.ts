@@ -45,6 +45,6 @@ function createLoadStep(daysAgo: HistoryStep['daysAgo'], amountCents: Cents): Hi
 export const fundingSteps: HistoryStep[] = [
   { daysAgo: EVERY_DAY, hour: 8, run: ({ driver }) => settleDueTransfers(driver.sandbox) },
   { daysAgo: HISTORY_DAY_COUNT, hour: 9, run: startAllowances },
-  createLoadStep([68, 42, 16], 15_000),
+  createLoadStep([68, 42, 16], 12_500),
   createLoadStep(1, 5000),
 ];

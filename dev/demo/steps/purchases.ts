@@ -99,7 +99,7 @@ async function makeDeclinedPurchase(context: StepContext): Promise<void> {
 
 export const purchaseSteps: HistoryStep[] = [
   { daysAgo: EVERY_DAY, hour: 8, run: clearPurchases },
-  { daysAgo: [72, 42, 12], hour: 10, run: chargeSubscription },
+  { daysAgo: [62, 32, 2], hour: 10, run: chargeSubscription },
   { daysAgo: 19, hour: 14, run: makeRefundedPurchase },
   { daysAgo: 5, hour: 13, run: makeTippedPurchase },
   { daysAgo: 0, hour: 15, run: makePendingPurchase },

@@ -8,6 +8,7 @@ import { findOfferedLessonId } from '../../../domain/lessons/offer';
 import type { LessonId, LessonProgress } from '../../../domain/lessons/progress';
 import { buildLessonEntriesQuery } from '../../../domain/lessons/queries';
 import type { LessonRecords } from '../../../domain/lessons/triggers';
+import { buildRepeatingMerchantsQuery } from '../../../domain/repeatingCharges/merchantHistory';
 import { buildGoalsQuery } from '../../../domain/vault/goal';
 import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
 import { useToday } from '../useClock';
@@ -26,6 +27,7 @@ function useLessonRecords(
     entries: useCollection(entriesQuery),
     goals: useCollection(buildGoalsQuery(kid.id)),
     pendingPurchases: useCollection(buildPendingPurchasesQuery(kid.id)),
+    merchantHistories: useCollection(buildRepeatingMerchantsQuery(kid.id, today)),
   });
   return mapQuery(query, ({ progress, ...documents }) => ({
     progress,

@@ -51,6 +51,14 @@ describe('calculateTopUpCents', () => {
     },
   );
 
+  it('raises a low-balance top-up to cover a payday that it would otherwise block', () => {
+    const autoTopUp = createAutoTopUp({
+      lowBalanceRule: { thresholdCents: 100, amountCents: 500 },
+    });
+
+    expect(calculateTopUpCents(createFamily({ autoTopUp }), '2027-01-08')).toBe(1000);
+  });
+
   it('counts a pending manual load toward the threshold', () => {
     const pendingLoads = [createPendingLoad(3000, '2027-01-14')];
 

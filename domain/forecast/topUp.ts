@@ -22,16 +22,17 @@ function findPendingTopUp(family: TopUpFamily): ForecastInputs['pendingLoads'][n
   return family.forecastInputs.pendingLoads.find(({ isAutomatic }) => isAutomatic);
 }
 
-/**
- * Paydays run at midnight, before that day's settlements, so a top-up must settle on an earlier
- * day. It also covers each payday that the next top-up, which waits for this one, cannot reach.
- */
-function getPaydayTopUpCents({ payouts }: Forecast, today: Day): Cents {
+/** Paydays run at midnight, before that day's settlements, so a top-up must settle a day earlier. */
+function isPaydayAtRisk({ payouts }: Forecast, today: Day): boolean {
   const postponedSettlementDay = getExpectedSettlementDay(addDays(today, 1));
-  if (getDeficitThrough(payouts, postponedSettlementDay) === 0) return 0;
+  return getDeficitThrough(payouts, postponedSettlementDay) > 0;
+}
 
+/** The next top-up waits for this one, so this one covers each payday that the next cannot reach. */
+function getPaydayTopUpCents({ payouts }: Forecast, today: Day): Cents {
   const nextRequestDay = addDays(getExpectedSettlementDay(today), 1);
-  return roundUpToLoadCents(getDeficitThrough(payouts, getExpectedSettlementDay(nextRequestDay)));
+  const deficitCents = getDeficitThrough(payouts, getExpectedSettlementDay(nextRequestDay));
+  return deficitCents > 0 ? roundUpToLoadCents(deficitCents) : 0;
 }
 
 function getLowBalanceTopUpCents({ lowBalanceRule }: AutoTopUp, forecast: Forecast): Cents {
@@ -45,10 +46,10 @@ export function calculateTopUpCents(family: TopUpFamily, today: Day): Cents | nu
   if (!autoTopUp || findPendingTopUp(family)) return null;
 
   const forecast = calculateForecast(family, today);
-  const requiredCents = Math.max(
-    getPaydayTopUpCents(forecast, today),
-    getLowBalanceTopUpCents(autoTopUp, forecast),
-  );
+  const lowBalanceCents = getLowBalanceTopUpCents(autoTopUp, forecast);
+  if (lowBalanceCents === 0 && !isPaydayAtRisk(forecast, today)) return null;
+
+  const requiredCents = Math.max(lowBalanceCents, getPaydayTopUpCents(forecast, today));
   const amountCents = Math.min(requiredCents, getRemainingCapCents(family, today));
   return amountCents >= MIN_LOAD_CENTS ? amountCents : null;
 }

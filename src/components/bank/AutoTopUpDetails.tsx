@@ -52,7 +52,7 @@ export function AutoTopUpDetails({ family, autoTopUp }: AutoTopUpDetailsProps): 
             <ListRow
               icon="trending-down"
               title={`Balance below ${formatCompactCents(lowBalanceRule.thresholdCents)}`}
-              subtitle={`Loads ${formatCompactCents(lowBalanceRule.amountCents)}`}
+              subtitle={`Loads ${formatCompactCents(lowBalanceRule.amountCents)}, or more if a payday needs it`}
             />
           )}
         </Panel>

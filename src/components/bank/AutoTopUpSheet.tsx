@@ -45,7 +45,12 @@ export function AutoTopUpSheet({
             name="lowBalanceRule.thresholdCents"
             label="When the balance is below"
           />
-          <AmountField control={control} name="lowBalanceRule.amountCents" label="Amount to load" />
+          <AmountField
+            control={control}
+            name="lowBalanceRule.amountCents"
+            label="Amount to load"
+            hint="We load more only if a payday needs it."
+          />
         </>
       )}
       <AmountField

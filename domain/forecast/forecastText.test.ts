@@ -33,7 +33,7 @@ describe('describeShortfall', () => {
   });
 
   it('uses a date for a payday that is a week or more away', () => {
-    expect(getShortfallText('2027-01-08').purpose).toBe("to cover Jan 15's allowance");
+    expect(getShortfallText('2027-01-08').purpose).toBe('to cover the Jan 15 allowance');
   });
 
   it('describes a waiting payday without a day', () => {

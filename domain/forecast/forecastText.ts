@@ -16,10 +16,21 @@ interface ShortfallText {
   explanation: string;
 }
 
+function isWithinWeek(day: Day, today: Day): boolean {
+  return countDaysBetween(today, day) < DAYS_PER_WEEK;
+}
+
 /** "today", "Friday" within a week of `today`, or else "Jan 22". */
 function formatUpcomingDay(day: Day, today: Day): string {
   if (day === today) return 'today';
-  return formatDay(day, countDaysBetween(today, day) < DAYS_PER_WEEK ? 'dddd' : 'MMM D');
+  return formatDay(day, isWithinWeek(day, today) ? 'dddd' : 'MMM D');
+}
+
+/** "the waiting", "Friday's" or "the Jan 22". */
+function getPayoutQualifier({ day, payouts }: Shortfall, today: Day): string {
+  if (payouts.some(({ isWaiting }) => isWaiting)) return 'the waiting';
+  const dayLabel = formatUpcomingDay(day, today);
+  return isWithinWeek(day, today) ? `${dayLabel}'s` : `the ${dayLabel}`;
 }
 
 function getPayoutNoun(payouts: readonly Payout[]): string {
@@ -40,13 +51,11 @@ function explainShortfall({ day, loadByDay, lastCoveredDay }: Shortfall, today: 
 }
 
 export function describeShortfall(shortfall: Shortfall, today: Day): ShortfallText {
-  const { day, payouts, loadByDay, loadCents } = shortfall;
+  const { payouts, loadByDay, loadCents } = shortfall;
   const deadline = loadByDay > today ? `by ${formatUpcomingDay(loadByDay, today)}` : 'today';
-  const isWaiting = payouts.some((payout) => payout.isWaiting);
-  const qualifier = isWaiting ? 'the waiting' : `${formatUpcomingDay(day, today)}'s`;
   return {
     action: `Load ${formatCompactCents(loadCents)} ${deadline}`,
-    purpose: `to cover ${qualifier} ${getPayoutNoun(payouts)}`,
+    purpose: `to cover ${getPayoutQualifier(shortfall, today)} ${getPayoutNoun(payouts)}`,
     explanation: explainShortfall(shortfall, today),
   };
 }

@@ -56,7 +56,7 @@ test('the shortfall alert opens the forecast', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'A load takes 3 business days' }).click();
 
-  await expect(page.getByText('Fri, Jan 15 · Short')).toBeVisible();
+  await expect(page.getByText('Fri, Jan 15 · Needs a load')).toBeVisible();
   await expectNoAxeViolations(page);
 });
 

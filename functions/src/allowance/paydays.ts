@@ -8,6 +8,7 @@ import {
 } from '../../../domain/allowance/payday';
 import { formatPaydayTitle } from '../../../domain/allowance/paydayText';
 import { findPaydayFrom, listPaydaysBetween } from '../../../domain/allowance/schedule';
+import { describeArrival } from '../../../domain/bank/transferLabels';
 import { addDays, type Day } from '../../../domain/calendar/days';
 import { activeKidsQuery, kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
@@ -55,13 +56,21 @@ export function scheduleNextPayday(
   });
 }
 
+/** Mentions a pending load, so that a parent who acted on the forecast does not load again. */
+function describeNextAttempt({ family, today }: FamilyTransaction): string {
+  const [nextLoad] = family.forecastInputs.pendingLoads;
+  if (!nextLoad) return `We'll keep trying for ${PAYDAY_RETRY_DAYS} days.`;
+  const arrival = describeArrival(nextLoad.expectedAt, today);
+  return `Your ${formatCents(nextLoad.amountCents)} load ${arrival}. We'll try again as soon as it's in.`;
+}
+
 async function notifyIfWaiting(transaction: FamilyTransaction, paydayId: string): Promise<void> {
   const payday = await transaction.require(paydaysCollection, paydayId);
   if (payday.status !== 'waiting') return;
   const kid = await transaction.require(kidsCollection, payday.kidId);
   notifyParentsUrgently(transaction, {
     title: `${formatPaydayTitle(payday, kid.firstName)} is waiting for funds`,
-    body: `The family balance can't cover ${formatCents(payday.amountCents)}. We'll keep trying for ${PAYDAY_RETRY_DAYS} days.`,
+    body: `The family balance can't cover ${formatCents(payday.amountCents)}. ${describeNextAttempt(transaction)}`,
     refType: 'payday',
     refId: paydayId,
   });

@@ -6,7 +6,7 @@ import { useFamily } from '../../hooks/useFamily';
 import { CommandButton } from '../CommandButton';
 import { Notice } from '../Notice';
 
-const UNUSABLE_ACCOUNT_MESSAGE = 'Link its account again, or pick another in its settings';
+const RELINK_INSTRUCTIONS = 'To resume, link the account again or pick another in its settings.';
 
 /** Renders nothing unless automatic top-up is paused. */
 export function TopUpPausedNotice(): ReactElement | null {
@@ -16,16 +16,20 @@ export function TopUpPausedNotice(): ReactElement | null {
   if (!autoTopUp?.pauseReason) return null;
 
   const { pauseReason, ...settings } = autoTopUp;
-  const isAccountUnusable = usableAccounts?.every(({ id }) => id !== settings.bankAccountId);
+  const explanation = PAUSE_EXPLANATIONS[pauseReason];
+  const needsAccount = usableAccounts?.every(({ id }) => id !== settings.bankAccountId);
   return (
-    <Notice tone="warning" title={TOP_UP_PAUSED_TITLE} message={PAUSE_EXPLANATIONS[pauseReason]}>
-      {isOwner && (
+    <Notice
+      tone="warning"
+      title={TOP_UP_PAUSED_TITLE}
+      message={needsAccount ? `${explanation} ${RELINK_INSTRUCTIONS}` : explanation}
+    >
+      {isOwner && !needsAccount && (
         <CommandButton
           command="setAutoTopUp"
           input={settings}
           label="Resume top-up"
           size="compact"
-          disabledReason={isAccountUnusable ? UNUSABLE_ACCOUNT_MESSAGE : null}
           successMessage="Automatic top-up is on"
         />
       )}

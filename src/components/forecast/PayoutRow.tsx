@@ -13,7 +13,7 @@ import { MemberAvatar } from '../MemberAvatar';
 const COVERAGE_STYLES: Record<ForecastPayout['coverage'], { label: string; tone: Tone }> = {
   covered: { label: 'Covered', tone: 'success' },
   delayed: { label: 'Delayed', tone: 'warning' },
-  short: { label: 'Short', tone: 'warning' },
+  short: { label: 'Needs a load', tone: 'warning' },
 };
 
 interface PayoutRowProps {

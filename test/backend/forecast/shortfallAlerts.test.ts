@@ -90,3 +90,14 @@ test('reviews stop once the only kid with an allowance is removed', async () => 
 
   expect(await family.listDocuments('fundingReviews')).toEqual([]);
 });
+
+test("a waiting payday's alert mentions the load made on the deadline", async () => {
+  const { backend, family, parent, kid } = await setUpFamily({ now: '2027-01-12T17:00:00Z' });
+  await family.setAllowance(kid);
+  await family.createLoad(1000);
+
+  await runJobsOnJanuaryDays(backend, [15]);
+
+  const [{ body }] = await family.listNotifications(parent, { refType: 'payday' });
+  expect(body).toContain('Your $10.00 load arrives today.');
+});

@@ -1,4 +1,5 @@
 import { createAllowanceInput } from '../../test/support/createForecastFamily';
+import { NO_MOVES } from '../savings/match';
 import { DEFAULT_SAVINGS_PLAN } from '../savings/plan';
 import { EMPTY_FORECAST_INPUTS } from './inputs';
 import { listPayouts } from './payouts';
@@ -55,8 +56,9 @@ describe('listPayouts', () => {
   });
 
   it('lists the match on new savings', () => {
-    const unmatchedMovesByMonth = { '2027-01': { kidCents: 2000, parentCents: 0 } };
-    const vaults = [createVaultInput({ matchPercent: 50, unmatchedMovesByMonth })];
+    const byMonth = { '2027-01': { kidCents: 2000, parentCents: 0 } };
+    const unmatchedMoves = { carried: NO_MOVES, byMonth };
+    const vaults = [createVaultInput({ matchPercent: 50, unmatchedMoves })];
 
     expect(listPayoutsThrough('2027-02-01', { vaults })).toMatchObject([
       { kind: 'match', amountCents: 1000 },

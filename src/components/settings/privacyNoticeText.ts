@@ -11,7 +11,7 @@ export const PRIVACY_SECTIONS: readonly { title: string; paragraphs: readonly st
     title: 'What we keep about parents',
     paragraphs: [
       'Your e-mail address, legal name, date of birth, home address and time zone, and your mobile number if you add one for texts. We use them to confirm who you are, run your account and reach you.',
-      "Each linked bank account's nickname and last four digits, a reference that lets us move money, and your transfers, alerts and weekly recaps. We never see your bank password.",
+      "Each linked bank account's nickname and last four digits, a reference that lets us move money, and your transfers, automatic top-up settings, alerts and weekly recaps. We never see your bank password.",
       'The last four digits of your ID go to the card issuer. We do not store them.',
       'If you invite a second parent, we keep their e-mail address with the invitation until it is answered or canceled, or for 30 days.',
     ],

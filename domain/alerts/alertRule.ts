@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../data/collection';
+import type { CollectionQuery } from '../data/query';
 import { centsSchema } from '../money/cents';
 
 const alertKindSchema = z.enum([
@@ -23,6 +24,8 @@ const alertRuleSchema = z.object({
 export type AlertRule = z.infer<typeof alertRuleSchema>;
 
 export const alertRulesCollection = defineCollection('alertRules', alertRuleSchema);
+
+export const alertRulesQuery: CollectionQuery<AlertRule> = { collection: alertRulesCollection };
 
 export type AlertSettings = Record<AlertKind, Pick<AlertRule, 'enabled' | 'thresholdCents'>>;
 

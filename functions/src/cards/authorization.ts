@@ -1,4 +1,5 @@
 import * as logger from 'firebase-functions/logger';
+import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { cardsCollection } from '../../../domain/cards/card';
 import { decidePurchase } from '../../../domain/cards/decision';
 import { limitsCollection } from '../../../domain/cards/limits';
@@ -10,6 +11,7 @@ import {
 } from '../../../domain/cards/purchase';
 import { kidsCollection } from '../../../domain/family/kid';
 import { commitFamilyChange, type CommitOptions } from '../core/commit';
+import { runInFamilyQueue } from '../core/familyQueue';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { requireProvider, type Runtime } from '../core/runtime';
 import { parseSignedPayload } from '../core/webhooks';
@@ -70,6 +72,30 @@ async function authorizePurchase(
   return recordedDecision;
 }
 
+function commitDecision(
+  runtime: Runtime,
+  request: AuthorizationRequest,
+): Promise<RecordedDecision> {
+  const deadlineMs = performance.now() + DECISION_TIMEOUT_MS;
+  const options: CommitOptions = {
+    familyId: request.familyId,
+    refId: request.eventId,
+    prefetch: [
+      [purchasesCollection, request.purchaseId],
+      [cardsCollection, request.cardId],
+      [kidsCollection, request.kidId],
+      [limitsCollection, request.kidId],
+      alertRulesQuery,
+    ],
+  };
+  return runInFamilyQueue(runtime, request.familyId, () => {
+    const timeoutMs = Math.max(0, deadlineMs - performance.now());
+    return commitFamilyChange(runtime, { ...options, timeoutMs }, (transaction) =>
+      authorizePurchase(transaction, request),
+    );
+  });
+}
+
 export async function handleAuthorizationRequest(
   runtime: Runtime,
   httpRequest: WebhookRequest,
@@ -79,22 +105,9 @@ export async function handleAuthorizationRequest(
     authorizationRequestSchema,
     cardIssuer.parseAuthorizationRequest(httpRequest),
   );
-  const options: CommitOptions = {
-    familyId: request.familyId,
-    refId: request.eventId,
-    timeoutMs: DECISION_TIMEOUT_MS,
-    prefetch: [
-      [purchasesCollection, request.purchaseId],
-      [cardsCollection, request.cardId],
-      [kidsCollection, request.kidId],
-      [limitsCollection, request.kidId],
-    ],
-  };
 
   try {
-    const { approved, reason } = await commitFamilyChange(runtime, options, (transaction) =>
-      authorizePurchase(transaction, request),
-    );
+    const { approved, reason } = await commitDecision(runtime, request);
     return cardIssuer.formatAuthorizationResponse({ approved, reason });
   } catch (error) {
     // An explicit decline, because some issuers treat an HTTP error as an approval.

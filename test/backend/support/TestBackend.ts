@@ -79,8 +79,9 @@ export class TestBackend {
     return handleIssuerWebhook(this.runtime, this.issuer.signEvents(events));
   }
 
+  /** Each delivery has its own runtime, as on separate instances, so concurrent ones conflict. */
   deliverAuthorization(request) {
-    return handleAuthorizationRequest(this.runtime, this.issuer.signAuthorization(request));
+    return handleAuthorizationRequest({ ...this.runtime }, this.issuer.signAuthorization(request));
   }
 
   /** Does the outbox trigger's work. Entries that are backing off stay until the clock moves. */

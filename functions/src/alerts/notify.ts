@@ -1,6 +1,6 @@
 import {
   type AlertEvent,
-  alertRulesCollection,
+  alertRulesQuery,
   matchesAlertSettings,
   resolveAlertSettings,
 } from '../../../domain/alerts/alertRule';
@@ -51,7 +51,7 @@ export async function listSubscribedParentIds(
   transaction: FamilyTransaction,
   event: AlertEvent,
 ): Promise<string[]> {
-  const rules = await transaction.query({ collection: alertRulesCollection });
+  const rules = await transaction.query(alertRulesQuery);
   return transaction.family.parentIds.filter((parentId) =>
     matchesAlertSettings(event, resolveAlertSettings(rules, parentId)),
   );

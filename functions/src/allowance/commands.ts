@@ -1,3 +1,4 @@
+import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { allowancesCollection } from '../../../domain/allowance/allowance';
 import { getPaydayId, paydaysCollection } from '../../../domain/allowance/payday';
 import { PAYDAY_KIND_NAMES } from '../../../domain/allowance/paydayText';
@@ -34,7 +35,7 @@ export const setAllowance = defineCommand('setAllowance', {
 
 export const payPayday = defineCommand('payPayday', {
   roles: ['parent'],
-  prefetch: ({ paydayId }) => [[paydaysCollection, paydayId]],
+  prefetch: ({ paydayId }) => [[paydaysCollection, paydayId], alertRulesQuery],
   async execute(transaction, { paydayId }) {
     const payday = await transaction.require(paydaysCollection, paydayId);
     if (payday.status === 'paid')

@@ -61,6 +61,7 @@ export const finishBankLink = defineCommand('finishBankLink', {
 
 export const setDefaultBankAccount = defineCommand('setDefaultBankAccount', {
   roles: ['owner'],
+  prefetch: () => [activeBankAccountsQuery],
   async execute(transaction, { bankAccountId }) {
     const accounts = await transaction.query(activeBankAccountsQuery);
     if (!accounts.some(({ id }) => id === bankAccountId)) throw createNotFoundError();
@@ -72,6 +73,7 @@ export const setDefaultBankAccount = defineCommand('setDefaultBankAccount', {
 
 export const removeBankAccount = defineCommand('removeBankAccount', {
   roles: ['owner'],
+  prefetch: () => [activeBankAccountsQuery, pendingTransfersQuery],
   async execute(transaction, { bankAccountId }) {
     const [accounts, pendingTransfers] = await Promise.all([
       transaction.query(activeBankAccountsQuery),

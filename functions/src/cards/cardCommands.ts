@@ -1,5 +1,9 @@
 import { calculateAge } from '../../../domain/calendar/days';
-import { cardsCollection, getActivatedCardState } from '../../../domain/cards/card';
+import {
+  buildCurrentCardsQuery,
+  cardsCollection,
+  getActivatedCardState,
+} from '../../../domain/cards/card';
 import { kidsCollection, TEEN_AGE } from '../../../domain/family/kid';
 import { notifyParents } from '../alerts/notify';
 import { verifyOwnPin, verifyParentPinOnKidDevice } from '../auth/verifyPin';
@@ -21,6 +25,7 @@ const ACTIVATION_ATTEMPTS_PER_CARD: RateLimit = {
 export const setCardLock = defineCommand('setCardLock', {
   roles: ['parent', 'kid'],
   providers: ['cardIssuer'],
+  prefetch: ({ kidId }) => [buildCurrentCardsQuery(kidId)],
   async execute(transaction, { kidId, locked }, { session }) {
     if (session.role === 'kid' && !locked) {
       throw new CommandError('permission-denied', 'Ask a parent to unlock your card');

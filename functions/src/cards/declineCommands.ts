@@ -1,13 +1,15 @@
+import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { type DeclineFix, getDeclineFix } from '../../../domain/cards/declineFix';
 import { applyCategoryBlock, type Limits, limitsCollection } from '../../../domain/cards/limits';
 import { type Purchase, purchasesCollection } from '../../../domain/cards/purchase';
+import { kidsCollection } from '../../../domain/family/kid';
 import { notifyMember } from '../alerts/notify';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
 import { setKidCardLock } from './cardState';
-import { resolveIdenticalDeclines } from './declines';
+import { buildMerchantDeclinesQuery, resolveIdenticalDeclines } from './declines';
 import { loadSpendingState } from './spendingState';
 
 async function applyDeclineFix(
@@ -55,6 +57,12 @@ export const fixDecline = defineCommand('fixDecline', {
       throw createStateError('This decline was already taken care of');
     }
 
+    await transaction.prefetch([
+      [kidsCollection, purchase.kidId],
+      [limitsCollection, purchase.kidId],
+      buildMerchantDeclinesQuery(purchase),
+      alertRulesQuery,
+    ]);
     const state = await loadSpendingState(transaction, purchase.kidId);
     const fix = getDeclineFix(purchase.decline, state);
     if (fix) await applyDeclineFix(transaction, state.limits, fix);

@@ -2,6 +2,7 @@ import type { Decline } from '../../../domain/cards/decline';
 import { getDeclineFix } from '../../../domain/cards/declineFix';
 import { describeDecline, describeRemedy } from '../../../domain/cards/declineText';
 import { type Purchase, purchasesCollection } from '../../../domain/cards/purchase';
+import type { CollectionQuery } from '../../../domain/data/query';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyMember, notifySubscribedParents } from '../alerts/notify';
@@ -10,19 +11,23 @@ import { postEntry } from '../core/ledger';
 import { getEntryFields, updatePurchase } from './purchaseLedger';
 import { loadSpendingState } from './spendingState';
 
-/** Lists the unresolved declines with the merchant, reason and amount of `purchase`. */
-async function listIdenticalDeclines(
-  transaction: FamilyTransaction,
-  purchase: Purchase,
-): Promise<Purchase[]> {
-  const merchantDeclines = await transaction.query({
+export function buildMerchantDeclinesQuery(purchase: Purchase): CollectionQuery<Purchase> {
+  return {
     collection: purchasesCollection,
     where: [
       ['needsAttention', '==', true],
       ['kidId', '==', purchase.kidId],
       ['merchant', '==', purchase.merchant],
     ],
-  });
+  };
+}
+
+/** Lists the unresolved declines with the merchant, reason and amount of `purchase`. */
+async function listIdenticalDeclines(
+  transaction: FamilyTransaction,
+  purchase: Purchase,
+): Promise<Purchase[]> {
+  const merchantDeclines = await transaction.query(buildMerchantDeclinesQuery(purchase));
   return merchantDeclines.filter(
     ({ decline }) =>
       decline?.reason === purchase.decline?.reason &&
@@ -92,9 +97,6 @@ export async function recordDecline(
     amountCents: 0,
     decline,
   });
-  // Concurrent, so that their two queries add one round trip to the decision.
-  await Promise.all([
-    supersedeIdenticalDeclines(transaction, purchase),
-    notifyOfDecline(transaction, { kid: state.kid, purchase, decline }),
-  ]);
+  await supersedeIdenticalDeclines(transaction, purchase);
+  await notifyOfDecline(transaction, { kid: state.kid, purchase, decline });
 }

@@ -14,6 +14,7 @@ import { updateChoreSettings } from './settings';
 /** Restarts the delay of every submitted chore, so that saving never pays anything at once. */
 export const setAutoApproval = defineCommand('setAutoApproval', {
   roles: ['parent'],
+  prefetch: ({ kidId }) => [buildKidChoresQuery(kidId, ['submitted'])],
   async execute(transaction, { kidId, autoApproval }) {
     await updateChoreSettings(transaction, kidId, { autoApproval });
     for (const chore of await transaction.query(buildKidChoresQuery(kidId, ['submitted']))) {

@@ -5,13 +5,14 @@ import { kidsCollection } from '../../../domain/family/kid';
 import { defineCommand } from '../core/command';
 import { createNotFoundError, createStateError } from '../core/errors';
 import { createInstance, deleteInstance } from './series';
-import { assertOpenChoreLimit } from './seriesCreation';
+import { assertOpenChoreLimit, listAssignmentTargets } from './seriesCreation';
 import { assertChoreStatus, assertChoreSubmittable, assertKidNotAway } from './statusChecks';
 
 /** Commits on a family are serialized, so the loser of a race reruns and finds the winner's chore. */
 export const claimChore = defineCommand('claimChore', {
   roles: ['kid', 'parent'],
-  prefetch: ({ seriesId, dueDate }) => [
+  prefetch: ({ kidId, seriesId, dueDate }) => [
+    ...listAssignmentTargets(kidId),
     [choreSeriesCollection, seriesId],
     [choresCollection, getChoreId(seriesId, dueDate)],
   ],

@@ -1,3 +1,4 @@
+import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { addDays, getLaterDay } from '../../../domain/calendar/days';
 import { getAutoApprovalInstant } from '../../../domain/chores/autoApproval';
 import { choresCollection } from '../../../domain/chores/chore';
@@ -7,12 +8,12 @@ import { notifyMember, notifySubscribedParents } from '../alerts/notify';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import { assertFamilyCanPay } from '../core/ledger';
-import { payChore } from './payChore';
+import { listPayoutTargets, payChore } from './payChore';
 import { assertChoreStatus, assertChoreSubmittable, assertKidNotAway } from './statusChecks';
 
 export const submitChore = defineCommand('submitChore', {
   roles: ['kid', 'parent'],
-  prefetch: ({ choreId }) => [[choresCollection, choreId]],
+  prefetch: ({ choreId }) => [[choresCollection, choreId], alertRulesQuery],
   async execute(transaction, { choreId, note, photoUrl }, { session }) {
     const chore = await transaction.require(choresCollection, choreId);
     assertChoreSubmittable(chore, transaction.today);
@@ -74,6 +75,9 @@ export const approveChores = defineCommand('approveChores', {
     if (submittedChores.length === 0) throw createStateError('These chores were already answered');
 
     assertFamilyCanPay(transaction, sumCents(submittedChores.map((chore) => chore.rewardCents)));
+    await transaction.prefetch(
+      submittedChores.flatMap((chore) => listPayoutTargets(chore, transaction.today)),
+    );
     for (const chore of submittedChores) await payChore(transaction, chore);
   },
 });

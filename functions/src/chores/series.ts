@@ -13,7 +13,9 @@ import {
   getPeriodStart,
 } from '../../../domain/chores/series';
 import { DEFAULT_CHORE_SETTINGS } from '../../../domain/chores/settings';
+import type { CollectionQuery } from '../../../domain/data/query';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
+import type { DocumentKey } from '../core/prefetch';
 import { updateChoreSettings } from './settings';
 
 export function createInstance(
@@ -85,6 +87,22 @@ export async function advanceSeries(
   transaction.update(choreSeriesCollection, series.id, { nextRunAt });
 }
 
+function getEarliestSuccessorDay(chore: Chore, today: Day): Day {
+  return getLaterDay(addDays(chore.dueDate, 1), today);
+}
+
+/** Lists what `finishChore` reads, assuming that the series still has the schedule of `chore`. */
+export function listSuccessorDocuments(chore: Chore, today: Day): DocumentKey[] {
+  const { seriesId } = chore;
+  const schedule = { ...chore, firstDueDate: chore.dueDate };
+  const nextDueDate = findDueDateFrom(schedule, getEarliestSuccessorDay(chore, today));
+  if (!nextDueDate) return [];
+  return [
+    [choreSeriesCollection, seriesId],
+    [choresCollection, getChoreId(seriesId, nextDueDate)],
+  ];
+}
+
 /** Gives `chore` its final status, counts it toward the completion rate and creates its successor. */
 export async function finishChore(
   transaction: FamilyTransaction,
@@ -110,7 +128,7 @@ export async function finishChore(
 
   const series = await transaction.get(choreSeriesCollection, chore.seriesId);
   if (!series || series.isPaused) return;
-  const nextDueDate = findDueDateFrom(series, getLaterDay(addDays(chore.dueDate, 1), today));
+  const nextDueDate = findDueDateFrom(series, getEarliestSuccessorDay(chore, today));
   if (nextDueDate) await ensureInstance(transaction, series, nextDueDate);
 }
 
@@ -124,18 +142,17 @@ export async function deleteInstance(transaction: FamilyTransaction, chore: Chor
   });
 }
 
-export function listSeriesChores(
-  transaction: FamilyTransaction,
+export function buildSeriesChoresQuery(
   seriesId: string,
   statuses: readonly ChoreStatus[],
-): Promise<Chore[]> {
-  return transaction.query({
+): CollectionQuery<Chore> {
+  return {
     collection: choresCollection,
     where: [
       ['seriesId', '==', seriesId],
       ['status', 'in', statuses],
     ],
-  });
+  };
 }
 
 export async function endKidChores(transaction: FamilyTransaction, kidId: string): Promise<void> {

@@ -4,25 +4,35 @@ import {
   isSameRecurrence,
   normalizeWeekdays,
 } from '../../../domain/chores/series';
-import { kidsCollection } from '../../../domain/family/kid';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
-import { advanceSeries, deleteInstance, listSeriesChores } from './series';
-import { resolveFirstDueDate, startClaimableSeries, startSeries } from './seriesCreation';
+import type { PrefetchTarget } from '../core/prefetch';
+import { advanceSeries, buildSeriesChoresQuery, deleteInstance } from './series';
+import {
+  listAssignmentTargets,
+  resolveFirstDueDate,
+  startClaimableSeries,
+  startSeries,
+} from './seriesCreation';
+
+function listSeriesTargets(seriesId: string, statuses: readonly ChoreStatus[]): PrefetchTarget[] {
+  return [[choreSeriesCollection, seriesId], buildSeriesChoresQuery(seriesId, statuses)];
+}
 
 async function deleteSeriesChores(
   transaction: FamilyTransaction,
   seriesId: string,
   statuses: readonly ChoreStatus[],
 ): Promise<void> {
-  for (const chore of await listSeriesChores(transaction, seriesId, statuses)) {
+  for (const chore of await transaction.query(buildSeriesChoresQuery(seriesId, statuses))) {
     await deleteInstance(transaction, chore);
   }
 }
 
 export const createChore = defineCommand('createChore', {
   roles: ['parent'],
+  prefetch: ({ kidId }) => listAssignmentTargets(kidId),
   execute: async (transaction, input) => ({
     choreId: await startSeries(transaction, input.kidId, input),
   }),
@@ -30,7 +40,7 @@ export const createChore = defineCommand('createChore', {
 
 export const assignChore = defineCommand('assignChore', {
   roles: ['parent'],
-  prefetch: ({ kidIds }) => (kidIds ?? []).map((kidId) => [kidsCollection, kidId]),
+  prefetch: ({ kidIds }) => (kidIds ?? []).flatMap(listAssignmentTargets),
   async execute(transaction, input) {
     if (input.kidIds === null) return startClaimableSeries(transaction, input);
     for (const kidId of new Set(input.kidIds)) await startSeries(transaction, kidId, input);
@@ -40,12 +50,12 @@ export const assignChore = defineCommand('assignChore', {
 /** Changes open instances only: work that was handed in keeps its title and reward. */
 export const updateChore = defineCommand('updateChore', {
   roles: ['parent'],
-  prefetch: ({ seriesId }) => [[choreSeriesCollection, seriesId]],
+  prefetch: ({ seriesId }) => listSeriesTargets(seriesId, ['open']),
   async execute(transaction, input) {
     const { seriesId, title, rewardCents, repeat } = input;
     const dueDate = resolveFirstDueDate(input, transaction.today);
     const series = await transaction.require(choreSeriesCollection, seriesId);
-    const openChores = await listSeriesChores(transaction, seriesId, ['open']);
+    const openChores = await transaction.query(buildSeriesChoresQuery(seriesId, ['open']));
     const isUnclaimed =
       series.kidId === null && !series.claimedDueDates.includes(series.firstDueDate);
     if (series.repeat === 'none' && openChores.length === 0 && !isUnclaimed) {
@@ -75,7 +85,7 @@ export const updateChore = defineCommand('updateChore', {
 
 export const setChorePaused = defineCommand('setChorePaused', {
   roles: ['parent'],
-  prefetch: ({ seriesId }) => [[choreSeriesCollection, seriesId]],
+  prefetch: ({ seriesId }) => listSeriesTargets(seriesId, ['open']),
   async execute(transaction, { seriesId, isPaused }) {
     const { repeat } = await transaction.require(choreSeriesCollection, seriesId);
     if (repeat === 'none') throw createStateError('Only a repeating chore can be paused');
@@ -90,7 +100,7 @@ export const setChorePaused = defineCommand('setChorePaused', {
 /** A submitted instance stays, so that finished work can still be paid. */
 export const deleteChore = defineCommand('deleteChore', {
   roles: ['parent'],
-  prefetch: ({ seriesId }) => [[choreSeriesCollection, seriesId]],
+  prefetch: ({ seriesId }) => listSeriesTargets(seriesId, ['open', 'rejected']),
   async execute(transaction, { seriesId }) {
     await transaction.require(choreSeriesCollection, seriesId);
     await deleteSeriesChores(transaction, seriesId, ['open', 'rejected']);

@@ -19,6 +19,7 @@ import { notifyMember } from '../alerts/notify';
 import { createFieldError, createNotFoundError, createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { generateId } from '../core/hashing';
+import type { PrefetchTarget } from '../core/prefetch';
 import { advanceSeries, createInstance } from './series';
 
 const MAX_DAYS_UNTIL_DUE = 366;
@@ -53,6 +54,11 @@ export async function assertOpenChoreLimit(
   if (openChores.length >= MAX_OPEN_CHORES_PER_KID) {
     throw createStateError(`A kid can have up to ${MAX_OPEN_CHORES_PER_KID} open chores`);
   }
+}
+
+/** Lists what `requireActiveKid` and `assertOpenChoreLimit` read. */
+export function listAssignmentTargets(kidId: string): PrefetchTarget[] {
+  return [[kidsCollection, kidId], buildKidChoresQuery(kidId, ['open'])];
 }
 
 function createSeries(

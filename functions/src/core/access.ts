@@ -18,11 +18,12 @@ export interface AccessRequest {
   targetKidId: string | undefined;
 }
 
-/** Lists the documents that `assertAccess` reads. */
+/** Lists the caller's device and member documents, and the target kid's. */
 export function listAccessDocuments({ session, targetKidId }: AccessRequest): DocumentKey[] {
   const keys: DocumentKey[] = [[devicesCollection, session.deviceId]];
   if (session.role === 'parent') keys.push([parentsCollection, session.memberId]);
-  if (targetKidId) keys.push([kidsCollection, targetKidId]);
+  const kidId = session.role === 'kid' ? session.kidId : targetKidId;
+  if (kidId) keys.push([kidsCollection, kidId]);
   return keys;
 }
 

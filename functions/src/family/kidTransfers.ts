@@ -1,3 +1,4 @@
+import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyMember } from '../alerts/notify';
 import { defineCommand } from '../core/command';
@@ -5,6 +6,7 @@ import { postEntry } from '../core/ledger';
 
 export const sendToKid = defineCommand('sendToKid', {
   roles: ['parent'],
+  prefetch: () => [alertRulesQuery],
   async execute(transaction, { kidId, amountCents }) {
     const entry = await postEntry(transaction, { kind: 'to_kid', kidId, amountCents });
     notifyMember(transaction, kidId, {

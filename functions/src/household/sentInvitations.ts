@@ -66,6 +66,7 @@ export const inviteParent = defineCommand('inviteParent', {
 
 export const revokeInvitation = defineCommand('revokeInvitation', {
   roles: ['owner'],
+  prefetch: () => [{ collection: parentsCollection }, { collection: invitationsCollection }],
   async execute(transaction) {
     if (await hasSecondParent(transaction)) {
       throw createStateError('That invitation was already accepted. Remove the parent instead');

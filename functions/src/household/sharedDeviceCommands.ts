@@ -12,7 +12,12 @@ import { defineCommand, defineCommandWithResponder } from '../core/command';
 import { CommandError, createNotFoundError, createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { generateId } from '../core/hashing';
-import { deleteSharedDevice, deriveSharedDeviceSecret, endSharedSessions } from './sharedDevices';
+import {
+  buildSharedSessionsQuery,
+  deleteSharedDevice,
+  deriveSharedDeviceSecret,
+  endSharedSessions,
+} from './sharedDevices';
 
 function assertCanManage(
   { family }: FamilyTransaction,
@@ -36,6 +41,7 @@ async function assertActiveMembers(
 
 export const shareDevice = defineCommandWithResponder('shareDevice', {
   roles: ['parent'],
+  prefetch: () => [activeKidsQuery, sharedDevicesQuery],
   async execute(transaction, { name, memberIds }, { session }) {
     assertCanManage(transaction, session, memberIds);
     await assertActiveMembers(transaction, memberIds);
@@ -70,7 +76,11 @@ export const shareDevice = defineCommandWithResponder('shareDevice', {
 
 export const updateSharedDevice = defineCommand('updateSharedDevice', {
   roles: ['parent'],
-  prefetch: ({ sharedDeviceId }) => [[sharedDevicesCollection, sharedDeviceId]],
+  prefetch: ({ sharedDeviceId }) => [
+    [sharedDevicesCollection, sharedDeviceId],
+    buildSharedSessionsQuery(sharedDeviceId),
+    activeKidsQuery,
+  ],
   async execute(transaction, { sharedDeviceId, name, memberIds }, { session }) {
     const sharedDevice = await transaction.require(sharedDevicesCollection, sharedDeviceId);
     assertCanManage(transaction, session, [...sharedDevice.memberIds, ...memberIds]);
@@ -82,7 +92,10 @@ export const updateSharedDevice = defineCommand('updateSharedDevice', {
 
 export const unlinkSharedDevice = defineCommand('unlinkSharedDevice', {
   roles: ['parent'],
-  prefetch: ({ sharedDeviceId }) => [[sharedDevicesCollection, sharedDeviceId]],
+  prefetch: ({ sharedDeviceId }) => [
+    [sharedDevicesCollection, sharedDeviceId],
+    buildSharedSessionsQuery(sharedDeviceId),
+  ],
   async execute(transaction, { sharedDeviceId }, { session }) {
     const { memberIds } = await transaction.require(sharedDevicesCollection, sharedDeviceId);
     assertCanManage(transaction, session, memberIds);

@@ -1,4 +1,5 @@
-import { devicesCollection } from '../../../domain/auth/device';
+import { type Device, devicesCollection } from '../../../domain/auth/device';
+import type { CollectionQuery } from '../../../domain/data/query';
 import {
   sharedDevicesCollection,
   sharedDevicesQuery,
@@ -16,16 +17,20 @@ export function deriveSharedDeviceSecret(
   return computeKeyedHash(runtime, 'sharedDevice', familyId, sharedDeviceId);
 }
 
+export function buildSharedSessionsQuery(sharedDeviceId: string): CollectionQuery<Device> {
+  return {
+    collection: devicesCollection,
+    where: [['sharedDeviceId', '==', sharedDeviceId]],
+  };
+}
+
 /** Ends the sessions on the shared device, except those of `retainedMemberIds`. */
 export async function endSharedSessions(
   transaction: FamilyTransaction,
   sharedDeviceId: string,
   retainedMemberIds: readonly string[] = [],
 ): Promise<void> {
-  const devices = await transaction.query({
-    collection: devicesCollection,
-    where: [['sharedDeviceId', '==', sharedDeviceId]],
-  });
+  const devices = await transaction.query(buildSharedSessionsQuery(sharedDeviceId));
   for (const { id, memberId } of devices) {
     if (!retainedMemberIds.includes(memberId)) transaction.delete(devicesCollection, id);
   }

@@ -3,6 +3,7 @@ import { buildKidChoresQuery } from '../../../domain/chores/chore';
 import { kidsCollection } from '../../../domain/family/kid';
 import { type KidRemovalBlocker, listKidRemovalBlockers } from '../../../domain/family/leaving';
 import { lessonProgressCollection } from '../../../domain/lessons/progress';
+import { buildGoalsQuery } from '../../../domain/vault/goal';
 import { endKidAllowance } from '../allowance/paydays';
 import { deleteMemberDevices } from '../auth/devices';
 import { memberSecretsCollection } from '../auth/memberSecrets';
@@ -54,6 +55,7 @@ export async function deactivateKid(transaction: FamilyTransaction, kidId: strin
 
 export const returnKidFunds = defineCommand('returnKidFunds', {
   roles: ['parent'],
+  prefetch: ({ kidId }) => [buildGoalsQuery(kidId)],
   async execute(transaction, { kidId }) {
     await emptyVault(transaction, kidId);
     const { spendCents } = await transaction.require(kidsCollection, kidId);

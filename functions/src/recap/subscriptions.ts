@@ -18,6 +18,7 @@ export function saveSubscription(
 
 export const setWeeklyRecap = defineCommand('setWeeklyRecap', {
   roles: ['parent'],
+  prefetch: (_input, { memberId }) => [[recapSubscriptionsCollection, memberId]],
   async execute(transaction, { enabled, byEmail }, { session: { memberId } }) {
     if (!enabled) {
       transaction.delete(recapSubscriptionsCollection, memberId);

@@ -1,3 +1,4 @@
+import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { PASS_LIFETIME_HOURS } from '../../../domain/cards/pass';
 import { requestsCollection } from '../../../domain/requests/request';
 import { describePassTerms, describeRequestSubject } from '../../../domain/requests/requestText';
@@ -9,7 +10,7 @@ import { listRequestDocuments, requireOpenRequest } from './openRequests';
 
 export const approveRequest = defineCommand('approveRequest', {
   roles: ['parent'],
-  prefetch: listRequestDocuments,
+  prefetch: (input) => [...listRequestDocuments(input), alertRulesQuery],
   async execute(transaction, { requestId }) {
     const request = await requireOpenRequest(transaction, requestId);
     const { kidId, amountCents, passTerms } = request;

@@ -59,7 +59,7 @@ async function assertShareIsAvailable(
 
 export const saveGoal = defineCommand('saveGoal', {
   roles: ['parent', 'kid'],
-  prefetch: listGoalDocuments,
+  prefetch: ({ kidId }) => [buildGoalsQuery(kidId)],
   async execute(transaction, input) {
     const { kidId, goalId, name, targetCents } = input;
     const goal = goalId
@@ -85,7 +85,7 @@ export const saveGoal = defineCommand('saveGoal', {
 
 export const assignToGoal = defineCommand('assignToGoal', {
   roles: ['parent', 'kid'],
-  prefetch: listGoalDocuments,
+  prefetch: ({ kidId }) => [buildGoalsQuery(kidId)],
   async execute(transaction, { kidId, goalId, amountCents }) {
     const goal = await requireKidGoal(transaction, kidId, goalId);
     const unassignedCents = await loadUnassignedCents(transaction, kidId);

@@ -25,7 +25,8 @@ async function assertGoalsFitInVault(transaction: FamilyTransaction, kidId: stri
 
 export const moveVault = defineCommand('moveVault', {
   roles: ['parent', 'kid'],
-  prefetch: listGoalDocuments,
+  prefetch: (input) =>
+    input.direction === 'out' ? [buildGoalsQuery(input.kidId)] : listGoalDocuments(input),
   async execute(transaction, { kidId, direction, amountCents, goalId }, { session }) {
     const goal = goalId ? await requireKidGoal(transaction, kidId, goalId) : undefined;
     const entry = await postEntry(transaction, {

@@ -26,7 +26,8 @@ async function beginTransaction(
 ): Promise<{ transaction: FamilyTransaction; lastUpdateTime: Timestamp }> {
   const { firestore } = runtime;
   const { keys, queries } = partitionTargets(prefetch);
-  const [[familySnapshot, ...documentSnapshots], ...querySnapshots] = await Promise.all([
+  // A failed query is ignored here, because the handler repeats it if it needs the result.
+  const [documentsRead, ...queryReads] = await Promise.allSettled([
     firestore.getAll(
       firestore.doc(getFamilyPath(familyId)),
       ...keys.map(([collection, id]) =>
@@ -35,6 +36,8 @@ async function beginTransaction(
     ),
     ...queries.map((query) => fetchQuerySnapshot(firestore, familyId, query)),
   ]);
+  if (documentsRead.status === 'rejected') throw documentsRead.reason;
+  const [familySnapshot, ...documentSnapshots] = documentsRead.value;
   if (!familySnapshot?.updateTime) throw createNotFoundError();
 
   const lastUpdateTime = familySnapshot.updateTime;
@@ -42,9 +45,10 @@ async function beginTransaction(
   const transaction = new FamilyTransaction(firestore, family, { refId, session }, getNow(runtime));
   transaction.cacheDocuments(keys, documentSnapshots);
   queries.forEach((query, index) => {
-    const snapshot = querySnapshots[index];
+    const read = queryReads[index];
+    if (read?.status !== 'fulfilled') return;
     // A result from before the family's last commit may be stale, yet would pass the precondition.
-    if (snapshot && snapshot.readTime >= lastUpdateTime) transaction.cacheQuery(query, snapshot);
+    if (read.value.readTime >= lastUpdateTime) transaction.cacheQuery(query, read.value);
   });
   return { transaction, lastUpdateTime };
 }

@@ -28,6 +28,8 @@ const transferSchema = z.object({
   isCancelling: z.boolean(),
   /** True for a failed or returned load until a parent retries or dismisses it. */
   needsAttention: z.boolean(),
+  /** The parent who started a manual load. Copied to its ledger entry on settlement. */
+  actorId: z.string().optional(),
   createdAt: instantSchema,
   /** When `status` last changed. */
   updatedAt: instantSchema,

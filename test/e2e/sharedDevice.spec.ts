@@ -3,6 +3,7 @@ import {
   createChore,
   createFamily,
   expect,
+  getMailedCode,
   hasStoredPhoto,
   KID_PIN,
   PARENT_PIN,
@@ -78,6 +79,32 @@ test('a restart locks the device, which has stored no token or cache', async ({ 
 
   await expectLockScreen(page);
   expect(storageKeys).toEqual([expect.stringMatching(/\/sharedDevice$/)]);
+});
+
+test("a parent's e-mail sign-in on a shared device also ends at a restart", async ({ openApp }) => {
+  const { page, parent } = await setUpSharedDevice(openApp);
+  await getButton(page, 'Parent? Sign in with e-mail').click();
+  await page.getByLabel('E-mail address').fill(parent.email);
+  await getButton(page, 'Send code').click();
+  await page.getByText('Check your e-mail').waitFor();
+  await page.getByLabel('6-digit code').fill(await getMailedCode(parent.email));
+  await getButton(page, 'Switch person').waitFor();
+
+  await page.reload();
+
+  await expectLockScreen(page);
+});
+
+test('the device locks while offline, and unlocks after reconnecting', async ({ openApp }) => {
+  const { page } = await setUpSharedDevice(openApp);
+  await unlockDevice(page, 'Jordan', PARENT_PIN);
+
+  await page.context().setOffline(true);
+  await lockDevice(page);
+  await page.context().setOffline(false);
+  await unlockDevice(page, 'Ava', KID_PIN);
+
+  await expect(page.getByTestId('balance-amount')).toHaveText('$11.00');
 });
 
 test('the idle timeout warns and then locks the device', async ({ openApp, stackClock }) => {

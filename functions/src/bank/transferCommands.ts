@@ -5,6 +5,7 @@ import { doesWithdrawalPauseTopUp } from '../../../domain/forecast/topUp';
 import { verifyOwnPin } from '../auth/verifyPin';
 import { defineCommand, defineCommandWithResponder } from '../core/command';
 import { createStateError } from '../core/errors';
+import { attributeLoad } from '../household/loadAttribution';
 import { pauseTopUpAndNotify } from './autoTopUpState';
 import { assertAccountCanTransfer, startLoad, startWithdrawal } from './transfers';
 import { cancelLoadTask } from './transferTasks';
@@ -15,13 +16,13 @@ export const createLoad = defineCommand('createLoad', {
   roles: ['parent'],
   providers: ['bankLink'],
   prefetch: ({ bankAccountId }) => [[bankAccountsCollection, bankAccountId]],
-  async execute(transaction, { bankAccountId, amountCents, isOneOff }) {
+  async execute(transaction, { bankAccountId, amountCents, isOneOff }, { session }) {
     await assertAccountCanTransfer(transaction, bankAccountId);
     const previousUsualCents = suggestLoadCents(transaction.family.usualLoadCents);
     transaction.updateFamily({ usualLoadCents: isOneOff ? previousUsualCents : amountCents });
-    return {
-      transferId: startLoad(transaction, { bankAccountId, amountCents, isAutomatic: false }),
-    };
+    const transferId = startLoad(transaction, { bankAccountId, amountCents, isAutomatic: false });
+    attributeLoad(transaction, transferId, session.memberId);
+    return { transferId };
   },
 });
 
@@ -45,7 +46,7 @@ export const cancelLoad = defineCommandWithResponder('cancelLoad', {
 export const retryLoad = defineCommand('retryLoad', {
   roles: ['parent'],
   providers: ['bankLink'],
-  async execute(transaction, { transferId }) {
+  async execute(transaction, { transferId }, { session }) {
     const { needsAttention, bankAccountId, amountCents } = await transaction.require(
       transfersCollection,
       transferId,
@@ -53,9 +54,9 @@ export const retryLoad = defineCommand('retryLoad', {
     if (!needsAttention) throw createStateError('This load was already taken care of');
     await assertAccountCanTransfer(transaction, bankAccountId);
     transaction.update(transfersCollection, transferId, { needsAttention: false });
-    return {
-      transferId: startLoad(transaction, { bankAccountId, amountCents, isAutomatic: false }),
-    };
+    const retryId = startLoad(transaction, { bankAccountId, amountCents, isAutomatic: false });
+    attributeLoad(transaction, retryId, session.memberId);
+    return { transferId: retryId };
   },
 });
 

@@ -14,10 +14,10 @@ import { pauseTopUp, releaseTopUpUsage } from './autoTopUpState';
 type TransferOutcome = Pick<BankEvent, 'transferId' | 'type' | 'returnCode'>;
 
 async function settleTransfer(transaction: FamilyTransaction, transfer: Transfer): Promise<void> {
-  const { id, amountCents } = transfer;
+  const { id, amountCents, actorId } = transfer;
   transaction.update(transfersCollection, id, { status: 'settled', updatedAt: transaction.now });
   if (transfer.direction === 'in') {
-    await postEntry(transaction, { kind: 'load', kidId: null, amountCents, sourceId: id });
+    await postEntry(transaction, { kind: 'load', kidId: null, amountCents, sourceId: id, actorId });
     await payWaitingPaydays(transaction);
     await payDeferredChores(transaction);
   }

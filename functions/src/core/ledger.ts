@@ -24,6 +24,8 @@ interface EntryRequest extends EntryDetails, Pick<LedgerEntry, 'kind' | 'kidId'>
   amountCents: Cents;
   /** Lets the family balance go negative. Only for movements that cannot be refused. */
   overdraftCause?: OverdraftCause;
+  /** Defaults to the command's caller. Set it for an entry that is posted after its command. */
+  actorId?: string;
 }
 
 type Movement = Pick<LedgerEntry, 'kind' | 'from' | 'to' | 'amountCents' | 'purchaseDay'>;
@@ -106,7 +108,7 @@ export async function postEntry(
     sequence,
     amountCents: getBalanceChange(movement, getPrimaryAccount(kind)),
     balancesAfter,
-    actorId: transaction.origin.session?.memberId ?? null,
+    actorId: details.actorId ?? transaction.origin.session?.memberId ?? null,
     refId: transaction.origin.refId,
     day: transaction.today,
     createdAt: transaction.now,

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { alertRulesCollection } from '../../../domain/alerts/alertRule';
 import { preferencesCollection } from '../../../domain/alerts/preferences';
 import { parentsCollection } from '../../../domain/family/parent';
@@ -9,6 +10,8 @@ import { memberSecretsCollection } from '../auth/memberSecrets';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
+import { defineTask } from '../core/outbox';
+import { requireProvider } from '../core/runtime';
 import { syncParentAccess } from '../family/parentAccess';
 import { removeFromSharedDevices } from '../household/sharedDevices';
 import { eraseParentTask } from './eraseParent';
@@ -36,10 +39,27 @@ async function deleteCoParent(transaction: FamilyTransaction, parentId: string):
   transaction.enqueue(eraseParentTask, { familyId: transaction.familyId, parentId });
 }
 
+export const mailRemovedParentTask = defineTask({
+  name: 'mailRemovedParent',
+  payloadSchema: z.object({ email: z.string() }),
+  // Bounded, because the outbox entry is the last copy of `email`.
+  maxAttemptCount: 5,
+  run: (runtime, { email }) =>
+    requireProvider(runtime, 'mailSender').send({
+      to: email,
+      subject: 'Your access to a Pennyburrow family has ended',
+      text: 'The account owner removed you as second parent. We signed you out and erased your personal details. You can use this address to start a family account of your own.',
+    }),
+});
+
 export const removeParent = defineCommand('removeParent', {
   roles: ['owner'],
   prefetch: ({ parentId }) => [[parentsCollection, parentId]],
-  execute: (transaction, { parentId }) => deleteCoParent(transaction, parentId),
+  async execute(transaction, { parentId }) {
+    const { email } = await transaction.require(parentsCollection, parentId);
+    await deleteCoParent(transaction, parentId);
+    transaction.enqueue(mailRemovedParentTask, { email });
+  },
 });
 
 export const leaveFamily = defineCommand('leaveFamily', {

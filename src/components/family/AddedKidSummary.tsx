@@ -28,7 +28,7 @@ export function AddedKidSummary({ addedKid }: { addedKid: AddedKid }): ReactElem
       <PairingCodePanel pairingCode={pairingCode} kidName={firstName} />
       <Button label="Done" onPress={navigation.goBack} />
       <AppText variant="caption" className="text-center">
-        {`No device yet? Get a new code from ${firstName}'s page any time.`}
+        {`No device yet? Share one in Settings, under Devices, or get a new code from ${firstName}'s page any time.`}
       </AppText>
     </>
   );

@@ -20,7 +20,7 @@ export function MemberGrid({ members, onSelect }: MemberGridProps): ReactElement
           onPress={() => onSelect(member)}
           className="w-1/2 p-1.5 active:opacity-70"
         >
-          <Panel padding="content" className="grow items-center justify-center">
+          <Panel padding="content" className="grow items-center">
             <MemberAvatar name={member.firstName} color={member.avatarColor} size={72} />
             <View className="max-w-full items-center">
               <AppText variant="heading" numberOfLines={2} className="max-w-full text-center">

@@ -12,7 +12,7 @@ export function ShareDeviceRow(): ReactElement | null {
   return (
     <>
       <ListRow
-        icon="switch-account"
+        icon="tablet-mac"
         title="Share this device"
         subtitle="For kids with no phone"
         onPress={() => setIsSheetOpen(true)}

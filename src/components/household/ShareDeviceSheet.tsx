@@ -40,7 +40,7 @@ export function ShareDeviceSheet({
     <Sheet title="Share this device" isDirty={form.isDirty} onClose={onClose}>
       <AppText tone="muted">
         Each person opens their own account with their PIN. It locks after {IDLE_TIMEOUT_MINUTES}{' '}
-        idle minutes, and alerts stay in each person&apos;s inbox.
+        idle minutes. Alerts show only in each person&apos;s inbox, not as notifications.
       </AppText>
       <TextField
         control={form.control}

@@ -4,12 +4,5 @@ import { IconButton } from '../IconButton';
 
 export function SwitchMemberButton(): ReactElement {
   const { signOut, isPending } = useSignOut();
-  return (
-    <IconButton
-      icon="switch-account"
-      label="Switch person"
-      isPending={isPending}
-      onPress={signOut}
-    />
-  );
+  return <IconButton icon="logout" label="Switch person" isPending={isPending} onPress={signOut} />;
 }

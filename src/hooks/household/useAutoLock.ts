@@ -37,9 +37,11 @@ export function useAutoLock(): AutoLock {
   // Evaluates before applying `changes`, so an event after a timeout cannot revive the session.
   const updateActivity = useCallback(
     (changes?: Partial<DeviceActivity>): void => {
-      const newStatus = getAutoLockStatus(activityRef.current, clock.getNow());
-      setStatus((currentStatus) => (currentStatus === 'expired' ? currentStatus : newStatus));
+      const now = clock.getNow();
+      const hasExpired = getAutoLockStatus(activityRef.current, now) === 'expired';
       activityRef.current = { ...activityRef.current, ...changes };
+      const newStatus = hasExpired ? 'expired' : getAutoLockStatus(activityRef.current, now);
+      setStatus((currentStatus) => (currentStatus === 'expired' ? currentStatus : newStatus));
     },
     [clock],
   );

@@ -16,6 +16,10 @@ function revealCardWithPin(pin) {
   return kid.run('revealCard', { cardId: backend.issuer.getLatestCard(kid.id).cardId, pin });
 }
 
+function createLoad(caller) {
+  return caller.run('createLoad', { bankAccountId: family.bankAccountId, amountCents: 500 });
+}
+
 async function serializeFamilyData() {
   const collections = await family.reference.listCollections();
   const documents = await Promise.all(collections.map(({ id }) => family.listDocuments(id)));
@@ -106,6 +110,30 @@ describe('after verification', () => {
 
     const [{ actorId }] = await family.listLedger({ kind: 'to_kid' });
     expect((await family.getDocument('kids', kid.id)).parentNamesById[actorId]).toBe('Sam');
+  });
+
+  test("a load's ledger entry names the parent who started it", async () => {
+    const { transferId } = await createLoad(coParent);
+
+    await backend.deliverBankEvents(backend.bank.settleTransfer(transferId));
+
+    expect(await family.listLedger({ kind: 'load' })).toMatchObject([{ actorId: coParent.id }]);
+  });
+
+  test("the owner is notified of the second parent's load, and not of their own", async () => {
+    await createLoad(parent);
+    const { transferId } = await createLoad(coParent);
+
+    expect(await family.listNotifications(parent, { refType: 'transfer' })).toMatchObject([
+      { refId: transferId },
+    ]);
+  });
+
+  test('a removed parent is notified by e-mail', async () => {
+    await parent.run('removeParent', { parentId: coParent.id });
+    await backend.drainOutbox();
+
+    expect(backend.mail.listMessages(CO_PARENT_EMAIL)[0].subject).toContain('has ended');
   });
 
   describe.each([

@@ -22,14 +22,23 @@ void runScript(async (lifecycle) => {
   if (flags.app) await assertPortsAvailable({ app: appPort });
 
   const dataDirectory = getDataDirectory(portOffset);
-  const sandbox = await startBackend(lifecycle, { portOffset, dataDirectory });
-  if (flags.app) {
-    spawnService(lifecycle, getExpoProcessOptions(['start', '--localhost', `--port=${appPort}`]));
-  }
-  if (flags.demo && !sandbox.state.demoFamilyId) {
-    console.log('Creating the demo family…');
-    sandbox.state.demoFamilyId = await createDemoFamily(sandbox);
-  }
+  const sandbox = await startBackend(lifecycle, {
+    portOffset,
+    dataDirectory,
+    // The app starts first, so that its start-up overlaps the demo family's creation.
+    async onStarted(sandbox) {
+      if (flags.app) {
+        spawnService(
+          lifecycle,
+          getExpoProcessOptions(['start', '--localhost', `--port=${appPort}`]),
+        );
+      }
+      if (flags.demo && !sandbox.state.demoFamilyId) {
+        console.log('Creating the demo family…');
+        sandbox.state.demoFamilyId = await createDemoFamily(sandbox);
+      }
+    },
+  });
   resumeIdentityReviews(sandbox);
   if (flags.scheduler) lifecycle.addCleanup(startScheduler(sandbox));
 

@@ -3,6 +3,8 @@ import type { DemoDriver } from './DemoDriver';
 import type { DemoMembers } from './members';
 
 export const HISTORY_DAY_COUNT = 90;
+/** Jobs run on each of this many most recent days. Before that, they run only on paydays. */
+export const DAILY_JOBS_DAY_COUNT = 22;
 
 export interface StepContext extends DemoMembers {
   driver: DemoDriver;

@@ -1,13 +1,18 @@
-import { addDays } from '../../domain/calendar/days';
+import { addDays, type Day, getWeekday } from '../../domain/calendar/days';
 import { getDayInTimeZone } from '../../domain/calendar/timeZones';
 import type { Sandbox } from '../sandbox/createSandbox';
 import { DemoDriver } from './DemoDriver';
-import { EVERY_DAY, HISTORY_DAY_COUNT, type HistoryStep } from './HistoryStep';
+import {
+  DAILY_JOBS_DAY_COUNT,
+  EVERY_DAY,
+  HISTORY_DAY_COUNT,
+  type HistoryStep,
+} from './HistoryStep';
 import { createMembers, DEMO_TIME_ZONE } from './members';
 import { getSeededFraction } from './seededRandom';
 import { cardSteps } from './steps/cards';
 import { choreSteps } from './steps/chores';
-import { fundingSteps, linkBankAndLoad } from './steps/funding';
+import { ALLOWANCE_WEEKDAY, fundingSteps, linkBankAndLoad } from './steps/funding';
 import { inboxSteps } from './steps/inbox';
 import { learningSteps } from './steps/learning';
 import { purchaseSteps } from './steps/purchases';
@@ -36,6 +41,12 @@ function listSteps(daysAgo: number): HistoryStep[] {
   return STEPS.filter((step) => [step.daysAgo].flat().includes(daysAgo));
 }
 
+/** Jobs take about half of the replay's time, and they catch up on the days that they skip. */
+function shouldRunJobs(day: Day, daysAgo: number): boolean {
+  const isPayday = getWeekday(day) === ALLOWANCE_WEEKDAY || day.endsWith('-01');
+  return isPayday || daysAgo <= DAILY_JOBS_DAY_COUNT;
+}
+
 /** Creates the family and replays its history up to the sandbox's current time. Returns `familyId`. */
 export async function replayHistory(sandbox: Sandbox): Promise<string> {
   const driver = new DemoDriver(sandbox, DEMO_TIME_ZONE);
@@ -48,7 +59,7 @@ export async function replayHistory(sandbox: Sandbox): Promise<string> {
   for (const daysAgo of EVERY_DAY) {
     const day = addDays(today, -daysAgo);
     driver.setLocalTime(day, JOB_HOUR);
-    await driver.runJobs();
+    if (shouldRunJobs(day, daysAgo)) await driver.runJobs();
 
     for (const { hour, run } of listSteps(daysAgo)) {
       driver.setLocalTime(day, hour + getSeededFraction('minute', daysAgo, hour));

@@ -12,11 +12,11 @@ function writeIfChanged({ path: filePath, text }: OutputFile): void {
   writeFileSync(filePath, text);
 }
 
-/** Bundles the entry in `functionsSource` now and on each change. */
-export async function watchFunctionsBundle(
+/** Bundles the entry in `functionsSource` once. `startWatching` then rebundles on each change. */
+export async function bundleFunctions(
   lifecycle: Lifecycle,
   functionsSource: string,
-): Promise<void> {
+): Promise<{ startWatching: () => Promise<void> }> {
   const functionsDirectory = path.join(ROOT_DIRECTORY, functionsSource);
   // For a secret that is missing from this file, the emulator calls the real Secret Manager.
   writeFileSync(path.join(functionsDirectory, '.secret.local'), `HASHING_KEY=${DEV_HASHING_KEY}\n`);
@@ -39,5 +39,5 @@ export async function watchFunctionsBundle(
     ],
   });
   await buildContext.rebuild();
-  await buildContext.watch();
+  return { startWatching: () => buildContext.watch() };
 }

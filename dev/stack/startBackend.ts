@@ -6,7 +6,7 @@ import { createSandboxServer } from '../sandbox/server';
 import { loadSandboxState, saveSandboxState } from '../sandbox/state';
 import { getEmulatorEnvironment, getStackUrls } from '../urls';
 import { startEmulators } from './emulators';
-import { watchFunctionsBundle } from './functionsBundle';
+import { bundleFunctions } from './functionsBundle';
 import { getCacheDirectory } from './paths';
 import { assertEmulatorPrerequisites, assertPortsAvailable } from './preflight';
 import type { Lifecycle } from './runScript';
@@ -17,12 +17,14 @@ interface BackendOptions {
   dataDirectory?: string;
   /** The directory of the functions' entry, relative to the project root. */
   functionsSource?: string;
+  /** Runs before the source is watched, because a reload re-enables any triggers that it disables. */
+  onStarted?: (sandbox: Sandbox) => Promise<void>;
 }
 
 /** Starts the emulators and the sandbox. Without `dataDirectory`, nothing is loaded or saved. */
 export async function startBackend(
   lifecycle: Lifecycle,
-  { portOffset, dataDirectory, functionsSource = 'dev/functions' }: BackendOptions,
+  { portOffset, dataDirectory, functionsSource = 'dev/functions', onStarted }: BackendOptions,
 ): Promise<Sandbox> {
   const ports = getPorts(portOffset);
   const { app: _appPort, ...backendPorts } = ports;
@@ -43,7 +45,7 @@ export async function startBackend(
   // The sandbox starts first so that it stops last: functions still call it while they drain.
   const { requestListener, markReady } = createSandboxServer(sandbox);
   await serveOnLoopback(lifecycle, ports.sandbox, requestListener);
-  await watchFunctionsBundle(lifecycle, functionsSource);
+  const { startWatching } = await bundleFunctions(lifecycle, functionsSource);
   await startEmulators(lifecycle, {
     portOffset,
     emulatorNames: ['auth', 'firestore', 'functions'],
@@ -52,5 +54,7 @@ export async function startBackend(
     environment: { SANDBOX_URL: urls.sandbox, SANDBOX_CLOCK_FILE: clockFilePath },
   });
   markReady();
+  await onStarted?.(sandbox);
+  await startWatching();
   return sandbox;
 }

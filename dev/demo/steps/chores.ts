@@ -1,6 +1,7 @@
 import { addDays } from '../../../domain/calendar/days';
 import { type Chore, choresCollection } from '../../../domain/chores/chore';
 import {
+  DAILY_JOBS_DAY_COUNT,
   EVERY_PAST_DAY,
   HISTORY_DAY_COUNT,
   type HistoryStep,
@@ -106,7 +107,7 @@ async function submitDailyChore(context: StepContext): Promise<void> {
 
 export const choreSteps: HistoryStep[] = [
   { daysAgo: HISTORY_DAY_COUNT, hour: 9, run: assignWeeklyChores },
-  { daysAgo: 24, hour: 9, run: assignDailyChore },
+  { daysAgo: DAILY_JOBS_DAY_COUNT, hour: 9, run: assignDailyChore },
   { daysAgo: 14, hour: 9, run: assignWeekdayChore },
   { daysAgo: 1, hour: 9, run: createClaimableChore },
   { daysAgo: EVERY_PAST_DAY, hour: 18, run: completeDueChores },

@@ -4,7 +4,8 @@ import type { SignedInMember } from '../../SignedInMember';
 import type { DemoDriver } from '../DemoDriver';
 import { EVERY_DAY, HISTORY_DAY_COUNT, type HistoryStep, type StepContext } from '../HistoryStep';
 
-const FRIDAY = 5;
+/** Friday. */
+export const ALLOWANCE_WEEKDAY = 5;
 
 /** Returns the account's id. */
 export async function linkBankAndLoad(driver: DemoDriver, parent: SignedInMember): Promise<string> {
@@ -26,7 +27,7 @@ async function startAllowances({ parent, ava, leo, mia, day }: StepContext): Pro
     await parent.sendCommand('setAllowance', {
       ...allowance,
       frequency: 'weekly',
-      dayOfPeriod: FRIDAY,
+      dayOfPeriod: ALLOWANCE_WEEKDAY,
       startDate: day,
       enabled: true,
     });

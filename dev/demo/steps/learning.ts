@@ -4,7 +4,7 @@ import {
   lessonProgressCollection,
 } from '../../../domain/lessons/progress';
 import type { SignedInMember } from '../../SignedInMember';
-import type { HistoryStep, StepContext } from '../HistoryStep';
+import { DAILY_JOBS_DAY_COUNT, type HistoryStep, type StepContext } from '../HistoryStep';
 import { saveClientDocuments } from '../records';
 
 function subscribeToRecap({ parent }: StepContext): Promise<void> {
@@ -33,7 +33,7 @@ function completeLessons(context: StepContext): Promise<void> {
 }
 
 export const learningSteps: HistoryStep[] = [
-  { daysAgo: 22, hour: 20, run: subscribeToRecap },
+  { daysAgo: DAILY_JOBS_DAY_COUNT, hour: 20, run: subscribeToRecap },
   { daysAgo: 8, hour: 20, run: enableLessonsAndMilestones },
   { daysAgo: 2, hour: 19, run: completeLessons },
 ];

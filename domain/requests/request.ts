@@ -7,7 +7,7 @@ import { defineCollection } from '../data/collection';
 import type { CollectionQuery } from '../data/query';
 import { centsSchema } from '../money/cents';
 
-export const MAX_PENDING_REQUEST_COUNT = 3;
+export const MAX_OPEN_REQUEST_COUNT = 3;
 /** A pending request can be answered through this many days after its `day`. */
 const REQUEST_LIFETIME_DAYS = 7;
 
@@ -52,14 +52,15 @@ export function buildOpenRequestsQuery(today: Day): CollectionQuery<KidRequest> 
   };
 }
 
-export function buildKidOpenRequestsQuery(kidId: string, today: Day): CollectionQuery<KidRequest> {
+/** A superset of the kid's open requests, which does not depend on the day and can be prefetched. */
+export function buildLatestPendingRequestsQuery(kidId: string): CollectionQuery<KidRequest> {
   return {
     collection: requestsCollection,
     where: [
       ['kidId', '==', kidId],
       ['status', '==', 'pending'],
-      ['day', '>=', getOldestOpenDay(today)],
     ],
     orderBy: ['day', 'desc'],
+    limit: MAX_OPEN_REQUEST_COUNT,
   };
 }

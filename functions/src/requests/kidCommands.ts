@@ -5,9 +5,10 @@ import { isRestricted } from '../../../domain/cards/nextSteps';
 import { purchasesCollection } from '../../../domain/cards/purchase';
 import { kidsCollection } from '../../../domain/family/kid';
 import {
-  buildKidOpenRequestsQuery,
+  buildLatestPendingRequestsQuery,
+  isRequestOpen,
   type KidRequest,
-  MAX_PENDING_REQUEST_COUNT,
+  MAX_OPEN_REQUEST_COUNT,
   requestsCollection,
 } from '../../../domain/requests/request';
 import { describeRequestSubject, summarizeRequest } from '../../../domain/requests/requestText';
@@ -15,31 +16,33 @@ import { notifyParents } from '../alerts/notify';
 import { resolveIdenticalDeclines } from '../cards/declines';
 import { listLimitsDocuments, loadSpendingState } from '../cards/spendingState';
 import { defineCommand } from '../core/command';
-import type { DocumentKey } from '../core/commit';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { generateId } from '../core/hashing';
+import type { PrefetchTarget } from '../core/prefetch';
 import { listRequestDocuments, requireOpenRequest } from './openRequests';
 
 type RequestFields = Pick<KidRequest, 'kidId' | 'amountCents' | 'passTerms' | 'category' | 'note'>;
 
-function listPurchaseDocuments({ purchaseId }: { purchaseId?: string }): DocumentKey[] {
-  return purchaseId ? [[purchasesCollection, purchaseId]] : [];
+function listPrefetchTargets(input: { kidId: string; purchaseId?: string }): PrefetchTarget[] {
+  const query = buildLatestPendingRequestsQuery(input.kidId);
+  return input.purchaseId ? [query, [purchasesCollection, input.purchaseId]] : [query];
 }
 
 async function assertCanCreateRequest(
   transaction: FamilyTransaction,
   { kidId, amountCents, passTerms }: RequestFields,
 ): Promise<void> {
-  const openRequests = await transaction.query(buildKidOpenRequestsQuery(kidId, transaction.today));
+  const pendingRequests = await transaction.query(buildLatestPendingRequestsQuery(kidId));
+  const openRequests = pendingRequests.filter((other) => isRequestOpen(other, transaction.today));
   const isDuplicate = openRequests.some(
     (other) => other.amountCents === amountCents && isDeepStrictEqual(other.passTerms, passTerms),
   );
   if (isDuplicate)
     throw createStateError('You already asked for this. Wait for a parent to answer');
-  if (openRequests.length >= MAX_PENDING_REQUEST_COUNT) {
+  if (openRequests.length >= MAX_OPEN_REQUEST_COUNT) {
     throw createStateError(
-      `You can ask for ${MAX_PENDING_REQUEST_COUNT} things at a time. Wait for an answer, or cancel one`,
+      `You can ask for ${MAX_OPEN_REQUEST_COUNT} things at a time. Wait for an answer, or cancel one`,
     );
   }
 }
@@ -73,14 +76,14 @@ async function createRequest(
 
 export const requestMoney = defineCommand('requestMoney', {
   roles: ['kid'],
-  prefetch: listPurchaseDocuments,
+  prefetch: listPrefetchTargets,
   execute: (transaction, input) =>
     createRequest(transaction, { ...input, passTerms: null, category: null }),
 });
 
 export const requestPass = defineCommand('requestPass', {
   roles: ['kid'],
-  prefetch: (input) => [...listLimitsDocuments(input), ...listPurchaseDocuments(input)],
+  prefetch: (input) => [...listLimitsDocuments(input), ...listPrefetchTargets(input)],
   async execute(transaction, { channel, merchant, ...fields }) {
     const { kidId, amountCents, category } = fields;
     const state = await loadSpendingState(transaction, kidId);

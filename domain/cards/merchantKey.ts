@@ -1,5 +1,5 @@
 /** Payment processors put their own name before the merchant's: "PAYPAL *SPOTIFY". */
-const PROCESSOR_PREFIX = /^(?:google|paypal|pp|py|sp|sq|tst)\s*\*/;
+const PROCESSOR_PREFIX = /^(?:(?:google|paypal|pp|py|sp|sq|tst)\s*\*\s*)+(?=\S)/i;
 const WEB_PREFIX = /\b(?:www|help)\./;
 /** The first match ends the merchant's name. What follows it varies between charges. */
 const NAME_TERMINATORS = [
@@ -13,10 +13,14 @@ const STATE_SUFFIX =
   /\s(?:a[klrz]|c[aot]|d[ce]|fl|ga|hi|i[adln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy])$/;
 const NON_ALPHANUMERIC = /[^\p{L}\p{N}]/gu;
 
+export function removeProcessorPrefix(descriptor: string): string {
+  return descriptor.replace(PROCESSOR_PREFIX, '');
+}
+
 /** Normalizes a card `descriptor`, so that the variants of one merchant's descriptor are equal. */
 export function getMerchantKey(descriptor: string): string {
   const lowercaseDescriptor = descriptor.normalize('NFKD').toLowerCase().trim();
-  let name = lowercaseDescriptor.replace(PROCESSOR_PREFIX, '').replace(WEB_PREFIX, '').trim();
+  let name = removeProcessorPrefix(lowercaseDescriptor).replace(WEB_PREFIX, '');
   for (const terminator of NAME_TERMINATORS) {
     const index = name.search(terminator);
     if (index > 0) name = name.slice(0, index).trim();

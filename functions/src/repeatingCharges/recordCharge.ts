@@ -1,5 +1,5 @@
 import { addHours } from '../../../domain/calendar/timeZones';
-import { getMerchantKey } from '../../../domain/cards/merchantKey';
+import { getMerchantKey, removeProcessorPrefix } from '../../../domain/cards/merchantKey';
 import { type Purchase, purchasesCollection } from '../../../domain/cards/purchase';
 import { type Kid, kidsCollection } from '../../../domain/family/kid';
 import { describeYearlyCost } from '../../../domain/repeatingCharges/chargeText';
@@ -25,6 +25,11 @@ export function getMerchantHistoryId({
   merchant,
 }: Pick<Purchase, 'kidId' | 'merchant'>): string {
   return deriveId(kidId, getMerchantKey(merchant));
+}
+
+function selectMerchantName(descriptor: string, previousName: string | undefined): string {
+  const name = removeProcessorPrefix(descriptor);
+  return previousName && previousName.length <= name.length ? previousName : name;
 }
 
 function notifyRepeatingChargeDetected(
@@ -61,7 +66,6 @@ export async function recordCharge(
   const historyId = getMerchantHistoryId(purchase);
   const previousHistory = await transaction.get(merchantHistoriesCollection, historyId);
   const previousCharges = previousHistory?.charges ?? [];
-  const previousMerchant = previousHistory?.merchant ?? purchase.merchant;
   const charges = upsertCharge(previousCharges, purchase);
   const recurrences = detectRecurrences(charges, today);
   const lastActiveDays = recurrences.map(({ lastActiveDay }) => lastActiveDay).sort();
@@ -69,8 +73,7 @@ export async function recordCharge(
   const { merchant } = transaction.set(merchantHistoriesCollection, {
     id: historyId,
     kidId: kid.id,
-    merchant:
-      purchase.merchant.length < previousMerchant.length ? purchase.merchant : previousMerchant,
+    merchant: selectMerchantName(purchase.merchant, previousHistory?.merchant),
     charges,
     lastActiveDay: lastActiveDays.at(-1) ?? null,
     nextCheckAt: nextCheckDay && transaction.getStartOfDay(nextCheckDay),

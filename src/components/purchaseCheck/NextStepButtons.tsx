@@ -49,6 +49,7 @@ export function NextStepButtons({
             label={`You asked for ${request.passTerms ? 'a pass' : formatCompactCents(request.amountCents)}`}
             icon="hourglass-top"
             size={size}
+            className="grow"
             variant="secondary"
             onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
           />
@@ -57,6 +58,7 @@ export function NextStepButtons({
             key={step.type}
             label={getStepLabel(step)}
             size={size}
+            className="grow"
             variant={index === 0 ? 'primary' : 'secondary'}
             requiresConnection
             onPress={() => setActiveStep(step)}

@@ -1,7 +1,7 @@
 import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { type DeclineFix, getDeclineFix } from '../../../domain/cards/declineFix';
 import { applyCategoryBlock, type Limits, limitsCollection } from '../../../domain/cards/limits';
-import { type Purchase, purchasesCollection } from '../../../domain/cards/purchase';
+import { purchasesCollection } from '../../../domain/cards/purchase';
 import { kidsCollection } from '../../../domain/family/kid';
 import { notifyMember } from '../alerts/notify';
 import { defineCommand } from '../core/command';

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatInlineDay } from '../../../domain/calendar/dayLabels';
 import { countDaysBetween, type Day } from '../../../domain/calendar/days';
 import { CENTS_PER_DOLLAR, formatCents, formatCompactCents } from '../../../domain/money/cents';
+import { hasMonthlyPayout } from '../../../domain/savings/plan';
 import {
   MAX_PROJECTION_YEARS,
   projectGoal,
@@ -29,8 +30,16 @@ function describeOutcome({ day, earnedCents }: ProjectionPoint, today: Day): str
   return earnedCents > 0 ? `${duration}, with ${formatCents(earnedCents)} from boosts` : duration;
 }
 
+function describeAssumptions({ allowance, plan }: ProjectionInput): string {
+  const sentences = [
+    allowance?.enabled && 'On top of what the allowance saves.',
+    hasMonthlyPayout(plan) && 'Counts all boosts toward this goal.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
 export function ProjectionPanel({ input }: { input: ProjectionInput }): ReactElement {
-  const { goal, allowance, today } = input;
+  const { goal, today } = input;
   const [weeklyDollars, setWeeklyDollars] = useState(INITIAL_WEEKLY_DOLLARS);
   const projection = projectGoal(input, weeklyDollars * CENTS_PER_DOLLAR);
   const { reachedPoint } = projection;
@@ -52,7 +61,7 @@ export function ProjectionPanel({ input }: { input: ProjectionInput }): ReactEle
         <ProjectionChart projection={projection} targetCents={goal.targetCents} today={today} />
         <FieldFrame
           label={`Move in ${formatDollars(weeklyDollars)} each week`}
-          hint={allowance?.enabled ? 'On top of what the allowance saves.' : undefined}
+          hint={describeAssumptions(input)}
         >
           <SliderControl
             label="Weekly saving"

@@ -44,7 +44,7 @@ export function SavingsPlanPanel({ kid }: { kid: Kid }): ReactElement {
       )}
       {payout && (
         <AppText variant="caption" className="px-1 pb-2.5 pt-1">
-          Paid on {formatDay(payout.day, 'MMM D')}, if the money stays in the vault.
+          Earnings arrive {formatDay(payout.day, 'MMM D')}. Moving money out lowers them.
         </AppText>
       )}
     </Panel>

@@ -42,8 +42,16 @@ export function GoalSheet({ kidId, goal, onClose }: GoalSheetProps): ReactElemen
   const isGift = useWatch({ control: form.control, name: 'isGift' });
   return (
     <Sheet title={goal ? 'Edit goal' : 'New goal'} isDirty={form.isDirty} onClose={onClose}>
-      <TextField control={form.control} name="name" label="What is it?" />
-      <AmountField control={form.control} name="targetCents" label="How much does it cost?" />
+      <TextField
+        control={form.control}
+        name="name"
+        label={isGift ? 'Who is it for?' : 'What is it?'}
+      />
+      <AmountField
+        control={form.control}
+        name="targetCents"
+        label={isGift ? 'How much to give?' : 'How much does it cost?'}
+      />
       <GoalIconField control={form.control} name="icon" label="Pick a picture" />
       <ToggleField
         control={form.control}

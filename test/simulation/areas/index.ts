@@ -51,6 +51,7 @@ import { limitsArea } from './limits';
 import { purchasesArea } from './purchases';
 import { recapArea } from './recap';
 import { requestsArea } from './requests';
+import { redepositsArea } from './redeposits';
 import { savingsArea } from './savings';
 import { sharedDeviceArea } from './sharedDevice';
 import { transferEventsArea } from './transferEvents';
@@ -82,6 +83,7 @@ export const areas = [
   purchasesArea,
   recapArea,
   requestsArea,
+  redepositsArea,
   savingsArea,
   sharedDeviceArea,
   transferEventsArea,

@@ -23,6 +23,6 @@ const setAllowanceSchema = z
 
 export const allowanceCommands = {
   setAllowance: { input: setAllowanceSchema },
-  /** Pays a waiting or skipped payday now. */
+  /** Pays a waiting, skipped or withheld payday now. */
   payPayday: { input: z.object({ paydayId: idSchema }) },
 } satisfies CommandContracts;

@@ -25,7 +25,7 @@ export const choreTallySchema = z.object({
   missedCount: z.int(),
 });
 export type ChoreTally = z.infer<typeof choreTallySchema>;
-export type TallyTerms = Pick<ChoreTally, 'firstDay' | 'lastDay' | 'requiredPercent'>;
+type TallyTerms = Pick<ChoreTally, 'firstDay' | 'lastDay' | 'requiredPercent'>;
 
 function getPreviousPayday({ frequency, dayOfPeriod }: PaySchedule, payday: Day): Day {
   if (frequency === 'monthly') return getDayInMonth(addMonths(getMonth(payday), -1), dayOfPeriod);

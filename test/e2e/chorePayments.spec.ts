@@ -29,11 +29,11 @@ test('a small chore is paid after the delay that the parent set', async ({
   await expect(kidPage.getByTestId('balance-amount')).toHaveText('$5.00');
 });
 
-/** A $10 allowance first paid tomorrow, and one chore due today. */
-async function createFamilyWithAllowance() {
+/** A $10 weekly allowance, and one chore due today. */
+async function createFamilyWithAllowance(daysUntilPayday = 1) {
   const { parent, kids } = await createFamily();
   const [kid] = kids;
-  const payday = addDays(await getToday(), 1);
+  const payday = addDays(await getToday(), daysUntilPayday);
   await parent.sendCommand('setAllowance', {
     kidId: kid.kidId,
     amountCents: 1000,
@@ -57,6 +57,20 @@ test('a kid sees that a submitted chore counts toward the allowance', async ({ o
   await kidPage.getByRole('button', { name: 'Mark done: Feed the dog' }).click();
 
   await expect(kidPage.getByText('1 of 1 chore done so far')).toBeVisible();
+});
+
+test('Kid Home does not promise an allowance that a missed chore puts at risk', async ({
+  openApp,
+  stackClock,
+}) => {
+  const { parent, kid } = await createFamilyWithAllowance(5);
+  await parent.sendCommand('setAllowanceCondition', { kidId: kid.kidId, requiredPercent: 100 });
+  await stackClock.advanceHours(26);
+  const page = await openApp(kid);
+
+  await page.getByRole('button', { name: 'See chores' }).click();
+
+  await expect(page.getByText('Behind for payday')).toBeVisible();
 });
 
 test('a parent pays an allowance that a missed chore withheld', async ({ openApp, stackClock }) => {

@@ -50,6 +50,20 @@ test("signing out deletes the kid's photos", async ({ openApp }) => {
   await expect.poll(() => hasStoredPhoto(page)).toBe(false);
 });
 
+test('a photo is deleted a month after its chore is approved', async ({ openApp, stackClock }) => {
+  const { parent, kids } = await createFamily();
+  const choreId = await createChore(parent, kids[0]);
+  const page = await openApp(kids[0], { permissions: ['camera'] });
+  await page.getByRole('tab', { name: 'Chores' }).click();
+  await submitWithPhoto(page);
+  await parent.sendCommand('approveChore', { choreId });
+  expect(await hasStoredPhoto(page)).toBe(true);
+
+  await stackClock.advanceHours(33 * 24);
+
+  await expect.poll(() => hasStoredPhoto(page)).toBe(false);
+});
+
 test('a chore is submitted without a photo when the camera permission is denied', async ({
   openApp,
 }) => {

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { allowancesCollection } from '../../../domain/allowance/allowance';
 import { formatInlineDay } from '../../../domain/calendar/dayLabels';
 import { addDays, type Day, formatDay } from '../../../domain/calendar/days';
+import { isConditionMet } from '../../../domain/chores/allowanceCondition';
 import type { Kid } from '../../../domain/family/kid';
 import { formatSignedCents } from '../../../domain/money/cents';
+import { useAllowanceStanding } from '../../hooks/chores/useAllowanceStanding';
+import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import { useDocument } from '../../hooks/useDocument';
 import { BalanceTile } from '../BalanceCardParts';
@@ -17,11 +20,16 @@ function formatShortDay(day: Day, today: Day): string {
 export function NextPaydayTile({ kid }: { kid: Kid }): ReactElement | null {
   const today = useToday();
   const { data: allowance } = useDocument(allowancesCollection, kid.id);
+  const standing = useAllowanceStanding(kid);
+  const openTab = useOpenTab();
   if (!allowance?.nextPayday) return null;
+
+  const isConditionUnmet = standing !== null && !isConditionMet(standing.tally);
   return (
     <BalanceTile
       label={`Payday ${formatShortDay(allowance.nextPayday, today)}`}
-      value={formatSignedCents(allowance.amountCents)}
+      value={isConditionUnmet ? 'See chores' : formatSignedCents(allowance.amountCents)}
+      onPress={isConditionUnmet ? () => openTab('Chores') : undefined}
     />
   );
 }

@@ -18,7 +18,7 @@ const schema = commandContracts.setAutoApproval.input.extend({
 });
 
 const SUGGESTED_AUTO_APPROVAL: AutoApproval = { delayHours: 24, maxRewardCents: 200 };
-const DELAY_OPTIONS = [1, 24, 48, 72].map((value) => ({ value, label: formatDelay(value) }));
+const DELAY_OPTIONS = [1, 24, 72].map((value) => ({ value, label: formatDelay(value) }));
 
 export function AutoApprovalSheet({
   kid,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { addDays } from '../../../domain/calendar/days';
 import { awayRepeatSchema, MAX_BACKDATED_DAYS } from '../../../domain/chores/awayPeriods';
@@ -32,8 +32,13 @@ export function AwayDaysSheet({ initialKidId, kids, onClose }: AwayDaysSheetProp
     getSuccessMessage: () => 'Away days added',
     onSuccess: onClose,
   });
-  const { control } = form;
+  const { control, getValues, setValue } = form;
   const firstDay = useWatch({ control, name: 'firstDay' });
+
+  useEffect(() => {
+    if (getValues('lastDay') < firstDay) setValue('lastDay', firstDay);
+  }, [firstDay, getValues, setValue]);
+
   return (
     <Sheet title="Add away days" isDirty={form.isDirty} onClose={onClose}>
       {kids.length > 1 && (

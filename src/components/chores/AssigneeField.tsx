@@ -7,7 +7,7 @@ import { createKidOptions } from '../KidPicker';
 
 const LABEL = 'Who does it';
 const CLAIMABLE_OPTION: ChoiceOption<null> = { value: null, label: 'First to claim' };
-const CLAIMABLE_HINT = 'Every kid sees it. If nobody claims it, it counts against nobody.';
+const CLAIMABLE_HINT = 'If it goes unclaimed, it counts against nobody.';
 
 /** Edits `kidIds`, where null makes the chore claimable. Render it inside a `FormProvider`. */
 export function AssigneeField({ kids }: { kids: readonly Kid[] }): ReactElement {

@@ -20,7 +20,7 @@ export const TRACK_STYLES: Record<TrackId, TrackStyle> = {
     icon: 'savings',
     tone: 'saving',
     explanation:
-      'Money put in the vault counts once, even if it comes out and goes back in. Round-ups and bonuses are extra.',
+      "Money put in the vault counts once, even if it comes out and goes back in. Round-ups, interest and matches don't count.",
   },
   savingStreak: {
     icon: 'trending-up',

@@ -10,9 +10,10 @@ export function useLatestActivity(scope: ActivityScope): QueryResult<NamedActivi
   const { query, paging } = useActivity(scope, PAGE_SIZE);
   const { hasNextPage, loadNextPage } = paging;
   const itemCount = query.data?.length ?? 0;
+  const hasLoaded = query.data !== undefined && query.error === null;
 
   // Adjustment entries have no item of their own, so a full page can give too few items.
-  const needsNextPage = hasNextPage && itemCount < ITEM_COUNT && query.error === null;
+  const needsNextPage = hasLoaded && hasNextPage && itemCount < ITEM_COUNT;
   useEffect(() => {
     if (needsNextPage) loadNextPage();
   }, [needsNextPage, loadNextPage]);

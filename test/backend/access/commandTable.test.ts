@@ -129,8 +129,18 @@ test('a kid cannot unlock their own card', async () => {
   expect(await getOutcome(callers.kid, row)).toBe('denied');
 });
 
+test('a sibling cannot claim a series that is assigned to the kid', async () => {
+  const input = { kidId: callers.sibling.id, seriesId: '$seriesId', dueDate: '2027-01-12' };
+
+  expect(await getOutcome(callers.sibling, { command: 'claimChore', input })).toBe('denied');
+});
+
+// The row of claimChore names a claimable series, which is no kid's record.
 test.each(
-  ROWS.filter(({ input: { kidId, ...otherFields } }) => kidId && hasIdPlaceholder(otherFields)),
+  ROWS.filter(
+    ({ command, input: { kidId, ...otherFields } }) =>
+      command !== 'claimChore' && kidId && hasIdPlaceholder(otherFields),
+  ),
 )(
   "$command denies a sibling who passes their own kidId with the kid's record",
   async ({ command, input }) => {

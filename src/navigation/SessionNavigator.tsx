@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Role } from '../../domain/auth/session';
 import { AutoLockGuard } from '../components/household/AutoLockGuard';
 import { useOptionalSession } from '../context/SessionContext';
@@ -9,13 +9,16 @@ import { usePushPermission } from '../hooks/usePermission';
 import { ConnectingScreen } from '../screens/shared/ConnectingScreen';
 import { StackNavigator } from './StackNavigator';
 
+// `MemberNavigator` renders on every balance change, which must not render the whole stack.
+const MemoizedStackNavigator = memo(StackNavigator);
+
 function MemberNavigator({ role }: { role: Role }): ReactElement {
   const balances = useBalanceSync();
   usePushPermission();
 
   if (!balances.data) return <ConnectingScreen query={balances} />;
   const needsOnboarding = role === 'parent' && balances.data.parent?.kycStatus !== 'verified';
-  return <StackNavigator audience={needsOnboarding ? 'onboarding' : role} />;
+  return <MemoizedStackNavigator audience={needsOnboarding ? 'onboarding' : role} />;
 }
 
 /** Chooses the screens that the current session may see. */

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Runtime } from './runtime';
 
 /** Bounds the wait, so that one stalled request cannot block those behind it. */
-const MAX_WAIT_MS = 1000;
+const MAX_WAIT_MS = 1500;
 
 const queuesByRuntime = new WeakMap<Runtime, Map<string, Promise<unknown>>>();
 

@@ -29,6 +29,9 @@ export async function recordListenStream(page: Page) {
   const countMatches = (pattern: RegExp) => streamText.match(pattern)?.length ?? 0;
   return {
     countDocuments: () => countMatches(/"document(Change|Remove)"/g),
+    /** Counts a document version once per listener. The emulator resends a result on each change. */
+    countDocumentVersions: () =>
+      new Set(streamText.match(/"documentChange".*?"updateTime".*?\]/gs)).size,
     countListeners: () => countMatches(/"targetChangeType":\s*"ADD"/g),
   };
 }

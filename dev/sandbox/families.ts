@@ -7,18 +7,20 @@ import { readFamily } from '../../functions/src/core/commit';
 import type { FamilyDetail, GetResults } from './api';
 import type { Sandbox } from './createSandbox';
 
-/** Newest first. */
+/** Active families before closed ones, each newest first. */
 export async function listFamilies({ runtime, state }: Sandbox): Promise<GetResults['/families']> {
   const [families, parents] = await Promise.all([
     runtime.firestore.collection('families').orderBy('createdAt', 'desc').get(),
     runtime.firestore.collectionGroup(parentsCollection.name).select('email').get(),
   ]);
   const emailsByParentId = new Map(parents.docs.map((parent) => [parent.id, parent.get('email')]));
-  return families.docs.map((snapshot) => {
-    const { id, name, ownerParentId } = familySchema.parse(snapshot.data());
-    const email = emailsByParentId.get(ownerParentId) ?? null;
-    return { id, name, email, isDemo: id === state.demoFamilyId };
-  });
+  return families.docs
+    .map((snapshot) => familySchema.parse(snapshot.data()))
+    .sort((first, second) => Number(first.status === 'closed') - Number(second.status === 'closed'))
+    .map(({ id, name, ownerParentId }) => {
+      const email = emailsByParentId.get(ownerParentId) ?? null;
+      return { id, name, email, isDemo: id === state.demoFamilyId };
+    });
 }
 
 export async function getFamilyDetail(

@@ -2,9 +2,9 @@ import { addDays, type Day, formatDay } from '../calendar/days';
 import { formatCents, sumCents } from '../money/cents';
 import type { KidRecap, Recap } from './recap';
 
-export type RecapTotals = Pick<KidRecap, 'incomeCents' | 'savedCents' | 'spentCents'>;
+type RecapTotals = Pick<KidRecap, 'incomeCents' | 'savedCents' | 'spentCents'>;
 
-export interface RecapFigure {
+interface RecapFigure {
   label: string;
   amount: string;
 }

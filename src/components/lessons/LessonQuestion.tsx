@@ -36,6 +36,10 @@ export function LessonQuestion({
   const { question, choices, correctChoice, explanation } = lesson;
   const isAnswered = selectedChoice !== null;
   const isCorrect = selectedChoice === correctChoice;
+  // Removing the other choices moves the explanation into the viewport.
+  const visibleChoices = isAnswered
+    ? choices.filter((choice) => choice === selectedChoice || choice === correctChoice)
+    : choices;
 
   function getChoiceStyle(choice: string): ChoiceStyle {
     if (isAnswered && choice === correctChoice) return CHOICE_STYLES.correct;
@@ -45,7 +49,7 @@ export function LessonQuestion({
   return (
     <Panel padding="content">
       <AppText variant="heading">{question}</AppText>
-      {choices.map((choice) => {
+      {visibleChoices.map((choice) => {
         const { className, icon, tone, iconLabel } = getChoiceStyle(choice);
         return (
           <Pressable

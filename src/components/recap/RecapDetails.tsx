@@ -10,7 +10,7 @@ export function RecapDetails({ recap }: { recap: Recap }): ReactElement {
   return (
     <>
       <BalanceCard
-        label={income.label}
+        label="Kids received"
         amount={income.amount}
         badge={<BalanceBadge text={formatWeek(recap.weekStart)} />}
       >

@@ -70,6 +70,16 @@ test('a replayed addKid returns the same kid with a new, working pairing code', 
   expect((await backend.signInKid(replay.pairingCode, KID_PIN)).id).toBe(kidId);
 });
 
+test('a replayed addKid issues no pairing code for a removed kid', async () => {
+  const { parent } = await setUpFamily();
+  const { kidId } = await parent.run('addKid', { ...KID_INPUT, refId: 'add-1' });
+  await parent.run('removeKid', { kidId });
+
+  const replay = parent.run('addKid', { ...KID_INPUT, refId: 'add-1' });
+
+  await expect(replay).rejects.toMatchObject({ code: 'not-found' });
+});
+
 test('a replayed removeKid succeeds although the kid is already removed', async () => {
   const { family, parent, kid } = await setUpFamily();
   await parent.run('removeKid', { refId: 'remove-1', kidId: kid.id });

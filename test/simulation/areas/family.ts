@@ -33,6 +33,7 @@ export const familyArea = {
         world.createCommandAction('addKid', KID_INPUT, {
           isAllowed: () => world.model.activeKids.length < 5,
           apply: ({ kidId }) => addKidToModel(world, kidId),
+          isResultDeleted: ({ kidId }) => !world.model.activeKids.some(({ id }) => id === kidId),
         }),
     },
     sendToKid: {

@@ -22,6 +22,7 @@
  *   isAllowed()                       whether the model accepts it; null when either outcome is valid
  *   apply(result)                     changes the model
  *   mayRejectAfterCommit              its response can be an error although it took effect
+ *   isResultDeleted(result)           whether a replay may answer not-found
  *   isLeased                          a concurrent duplicate would return before the work is done
  *   hasNoRefId                        a repeat is a new request, so it is never duplicated or replayed
  *

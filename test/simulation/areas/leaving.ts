@@ -40,7 +40,7 @@ function planFundsReturn(world, kid) {
 
 function planKidRemoval(world, kid) {
   const { model } = world;
-  const isSubmittedByKid = ({ series, status }) => series.kid === kid && status === 'submitted';
+  const isSubmittedByKid = (chore) => chore.kid === kid && chore.status === 'submitted';
   return world.createCommandAction(
     'removeKid',
     { kidId: kid.id },

@@ -41,6 +41,7 @@ async function executeCall(world, { action, fault }, yieldControl, serialOrder) 
 function assertReplayMatches({ action, result, error }, firstResult) {
   // A replay is authorized again, so it is rejected once its caller is signed out.
   if (error && (action.mayRejectAfterCommit || error.code === 'unauthenticated')) return;
+  if (error?.code === 'not-found' && action.isResultDeleted?.(firstResult)) return;
   assert.ifError(error);
   if (firstResult === undefined) return;
   // A replayed `addKid` issues a new pairing code by design.
@@ -53,12 +54,7 @@ function assertReplayMatches({ action, result, error }, firstResult) {
 }
 
 /** Checks the call's outcome against the model, then applies its effect to the model. */
-async function applyCall(world, call) {
-  const { action, result, error, hasCommitted } = call;
-  if (error && !(error instanceof CommandError)) throw error;
-  if (world.resultsByAction.has(action))
-    return assertReplayMatches(call, world.resultsByAction.get(action));
-
+async function applyCall(world, { action, result, error, hasCommitted }) {
   const isAccepted = hasCommitted || !error;
   const isAllowed = action.isAllowed ? action.isAllowed() : true;
   if (isAllowed !== null && isAllowed !== isAccepted) {
@@ -99,6 +95,14 @@ export async function performActions(world, requests, schedule) {
     schedule,
   );
   world.recordCalls([...serialOrder]);
-  for (const call of serialOrder) await applyCall(world, call);
+
+  const replays = [];
+  for (const call of serialOrder) {
+    if (call.error && !(call.error instanceof CommandError)) throw call.error;
+    if (world.resultsByAction.has(call.action)) replays.push(call);
+    else await applyCall(world, call);
+  }
+  // Checked last, because the retry of a replay can follow any other call of the step.
+  for (const call of replays) assertReplayMatches(call, world.resultsByAction.get(call.action));
   await assertBalancesMatchModel(world);
 }

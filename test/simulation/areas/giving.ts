@@ -1,6 +1,17 @@
 import fc from 'fast-check';
-import { amountArbitrary, indexArbitrary, pickItem, pickKid } from '../harness/choices';
+import {
+  amountArbitrary,
+  getPickIndex,
+  indexArbitrary,
+  pickItem,
+  pickKid,
+} from '../harness/choices';
 import { sumBy } from '../harness/invariants';
+import { familyArea } from './family';
+import { vaultArea } from './vault';
+
+const { sendToKid } = familyArea.operations;
+const { moveVault } = vaultArea.operations;
 
 function isShareAvailable(kid, allowancePercent) {
   const givingPercent = sumBy(kid.goals, (goal) => goal.allowancePercent ?? 0);
@@ -42,6 +53,27 @@ export const givingArea = {
             apply: ({ goalId }) => kid.goals.push({ id: goalId, savedCents: 0, ...fields }),
           },
         );
+      },
+    },
+    /** Random steps seldom fill a gift goal, so this sequence does. */
+    fillAndConfirmGift: {
+      weight: 2,
+      choices: { kidIndex: indexArbitrary, cents: fc.integer({ min: 1, max: 1000 }) },
+      *planSequence(world, { kidIndex, cents }) {
+        const { createGiftGoal, confirmGift } = givingArea.operations;
+        const amount = { cents, boundaryOffset: null };
+        const goalIndex = getPickIndex(pickKid(world.model, kidIndex).goals.length);
+        yield createGiftGoal.plan(world, { kidIndex, amount, allowancePercent: 0 });
+        yield sendToKid.plan(world, { kidIndex, amount });
+        yield moveVault.plan(world, {
+          kidIndex,
+          goalIndex,
+          amount,
+          direction: 'in',
+          isByKid: true,
+        });
+        const confirmation = confirmGift.plan(world, { index: kidIndex });
+        if (confirmation) yield confirmation;
       },
     },
     confirmGift: {

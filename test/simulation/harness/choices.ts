@@ -26,6 +26,11 @@ export function pickItem(items, index, isValidTarget = () => true) {
   return candidates[Math.floor(index / 8) % candidates.length];
 }
 
+/** Returns the `index` for which `pickItem` picks `items[itemIndex]`. */
+export function getPickIndex(itemIndex) {
+  return itemIndex * 8;
+}
+
 /** Always returns a kid, because removed kids stay in the model. */
 export function pickKid(model, index) {
   return pickItem(model.kids, index, (kid) => kid.isActive) ?? model.kids[0];

@@ -4,6 +4,8 @@ export const IDLE_TIMEOUT_MINUTES = 5;
 const IDLE_WARNING_MINUTES = 4.5;
 // Long enough to read a PIN reset code in a mail app.
 const BACKGROUND_TIMEOUT_MINUTES = 2;
+// Long enough for a bank's sign-in with two-factor authentication.
+const DEFERRAL_TIMEOUT_MINUTES = 20;
 
 export type AutoLockStatus = 'active' | 'expiring' | 'expired';
 
@@ -29,4 +31,9 @@ export function getAutoLockStatus(
     return 'expired';
   }
   return idleMinutes >= IDLE_WARNING_MINUTES ? 'expiring' : 'active';
+}
+
+/** True while a task that began at `taskStartedAt` may delay an expired session's sign-out. */
+export function isSignOutDeferred(taskStartedAt: Instant | null, now: Instant): boolean {
+  return taskStartedAt !== null && getElapsedMinutes(taskStartedAt, now) < DEFERRAL_TIMEOUT_MINUTES;
 }

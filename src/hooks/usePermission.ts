@@ -1,11 +1,9 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from '../context/ServicesContext';
-import { useIsSharedDevice } from '../context/SharedDeviceContext';
 import { checkPermission, requestPermission } from '../services/permissions';
 import type { PermissionName, PermissionState } from '../services/PermissionState';
 
-interface Permission {
+export interface Permission {
   /** Null until the first check finishes. */
   state: PermissionState | null;
   request: () => Promise<PermissionState>;
@@ -35,19 +33,4 @@ export function usePermission(name: PermissionName): Permission {
   }
 
   return { state, request };
-}
-
-/** The notifications permission. Registers this device with `PushSender` once it is granted. */
-export function usePushPermission(): Permission {
-  const { pushSender, crashReporter } = useServices();
-  const permission = usePermission('notifications');
-  // A push to a shared device would show one member's alerts to the others.
-  const isSharedDevice = useIsSharedDevice();
-  const canRegister = permission.state === 'granted' && !isSharedDevice;
-
-  useEffect(() => {
-    if (canRegister) pushSender?.register().catch((error) => crashReporter?.recordError(error));
-  }, [canRegister, pushSender, crashReporter]);
-
-  return permission;
 }

@@ -3,9 +3,9 @@ import type { Role } from '../../domain/auth/session';
 import { AutoLockGuard } from '../components/household/AutoLockGuard';
 import { useOptionalSession } from '../context/SessionContext';
 import { useIsSharedDevice } from '../context/SharedDeviceContext';
+import { usePushRegistration, usePushUnregistration } from '../hooks/alerts/usePushRegistration';
 import { useBalanceSync } from '../hooks/useBalanceSync';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
-import { usePushPermission } from '../hooks/usePermission';
 import { ConnectingScreen } from '../screens/shared/ConnectingScreen';
 import { StackNavigator } from './StackNavigator';
 
@@ -14,7 +14,7 @@ const MemoizedStackNavigator = memo(StackNavigator);
 
 function MemberNavigator({ role }: { role: Role }): ReactElement {
   const balances = useBalanceSync();
-  usePushPermission();
+  usePushRegistration();
 
   if (!balances.data) return <ConnectingScreen query={balances} />;
   const needsOnboarding = role === 'parent' && balances.data.parent?.kycStatus !== 'verified';
@@ -26,6 +26,7 @@ export function SessionNavigator(): ReactElement {
   const session = useOptionalSession();
   const isSharedDevice = useIsSharedDevice();
   useConnectionMonitor();
+  usePushUnregistration();
 
   if (!session) return <StackNavigator audience={isSharedDevice ? 'locked' : 'signedOut'} />;
   const memberNavigator = <MemberNavigator role={session.role} />;

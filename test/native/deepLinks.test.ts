@@ -1,16 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { commandContracts } from '../../domain/commands';
 import { getBankLinkReturnUrl } from '../../src/services/bankLinkPage';
-import { findButton, findHeading, launchApp, pressButton, queryHeading } from './support/app';
+import {
+  changeSession,
+  findButton,
+  findHeading,
+  launchApp,
+  pressButton,
+  queryHeading,
+} from './support/app';
 import { openDeepLink, setLaunchUrl } from './support/device';
 import { KID_SESSION, PARENT_SESSION } from './support/family';
-import { setAuthSession } from './support/firebase/auth';
 import { stubCommand } from './support/firebase/functions';
-
-async function changeSession(session) {
-  await act(async () => setAuthSession(session));
-}
 
 test('a link opens its screen in the running app', async () => {
   await launchApp(PARENT_SESSION);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useIsSharedDevice } from '../../context/SharedDeviceContext';
-import { usePushPermission } from '../../hooks/usePermission';
+import { usePushRegistration } from '../../hooks/alerts/usePushRegistration';
 import { openPermissionSettings } from '../../services/permissions';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 
 export function PushPermissionNotice(): ReactElement | null {
-  const { state, request } = usePushPermission();
+  const { state, request } = usePushRegistration();
   const isSharedDevice = useIsSharedDevice();
   if (isSharedDevice) return null;
   if (state !== 'requestable' && state !== 'blocked') return null;

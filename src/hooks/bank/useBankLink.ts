@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { useDeferSignOut } from '../../context/DeferSignOutContext';
 import { useShowToast } from '../../context/ShowToastContext';
 import { getBankLinkReturnUrl, requestPublicToken } from '../../services/bankLinkPage';
 import { useCommandAction } from '../useCommandAction';
@@ -19,6 +20,7 @@ export function useBankLink(): BankLink {
   const startAction = useCommandAction('startBankLink');
   const finishAction = useCommandAction('finishBankLink');
   const showToast = useShowToast();
+  const deferSignOut = useDeferSignOut();
   const [isPageOpen, setIsPageOpen] = useState(false);
 
   async function completeLink(pageUrl: string): Promise<void> {
@@ -37,7 +39,7 @@ export function useBankLink(): BankLink {
   async function linkAccount(): Promise<void> {
     await startAction.run(
       { returnUrl: getBankLinkReturnUrl() },
-      { onSuccess: ({ url }) => void completeLink(url) },
+      { onSuccess: ({ url }) => void deferSignOut(() => completeLink(url)) },
     );
   }
 

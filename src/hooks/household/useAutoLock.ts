@@ -1,13 +1,17 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import type { Instant } from '../../../domain/calendar/timeZones';
 import {
   type AutoLockStatus,
   type DeviceActivity,
   getAutoLockStatus,
+  isSignOutDeferred,
 } from '../../../domain/household/autoLock';
 import { type Confirmation, useConfirm } from '../../context/ConfirmContext';
+import type { DeferSignOut } from '../../context/DeferSignOutContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSignOut } from '../useAuth';
+import { useNow } from '../useClock';
 
 const IDLE_WARNING: Confirmation = {
   title: 'Still there?',
@@ -20,6 +24,7 @@ interface AutoLock {
   /** True while locking, and in the app switcher, whose snapshot anyone can see. */
   isContentHidden: boolean;
   recordInteraction: () => void;
+  deferSignOut: DeferSignOut;
 }
 
 /** Signs out of a shared device after the idle timeout or the background timeout. */
@@ -33,6 +38,8 @@ export function useAutoLock(): AutoLock {
   });
   const [status, setStatus] = useState<AutoLockStatus>('active');
   const [isInForeground, setIsInForeground] = useState(true);
+  const [taskStartedAt, setTaskStartedAt] = useState<Instant | null>(null);
+  const isDeferred = isSignOutDeferred(taskStartedAt, useNow());
 
   // Evaluates before applying `changes`, so an event after a timeout cannot revive the session.
   const updateActivity = useCallback(
@@ -48,6 +55,11 @@ export function useAutoLock(): AutoLock {
 
   function recordInteraction(): void {
     updateActivity({ lastInteractionAt: clock.getNow() });
+  }
+
+  function deferSignOut(task: () => Promise<void>): Promise<void> {
+    setTaskStartedAt(clock.getNow());
+    return task().finally(() => setTaskStartedAt(null));
   }
 
   useEffect(() => clock.subscribe(() => updateActivity()), [clock, updateActivity]);
@@ -68,9 +80,14 @@ export function useAutoLock(): AutoLock {
   );
   const lockDevice = useEffectEvent(signOut);
   useEffect(() => {
+    if (isDeferred) return;
     if (status === 'expiring') void showIdleWarning();
     if (status === 'expired') void lockDevice();
-  }, [status]);
+  }, [status, isDeferred]);
 
-  return { isContentHidden: status === 'expired' || !isInForeground, recordInteraction };
+  return {
+    isContentHidden: status === 'expired' || !isInForeground,
+    recordInteraction,
+    deferSignOut,
+  };
 }

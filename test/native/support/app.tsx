@@ -1,7 +1,8 @@
-import { fireEventAsync, renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '../../../App';
-import { NOW, writeFamily } from './family';
+import { deviceClock } from './device';
+import { writeFamily } from './family';
 import { setAuthSession } from './firebase/auth';
 // `App` imports this lazily. Loading it here keeps a cold transform out of the first test's timeout.
 import '../../../src/navigation/AppRoot';
@@ -9,18 +10,23 @@ import '../../../src/navigation/AppRoot';
 const user = userEvent.setup();
 
 /** Starts the app with the test family stored, signed in as `session` or signed out when null. */
-export async function launchApp(session) {
+export async function launchApp(session, serviceOverrides = {}) {
   writeFamily();
   setAuthSession(session);
   const services = {
     profileName: 'default',
     firebaseOptions: { projectId: 'demo-pennyburrow' },
     supportEmail: 'support@pennyburrow.example',
-    clock: { getNow: () => NOW, subscribe: () => () => {} },
+    clock: deviceClock,
     crashReporter: { recordError: (error) => console.error(error) },
+    ...serviceOverrides,
   };
   await renderAsync(<App services={services} />);
   await screen.findAllByRole('heading');
+}
+
+export async function changeSession(session) {
+  await act(async () => setAuthSession(session));
 }
 
 export function findButton(name) {

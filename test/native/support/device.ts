@@ -4,12 +4,25 @@ import { act } from '@testing-library/react-native';
 import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { EventEmitter } from 'node:events';
 import { AppState, DeviceEventEmitter, Linking } from 'react-native';
+import { addMinutes } from '../../../domain/calendar/timeZones';
+import { NOW } from './family';
 
 const deviceEvents = new EventEmitter().setMaxListeners(0);
+let currentInstant = NOW;
 
 function addDeviceListener(eventName, listener) {
   deviceEvents.on(eventName, listener);
   return { remove: () => void deviceEvents.off(eventName, listener) };
+}
+
+export const deviceClock = {
+  getNow: () => currentInstant,
+  subscribe: (listener) => addDeviceListener('tick', listener).remove,
+};
+
+export async function advanceClock(minuteCount) {
+  currentInstant = addMinutes(currentInstant, minuteCount);
+  await act(async () => deviceEvents.emit('tick'));
 }
 
 export function setLaunchUrl(url) {
@@ -17,6 +30,7 @@ export function setLaunchUrl(url) {
 }
 
 export function resetDevice() {
+  currentInstant = NOW;
   AppState.currentState = 'active';
   setLaunchUrl(null);
   jest.mocked(clearInitialURL).mockImplementation(() => setLaunchUrl(null));

@@ -22,6 +22,11 @@ export function writeDocument(path, data) {
   snapshotListeners.forEach((listener) => listener());
 }
 
+export function deleteDocument(path) {
+  documentsByPath.delete(path);
+  snapshotListeners.forEach((listener) => listener());
+}
+
 export function clearDocuments() {
   documentsByPath.clear();
 }

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { amountArbitrary, indexArbitrary, pickItem, pickKid } from '../harness/choices';
+import { authorizationsArea } from './authorizations';
 import { isPassAvailable } from './decisionModel';
+import { limitsArea } from './limits';
 import { merchantArbitrary } from './purchaseModel';
 import {
   addRequest,
@@ -24,7 +26,8 @@ function planPassRequest(world, { kidIndex, amount, merchant, hasDescriptor }) {
   const kid = pickKid(model, kidIndex);
   const { block, channel } = merchant;
   const amountCents = amount.cents;
-  const attempt = hasDescriptor ? { ...merchant, kid } : { block, kid };
+  const merchantFields = hasDescriptor ? merchant : { block };
+  const attempt = { ...merchantFields, kid, heldCents: 0, clearedCents: 0 };
   const category = block && block !== 'online' ? block : 'other';
   const buildRequest = () => ({
     kid,
@@ -109,13 +112,25 @@ export const requestsArea = {
       },
     },
     requestPass: { weight: 3, choices: PASS_CHOICES, plan: planPassRequest },
-    requestAndApprovePass: {
-      weight: 6,
+    /** Independent operations rarely complete these four steps before the pass expires. */
+    grantAndUsePass: {
+      weight: 4,
       choices: PASS_CHOICES,
       *planSequence(world, choices) {
+        const { kidIndex, amount } = choices;
+        yield limitsArea.operations.setSpendingLimit.plan(world, {
+          kidIndex,
+          field: 'perTxnCents',
+          limitCents: amount.cents - 1,
+        });
         yield planPassRequest(world, choices);
         const latestRequest = world.model.requests.at(-1);
         if (latestRequest?.isPending) yield planApproval(world, latestRequest);
+        const authorization = authorizationsArea.operations.authorizeWithPass.plan(world, {
+          index: kidIndex,
+          offsetCents: 0,
+        });
+        if (authorization) yield authorization;
       },
     },
     approveRequest: defineRequestOperation(4, planApproval),

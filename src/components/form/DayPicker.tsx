@@ -24,7 +24,7 @@ export function DayPicker({
   // A change does not collapse the calendar, because its month and year wheels also emit changes.
   const [isExpanded, setIsExpanded] = useState(false);
   const dayLabel = value ? formatRelativeDay(value, today) : 'Pick a day';
-  const selectedDay = value || minDay || today;
+  const selectedDay = minDay && value < minDay ? minDay : value || today;
 
   // The system picker works in device-local dates, so days convert through local time both ways.
   const pickerProps = {
@@ -40,7 +40,7 @@ export function DayPicker({
     if (Platform.OS === 'android') return DateTimePickerAndroid.open(pickerProps);
 
     // iOS emits no change for a tap on the day that is already selected.
-    if (!value) onChange(selectedDay);
+    if (selectedDay !== value) onChange(selectedDay);
     setIsExpanded(!isExpanded);
   }
 

@@ -48,5 +48,6 @@ export const familyCommands = {
   /** Returns the kid's whole vault and spend balance to the family, ahead of `removeKid`. */
   returnKidFunds: { input: z.object({ kidId: idSchema }) },
   removeKid: { input: z.object({ kidId: idSchema }) },
-  closeFamily: { input: z.object({ pin: pinSchema }) },
+  /** Only an owner who has not submitted their identity, and so has no PIN, can omit `pin`. */
+  closeFamily: { input: z.object({ pin: pinSchema.optional() }) },
 } satisfies CommandContracts;

@@ -14,6 +14,8 @@ export const MIN_KID_AGE = 6;
 export const MAX_KID_AGE = 17;
 /** Below this age, adding a kid needs parental consent and revealing a card needs a parent's PIN. */
 export const TEEN_AGE = 13;
+/** The sentinel that overwrites a removed kid's `dob`. */
+export const ERASED_DOB = '1900-01-01';
 
 export const avatarColorSchema = z.enum(
   ['pink', 'teal', 'amber', 'violet', 'blue', 'green'],

@@ -9,16 +9,15 @@ import {
   listClosingBlockers,
 } from '../../../domain/family/leaving';
 import { parentsCollection } from '../../../domain/family/parent';
-import { deleteMemberDevices } from '../auth/devices';
 import { verifyOwnPin } from '../auth/verifyPin';
 import { bankTokensCollection } from '../bank/bankTokens';
 import { defineCommand } from '../core/command';
-import { createStateError } from '../core/errors';
+import { createFieldError, createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
-import { removeFromSharedDevices } from '../household/sharedDevices';
 import { closuresCollection } from './closures';
 import { CLOSED_FAMILY_FIELDS, eraseFamilyTask } from './eraseFamily';
 import { deactivateKid } from './kidRemoval';
+import { revokeMemberAccess } from './revokeMemberAccess';
 
 const BLOCKER_MESSAGES: Record<ClosingBlocker, string> = {
   pending_purchases: 'Wait for pending card purchases to finish first',
@@ -28,7 +27,7 @@ const BLOCKER_MESSAGES: Record<ClosingBlocker, string> = {
   pending_transfers: 'Wait for pending bank transfers to finish first',
 };
 
-const ANONYMIZED_KID_FIELDS: Partial<Kid> = { firstName: 'Kid', dob: '1900-01-01', consent: null };
+const ANONYMIZED_KID_FIELDS: Partial<Kid> = { firstName: 'Kid', consent: null };
 
 async function assertFamilyCanClose(transaction: FamilyTransaction, kids: Kid[]): Promise<void> {
   const pendingPurchases = await transaction.query(pendingPurchasesQuery);
@@ -63,7 +62,13 @@ export const closeFamily = defineCommand('closeFamily', {
   roles: ['owner'],
   allowsUnverified: true,
   providers: ['cardIssuer'],
-  prepare: (context, { pin }) => verifyOwnPin(context, pin),
+  async prepare(context, { pin }) {
+    const { kycStatus } = await context.reader.require(parentsCollection, context.session.memberId);
+    // The PIN is chosen with the identity, and the family is empty until then.
+    if (kycStatus === null) return;
+    if (pin === undefined) throw createFieldError('pin', 'Enter the 4-digit PIN');
+    await verifyOwnPin(context, pin);
+  },
   async execute(transaction) {
     const kids = await transaction.query({ collection: kidsCollection });
     const parents = await transaction.query({ collection: parentsCollection });
@@ -74,10 +79,7 @@ export const closeFamily = defineCommand('closeFamily', {
       if (kid.status === 'active') await deactivateKid(transaction, kid.id);
       transaction.update(kidsCollection, kid.id, ANONYMIZED_KID_FIELDS);
     }
-    for (const parent of parents) {
-      await deleteMemberDevices(transaction, parent.id);
-      await removeFromSharedDevices(transaction, parent.id);
-    }
+    for (const parent of parents) await revokeMemberAccess(transaction, parent.id);
     transaction.updateFamily(CLOSED_FAMILY_FIELDS);
 
     const memberIds = [...parents, ...kids].map((member) => member.id);

@@ -1,12 +1,10 @@
 import { buildPendingPurchasesQuery } from '../../../domain/cards/purchase';
 import { buildKidChoresQuery } from '../../../domain/chores/chore';
-import { kidsCollection } from '../../../domain/family/kid';
+import { ERASED_DOB, kidsCollection } from '../../../domain/family/kid';
 import { type KidRemovalBlocker, listKidRemovalBlockers } from '../../../domain/family/leaving';
 import { lessonProgressCollection } from '../../../domain/lessons/progress';
 import { buildGoalsQuery } from '../../../domain/vault/goal';
 import { endKidAllowance } from '../allowance/paydays';
-import { deleteMemberDevices } from '../auth/devices';
-import { memberSecretsCollection } from '../auth/memberSecrets';
 import { cancelKidCards } from '../cards/cardState';
 import { dismissKidDeclines } from '../cards/declineCommands';
 import { endKidChores } from '../chores/series';
@@ -15,12 +13,12 @@ import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
 import { deleteKidMilestones } from '../milestones/settings';
-import { removeFromSharedDevices } from '../household/sharedDevices';
 import { deleteKidMerchantHistories } from '../repeatingCharges/deleteKidMerchantHistories';
 import { cancelKidRequests } from '../requests/openRequests';
 import { endKidSavings } from '../savings/plans';
 import { deleteKidGoalsAndBudget } from '../vault/goals';
 import { emptyVault } from '../vault/vaultMoves';
+import { revokeMemberAccess } from './revokeMemberAccess';
 
 const BLOCKER_MESSAGES: Record<KidRemovalBlocker, string> = {
   pending_purchases: 'Wait for pending card purchases to finish first',
@@ -39,12 +37,11 @@ export async function deactivateKid(transaction: FamilyTransaction, kidId: strin
   endKidSavings(transaction, kidId);
   deleteKidMilestones(transaction, kidId);
   await deleteKidGoalsAndBudget(transaction, kidId);
-  await deleteMemberDevices(transaction, kidId);
-  await removeFromSharedDevices(transaction, kidId);
-  transaction.delete(memberSecretsCollection, kidId);
+  await revokeMemberAccess(transaction, kidId);
   transaction.delete(lessonProgressCollection, kidId);
   transaction.update(kidsCollection, kidId, {
     status: 'removed',
+    dob: ERASED_DOB,
     shippingAddress: null,
     parentNamesById: {},
     deviceLinked: false,

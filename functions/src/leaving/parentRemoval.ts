@@ -5,24 +5,21 @@ import { parentsCollection } from '../../../domain/family/parent';
 import { recapSubscriptionsCollection } from '../../../domain/recap/subscription';
 import { notifyParents } from '../alerts/notify';
 import { getAccountReference } from '../auth/accounts';
-import { deleteMemberDevices } from '../auth/devices';
-import { memberSecretsCollection } from '../auth/memberSecrets';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { defineTask } from '../core/outbox';
 import { requireProvider } from '../core/runtime';
 import { syncParentAccess } from '../family/parentAccess';
-import { removeFromSharedDevices } from '../household/sharedDevices';
 import { eraseParentTask } from './eraseParent';
+import { revokeMemberAccess } from './revokeMemberAccess';
 
 /** Ends the second parent's access and frees their e-mail address, in one commit. */
 async function deleteCoParent(transaction: FamilyTransaction, parentId: string): Promise<void> {
   const { email, isOwner } = await transaction.require(parentsCollection, parentId);
   if (isOwner) throw createStateError("The account owner can't leave. Close the family instead");
 
-  await deleteMemberDevices(transaction, parentId);
-  await removeFromSharedDevices(transaction, parentId);
+  await revokeMemberAccess(transaction, parentId);
   const alertRules = await transaction.query({
     collection: alertRulesCollection,
     where: [['parentId', '==', parentId]],
@@ -30,7 +27,6 @@ async function deleteCoParent(transaction: FamilyTransaction, parentId: string):
   for (const { id } of alertRules) transaction.delete(alertRulesCollection, id);
   transaction.delete(preferencesCollection, parentId);
   transaction.delete(recapSubscriptionsCollection, parentId);
-  transaction.delete(memberSecretsCollection, parentId);
   transaction.delete(parentsCollection, parentId);
   transaction.stageExternalWrite((batch, firestore) =>
     batch.delete(getAccountReference(firestore, email)),

@@ -46,7 +46,7 @@ export const PRIVACY_SECTIONS: readonly { title: string; paragraphs: readonly st
     title: 'Your choices',
     paragraphs: [
       "A parent can review and export the family's data in Settings, and withdraw consent by removing a kid.",
-      "Removing a kid cancels their cards, signs out their devices, and erases their PIN, mailing address, goals, budget and lesson progress. Their first name, date of birth and history stay in the family's records until the account is closed.",
+      "Removing a kid cancels their cards, signs out their devices, and erases their PIN, date of birth, mailing address, goals, budget and lesson progress. Their first name and history stay in the family's records until the account is closed.",
       'When a second parent leaves or is removed, we erase their profile, PIN, devices and alerts. What they did stays in Activity, without their name.',
       'Closing the account erases names, dates of birth, addresses, chores, goals and alerts. Money records stay without your names: amounts, dates, stores and the last four digits of each card.',
       `We keep your e-mail address and one bank reference for ${CLOSURE_RETENTION_DAYS} days after closing, for late refunds and returned transfers.`,

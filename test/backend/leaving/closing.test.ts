@@ -1,5 +1,6 @@
 import { ADDRESS, IDENTITY_INPUT, KID_INPUT, PARENT_EMAIL, PARENT_PIN } from '../support/inputs';
-import { setUpFamily } from '../support/setup';
+import { createTestBackend, setUpFamily } from '../support/setup';
+import { TestFamily } from '../support/TestFamily';
 
 const closeFamily = (parent) => parent.run('closeFamily', { pin: PARENT_PIN });
 
@@ -41,6 +42,12 @@ describe('closing is rejected', () => {
     await expect(closeFamily(parent)).rejects.toThrow(message);
   });
 
+  test('without the PIN', async () => {
+    const { parent } = await setUpFamily();
+
+    await expect(parent.run('closeFamily')).rejects.toMatchObject({ details: { field: 'pin' } });
+  });
+
   test('while a transfer is pending', async () => {
     const { family, parent } = await setUpFamily({ familyCents: 500 });
     await family.createWithdrawal(500);
@@ -62,6 +69,15 @@ describe('closing is rejected', () => {
 
     await expect(closeFamily(parent)).rejects.toThrow('what is owed');
   });
+});
+
+test('an owner who never submitted an identity closes without a PIN', async () => {
+  const backend = createTestBackend();
+  const family = new TestFamily(backend, await backend.signInParent(PARENT_EMAIL));
+
+  await family.parent.run('closeFamily');
+
+  expect(await family.getFamilyDocument()).toMatchObject({ status: 'closed' });
 });
 
 test('closing erases personal data from the whole database', async () => {

@@ -1,3 +1,4 @@
+import { KID_INPUT } from '../support/inputs';
 import { setUpFamily } from '../support/setup';
 
 async function returnFundsAndRemove(parent, kid) {
@@ -55,6 +56,14 @@ test('removal ends cards, schedules and devices', async () => {
   expect(await family.listDocuments('paydays')).toEqual([]);
   expect(await family.listDocuments('chores')).toEqual([]);
   await expect(kid.run('signOut')).rejects.toMatchObject({ code: 'unauthenticated' });
+});
+
+test('removal erases the date of birth from the family export', async () => {
+  const { parent, kid } = await setUpFamily();
+
+  await parent.run('removeKid', { kidId: kid.id });
+
+  expect((await parent.run('exportFamilyData')).text).not.toContain(KID_INPUT.dob);
 });
 
 test.each([

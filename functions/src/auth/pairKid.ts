@@ -81,6 +81,8 @@ async function linkKidDevice(
   pairing: Pairing,
   name: string,
 ): Promise<Device> {
+  if (!transaction.family.parentIds.includes(pairing.issuedByParentId)) throw createPairingError();
+
   const kid = await invalidatePairing(transaction, pairing);
   const device = await registerDevice(transaction, { memberId: kid.id, role: 'kid', name });
   transaction.update(kidsCollection, kid.id, { deviceLinked: true });

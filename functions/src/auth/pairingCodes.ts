@@ -20,6 +20,8 @@ const pairingSchema = z.object({
   id: z.string(),
   familyId: z.string(),
   kidId: z.string(),
+  /** The code works only while this parent has family access. */
+  issuedByParentId: z.string(),
   attemptCount: z.int(),
   deleteAt: instantSchema,
 });
@@ -33,8 +35,7 @@ export function hashPairingCode(runtime: Runtime, code: string): string {
 
 async function reservePairingCode(
   runtime: Runtime,
-  familyId: string,
-  kidId: string,
+  fields: Pick<Pairing, 'familyId' | 'kidId' | 'issuedByParentId'>,
 ): Promise<{ code: string; pairing: Pairing }> {
   const now = getNow(runtime);
   const deleteAt = addHours(now, PAIRING_CODE_LIFETIME_HOURS);
@@ -42,9 +43,7 @@ async function reservePairingCode(
     const code = generateCode();
     const id = hashPairingCode(runtime, code);
     const pairing = await updateAtomically(runtime, pairingCodesCollection, id, (existing) =>
-      existing && existing.deleteAt > now
-        ? null
-        : { id, familyId, kidId, attemptCount: 0, deleteAt },
+      existing && existing.deleteAt > now ? null : { ...fields, id, attemptCount: 0, deleteAt },
     );
     if (pairing) return { code, pairing };
   }
@@ -53,10 +52,14 @@ async function reservePairingCode(
 
 /** Returns a new code for the kid, which supersedes any earlier one. */
 export async function issuePairingCode(
-  { runtime, session: { familyId }, refId }: CommandContext,
+  { runtime, session: { familyId, memberId }, refId }: CommandContext,
   kidId: string,
 ): Promise<string> {
-  const { code, pairing } = await reservePairingCode(runtime, familyId, kidId);
+  const { code, pairing } = await reservePairingCode(runtime, {
+    familyId,
+    kidId,
+    issuedByParentId: memberId,
+  });
   await commitFamilyChange(runtime, { familyId, refId }, async (transaction) => {
     await transaction.require(memberSecretsCollection, kidId);
     await transaction.require(kidsCollection, kidId);

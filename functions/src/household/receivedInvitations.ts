@@ -92,12 +92,12 @@ export const declineInvitation = defineCommand('declineInvitation', {
   // In `prepare`, because it commits to the inviting family and `execute` commits to the caller's.
   async prepare(context, { invitationId }) {
     const { runtime, refId } = context;
-    const { familyId, email } = await requireOpenInvitation(context, invitationId);
+    const { familyId } = await requireOpenInvitation(context, invitationId);
     await commitFamilyChange(runtime, { familyId, refId }, async (transaction) => {
       await consumeInvitation(transaction, invitationId);
       notifyMember(transaction, transaction.family.ownerParentId, {
         title: 'Your invitation was declined',
-        body: `${email} chose not to join your family.`,
+        body: 'The person you invited chose not to join your family.',
         refType: 'member',
         refId: invitationId,
       });

@@ -1,21 +1,19 @@
 import { timingSafeEqual } from 'node:crypto';
+import type { Role } from '../../../domain/auth/session';
 import type { CommandResult, ParsedCommandInput } from '../../../domain/commands';
 import { activeKidsQuery } from '../../../domain/family/kid';
 import {
   listMemberProfiles,
+  type MemberProfile,
   type SharedDevice,
   type SharedDeviceCredential,
   sharedDevicesCollection,
 } from '../../../domain/household/sharedDevice';
 import { createDeviceToken, registerDevice } from '../auth/devices';
 import { memberSecretsCollection } from '../auth/memberSecrets';
-import {
-  commitFamilyChange,
-  type DocumentKey,
-  type FamilyReader,
-  readFamily,
-} from '../core/commit';
+import { commitFamilyChange, type FamilyReader, readFamily } from '../core/commit';
 import { CommandError } from '../core/errors';
+import type { PrefetchTarget } from '../core/prefetch';
 import type { Runtime } from '../core/runtime';
 import { verifySharedDevicePin } from './sharedDevicePin';
 import { deriveSharedDeviceSecret, endSharedSessions } from './sharedDevices';
@@ -32,14 +30,29 @@ function createNoAccessError(): CommandError {
   return new CommandError('permission-denied', "You can't use this device anymore. Ask a parent");
 }
 
+/** Omits a parent in `memberIds` whose identity the issuer has since rejected. */
+async function listActiveMembers(
+  reader: FamilyReader,
+  { memberIds }: SharedDevice,
+): Promise<MemberProfile[]> {
+  const profiles = listMemberProfiles(reader.family, await reader.query(activeKidsQuery));
+  return profiles.filter(({ id }) => memberIds.includes(id));
+}
+
 async function requireMembership(
   reader: FamilyReader,
   sharedDeviceId: string,
   memberId: string,
-): Promise<SharedDevice> {
+): Promise<{ sharedDevice: SharedDevice; role: Role }> {
   const sharedDevice = await reader.get(sharedDevicesCollection, sharedDeviceId);
-  if (!sharedDevice?.memberIds.includes(memberId)) throw createNoAccessError();
-  return sharedDevice;
+  if (!sharedDevice) throw createNoAccessError();
+  const member = (await listActiveMembers(reader, sharedDevice)).find(({ id }) => id === memberId);
+  if (!member) throw createNoAccessError();
+  return { sharedDevice, role: member.role };
+}
+
+function listMembershipTargets(sharedDeviceId: string): PrefetchTarget[] {
+  return [[sharedDevicesCollection, sharedDeviceId], activeKidsQuery];
 }
 
 export async function lockSharedDevice(
@@ -49,18 +62,14 @@ export async function lockSharedDevice(
   if (!isAuthentic(runtime, credential)) return { members: [] };
 
   const { familyId, sharedDeviceId } = credential;
-  const prefetch: DocumentKey[] = [[sharedDevicesCollection, sharedDeviceId]];
+  const prefetch = listMembershipTargets(sharedDeviceId);
   const options = { familyId, prefetch, refId: 'lockSharedDevice' };
   return commitFamilyChange(runtime, options, async (transaction) => {
     const sharedDevice = await transaction.get(sharedDevicesCollection, sharedDeviceId);
     if (!sharedDevice) return { members: [] };
 
     await endSharedSessions(transaction, sharedDeviceId);
-    const profiles = listMemberProfiles(
-      transaction.family,
-      await transaction.query(activeKidsQuery),
-    );
-    return { members: profiles.filter(({ id }) => sharedDevice.memberIds.includes(id)) };
+    return { members: await listActiveMembers(transaction, sharedDevice) };
   });
 }
 
@@ -73,19 +82,19 @@ export async function unlockSharedDevice(
 
   const { familyId, sharedDeviceId } = credential;
   const reader = await readFamily(runtime, familyId, [
-    [sharedDevicesCollection, sharedDeviceId],
+    ...listMembershipTargets(sharedDeviceId),
     [memberSecretsCollection, memberId],
   ]);
-  const sharedDevice = await requireMembership(reader, sharedDeviceId, memberId);
+  const { sharedDevice } = await requireMembership(reader, sharedDeviceId, memberId);
   await verifySharedDevicePin(runtime, reader, { sharedDevice, memberId, pin });
 
-  const options = { familyId, refId: 'unlockSharedDevice' };
+  const prefetch = listMembershipTargets(sharedDeviceId);
+  const options = { familyId, prefetch, refId: 'unlockSharedDevice' };
   const device = await commitFamilyChange(runtime, options, async (transaction) => {
     // Checked again, because the member may have been removed during the PIN comparison.
-    const { name } = await requireMembership(transaction, sharedDeviceId, memberId);
+    const { role } = await requireMembership(transaction, sharedDeviceId, memberId);
     await endSharedSessions(transaction, sharedDeviceId);
-    const role = transaction.family.parentIds.includes(memberId) ? 'parent' : 'kid';
-    return registerDevice(transaction, { memberId, role, name, sharedDeviceId });
+    return registerDevice(transaction, { memberId, role, name: sharedDevice.name, sharedDeviceId });
   });
   return createDeviceToken(runtime, familyId, device);
 }

@@ -77,7 +77,7 @@ export const sendWeeklyRecapsJob = defineJob({
 
     const currentWeekStart = getWeekStart(today);
     saveSubscription(transaction, { ...subscription, weekStart: currentWeekStart });
-    if (family.kidCount === 0) return;
+    if (family.kidCount === 0 || !family.parentIds.includes(subscription.id)) return;
 
     const recap = await getOrCreateRecap(transaction, addDays(currentWeekStart, -7));
     deliverRecap(transaction, subscription, recap);

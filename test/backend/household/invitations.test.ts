@@ -139,6 +139,15 @@ test('declining deletes the invitation and notifies the owner', async () => {
   ]);
 });
 
+test("declining leaves the invitee's address in no notification", async () => {
+  const invitation = await sendInvitation();
+  const invitee = await backend.signInParent(CO_PARENT_EMAIL);
+
+  await invitee.run('declineInvitation', invitation);
+
+  expect(JSON.stringify(await family.listNotifications(owner))).not.toContain(CO_PARENT_EMAIL);
+});
+
 test('the owner of a family in use cannot accept, and keeps that family', async () => {
   const otherFamily = await TestFamily.create(backend, { email: CO_PARENT_EMAIL });
   const invitation = await sendInvitation();

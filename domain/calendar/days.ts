@@ -34,6 +34,14 @@ export function getLaterDay(firstDay: Day, secondDay: Day): Day {
   return firstDay > secondDay ? firstDay : secondDay;
 }
 
+/** Ignores nulls in `otherDays`. */
+export function getEarliestDay(firstDay: Day, ...otherDays: (Day | null)[]): Day {
+  return otherDays.reduce<Day>(
+    (earliest, day) => (day && day < earliest ? day : earliest),
+    firstDay,
+  );
+}
+
 /** Returns the ISO weekday: Monday is 1 and Sunday is 7. */
 export function getWeekday(day: Day): number {
   return dayjs.utc(day).day() || 7;

@@ -1,5 +1,5 @@
 import { type Category, categorySchema } from '../cards/categories';
-import type { Rollup, RollupCounter } from '../ledger/rollup';
+import { listDailyCounters, type Rollup, type RollupCounter } from '../ledger/rollup';
 import { type Cents, sumCents } from '../money/cents';
 import type { Period } from './periods';
 
@@ -27,8 +27,7 @@ export interface PeriodTotals {
 }
 
 export function calculateTotals(rollups: readonly Rollup[], period: Period): PeriodTotals {
-  const dailyCounters = rollups
-    .flatMap((rollup) => Object.entries(rollup.countersByDay))
+  const dailyCounters = listDailyCounters(rollups)
     .filter(([day]) => day >= period.firstDay && day <= period.lastDay)
     .map(([, counters]) => counters);
 

@@ -36,6 +36,12 @@ export function getRollupId(kidId: string | null, month: Month): string {
   return `${kidId ?? 'family'}_${month}`;
 }
 
+export function listDailyCounters(
+  rollups: readonly Rollup[],
+): [day: Day, counters: RollupCounters][] {
+  return rollups.flatMap((rollup) => Object.entries(rollup.countersByDay));
+}
+
 export interface RollupIncrement {
   kidId: string | null;
   day: Day;

@@ -1,3 +1,4 @@
+import { createInitialCheckpoint } from './checkpoint';
 import { calculateMilestoneStats, listAwayWeeks } from './stats';
 
 const APPROVED = { count_chore_approved: 1 };
@@ -5,6 +6,7 @@ const APPROVED = { count_chore_approved: 1 };
 /** January 4, 11, 18 and 25, 2027, are Mondays. */
 function calculateStats(countersByDay, overrides) {
   return calculateMilestoneStats({
+    checkpoint: createInitialCheckpoint('2027-01-04'),
     countersByDay,
     unfinishedChores: [],
     awayPeriods: [],
@@ -93,5 +95,5 @@ describe('saving', () => {
 test('listAwayWeeks lists every ended week that a period overlaps', () => {
   const period = { firstDay: '2027-01-10', lastDay: '2027-01-11', repeat: 'none' };
 
-  expect(listAwayWeeks([period], '2027-02-01')).toEqual(['2027-01-04', '2027-01-11']);
+  expect(listAwayWeeks([period], '2026-12-28', '2027-02-01')).toEqual(['2027-01-04', '2027-01-11']);
 });

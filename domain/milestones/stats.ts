@@ -4,9 +4,11 @@ import type { Chore } from '../chores/chore';
 import { getChoreOutcome } from '../chores/outcome';
 import type { RollupCounters } from '../ledger/rollup';
 import type { Cents } from '../money/cents';
-import type { MilestoneStats, Streak } from './progress';
+import type { MilestoneCheckpoint, MilestoneStats, Streak } from './progress';
 
-interface KidHistory {
+export interface KidHistory {
+  checkpoint: MilestoneCheckpoint;
+  /** Days before `checkpoint.resumeDay` are ignored. */
   countersByDay: Record<Day, RollupCounters>;
   /** Open, submitted and rejected chores, which no rollup counts yet. */
   unfinishedChores: readonly Chore[];
@@ -18,9 +20,8 @@ interface KidHistory {
 /** What one day or week does to a streak. */
 type StreakEffect = 'increment' | 'keep' | 'reset';
 
-function calculateStreak(effects: readonly StreakEffect[]): Streak {
-  let currentLength = 0;
-  let bestLength = 0;
+function extendStreak(streak: Streak, effects: readonly StreakEffect[]): Streak {
+  let { currentLength, bestLength } = streak;
   for (const effect of effects) {
     if (effect === 'increment') currentLength += 1;
     if (effect === 'reset') currentLength = 0;
@@ -40,10 +41,11 @@ function getChoreDayEffect(history: KidHistory, day: Day): StreakEffect {
   return counters?.count_chore_approved && unfinishedOutcomes.length === 0 ? 'increment' : 'keep';
 }
 
-function calculateChoreStreak(history: KidHistory): Streak {
-  const dueDates = history.unfinishedChores.map((chore) => chore.dueDate);
-  const days = [...new Set([...Object.keys(history.countersByDay), ...dueDates])].sort();
-  return calculateStreak(days.map((day) => getChoreDayEffect(history, day)));
+/** Lists, in order, the days since the checkpoint that have a counter or an unfinished chore. */
+function listActiveDays({ checkpoint, countersByDay, unfinishedChores }: KidHistory): Day[] {
+  const dueDates = unfinishedChores.map((chore) => chore.dueDate);
+  const days = new Set([...Object.keys(countersByDay), ...dueDates]);
+  return [...days].filter((day) => day >= checkpoint.resumeDay).sort();
 }
 
 /** Excludes round-ups, which would reward spending. Interest and matches are not deposits. */
@@ -52,15 +54,21 @@ function getNetDepositCents(counters: RollupCounters = {}): Cents {
   return depositedCents - (counters.moved_vault_out ?? 0);
 }
 
-/** Lists the days that ended with net deposits above every earlier day's, so a redeposit is not one. */
-function listSavingPeaks({ countersByDay }: KidHistory): { day: Day; savedCents: Cents }[] {
-  const peaks: { day: Day; savedCents: Cents }[] = [];
-  let savedCents = 0;
-  for (const day of Object.keys(countersByDay).sort()) {
-    savedCents += getNetDepositCents(countersByDay[day]);
-    if (savedCents > (peaks.at(-1)?.savedCents ?? 0)) peaks.push({ day, savedCents });
+/** A peak day ends with net deposits above every earlier day's, so a redeposit is not one. */
+function replayDeposits(history: KidHistory): {
+  netDepositCents: Cents;
+  peakSavedCents: Cents;
+  peakDays: Day[];
+} {
+  let { netDepositCents, peakSavedCents } = history.checkpoint;
+  const peakDays: Day[] = [];
+  for (const day of listActiveDays(history)) {
+    netDepositCents += getNetDepositCents(history.countersByDay[day]);
+    if (netDepositCents <= peakSavedCents) continue;
+    peakSavedCents = netDepositCents;
+    peakDays.push(day);
   }
-  return peaks;
+  return { netDepositCents, peakSavedCents, peakDays };
 }
 
 /** Lists the Mondays from the week of `firstDay` through the last week that ended before `today`. */
@@ -73,18 +81,25 @@ function listEndedWeeks(firstDay: Day, today: Day): Day[] {
   return weeks;
 }
 
-/** Lists the Mondays of the ended weeks that had an away day. */
-export function listAwayWeeks(awayPeriods: readonly AwayPeriod[], today: Day): Day[] {
-  const [firstDay = today] = awayPeriods.map((period) => period.firstDay).sort();
+/** Lists the Mondays of the weeks from `firstDay` on that have ended and had an away day. */
+export function listAwayWeeks(
+  awayPeriods: readonly AwayPeriod[],
+  firstDay: Day,
+  today: Day,
+): Day[] {
   return listEndedWeeks(firstDay, today).filter((week) =>
     listDays(week, addDays(week, 6)).some((day) => isAwayOn(awayPeriods, day)),
   );
 }
 
-function calculateSavingStreak({ awayWeeks, today }: KidHistory, peakDays: readonly Day[]): Streak {
+function calculateSavingStreak(
+  { checkpoint, awayWeeks, today }: KidHistory,
+  peakDays: readonly Day[],
+): Streak {
   const peakWeeks = new Set(peakDays.map(getWeekStart));
-  return calculateStreak(
-    listEndedWeeks(peakDays[0] ?? today, today).map((week) => {
+  return extendStreak(
+    checkpoint.savingStreak,
+    listEndedWeeks(checkpoint.resumeDay, today).map((week) => {
       if (peakWeeks.has(week)) return 'increment';
       return awayWeeks.includes(week) ? 'keep' : 'reset';
     }),
@@ -92,17 +107,19 @@ function calculateSavingStreak({ awayWeeks, today }: KidHistory, peakDays: reado
 }
 
 export function calculateMilestoneStats(history: KidHistory): MilestoneStats {
-  const peaks = listSavingPeaks(history);
+  const { checkpoint, countersByDay } = history;
+  const days = listActiveDays(history);
+  const { peakDays, ...deposits } = replayDeposits(history);
   return {
-    approvedChoreCount: Object.values(history.countersByDay).reduce(
-      (total, counters) => total + (counters.count_chore_approved ?? 0),
-      0,
+    ...deposits,
+    approvedChoreCount: days.reduce(
+      (total, day) => total + (countersByDay[day]?.count_chore_approved ?? 0),
+      checkpoint.approvedChoreCount,
     ),
-    choreStreak: calculateChoreStreak(history),
-    peakSavedCents: peaks.at(-1)?.savedCents ?? 0,
-    savingStreak: calculateSavingStreak(
-      history,
-      peaks.map((peak) => peak.day),
+    choreStreak: extendStreak(
+      checkpoint.choreStreak,
+      days.map((day) => getChoreDayEffect(history, day)),
     ),
+    savingStreak: calculateSavingStreak(history, peakDays),
   };
 }

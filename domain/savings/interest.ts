@@ -1,5 +1,5 @@
 import { countDaysBetween, type Day, getDayInMonth, type Month } from '../calendar/days';
-import type { Rollup } from '../ledger/rollup';
+import { listDailyCounters, type Rollup } from '../ledger/rollup';
 import { type Cents, sumCents } from '../money/cents';
 import { getNextMonthStart } from './plan';
 
@@ -17,9 +17,10 @@ export interface Interest {
 }
 
 export function buildVaultHistory(balanceCents: Cents, rollups: readonly Rollup[]): VaultHistory {
-  const changes = rollups
-    .flatMap((rollup) => Object.entries(rollup.countersByDay))
-    .map(([day, counters]) => ({ day, amountCents: counters.net_vault ?? 0 }));
+  const changes = listDailyCounters(rollups).map(([day, counters]) => ({
+    day,
+    amountCents: counters.net_vault ?? 0,
+  }));
   return { balanceCents, changes };
 }
 

@@ -1,7 +1,7 @@
 import type { Allowance } from '../allowance/allowance';
 import { listPaydaysBetween } from '../allowance/schedule';
 import { addDays, type Day, getMonth } from '../calendar/days';
-import type { Rollup } from '../ledger/rollup';
+import { listDailyCounters, type Rollup } from '../ledger/rollup';
 import { type Cents, splitEarnings, sumCents } from '../money/cents';
 import { calculateInterest } from './interest';
 import { calculateMatch } from './match';
@@ -29,8 +29,7 @@ interface HabitSources {
 function sumRecentOwnSavings({ rollups, today }: HabitSources): Cents {
   const firstDay = addDays(today, 1 - RECENT_DAY_COUNT);
   return sumCents(
-    rollups
-      .flatMap((rollup) => Object.entries(rollup.countersByDay))
+    listDailyCounters(rollups)
       .filter(([day]) => day >= firstDay)
       .map(([, counters]) => counters.saved_by_kid ?? 0),
   );

@@ -1,6 +1,6 @@
 import type { Allowance } from '../allowance/allowance';
 import { findPaydayFrom } from '../allowance/schedule';
-import { addDays, type Day, getMonth } from '../calendar/days';
+import { addDays, type Day, getEarliestDay, getMonth } from '../calendar/days';
 import type { Cents } from '../money/cents';
 import type { Goal } from '../vault/goal';
 import { getGoalFunding } from '../vault/goalForecast';
@@ -47,13 +47,6 @@ function addDeposit(history: VaultHistory, day: Day, amountCents: Cents): VaultH
 
 function dropChangesBefore(history: VaultHistory, firstDay: Day): VaultHistory {
   return { ...history, changes: history.changes.filter(({ day }) => day >= firstDay) };
-}
-
-function getEarliestDay(firstDay: Day, ...otherDays: (Day | null)[]): Day {
-  return otherDays.reduce<Day>(
-    (earliest, day) => (day && day < earliest ? day : earliest),
-    firstDay,
-  );
 }
 
 /**

@@ -1,5 +1,5 @@
 import { type Account, getBalanceChange, type LedgerEntry } from '../ledger/entry';
-import type { Rollup } from '../ledger/rollup';
+import { listDailyCounters, type Rollup } from '../ledger/rollup';
 import { type Cents, sumCents } from '../money/cents';
 
 export type BalanceAccount = 'family' | 'spend' | 'vault';
@@ -62,8 +62,10 @@ export function buildStatement(
   account: BalanceAccount,
   { earlierRollups, entries }: StatementSources,
 ): Statement {
-  const earlierCounters = earlierRollups.flatMap((rollup) => Object.values(rollup.countersByDay));
-  const openingCents = sumCents(earlierCounters.map((counters) => counters[`net_${account}`] ?? 0));
+  const earlierCounters = listDailyCounters(earlierRollups);
+  const openingCents = sumCents(
+    earlierCounters.map(([, counters]) => counters[`net_${account}`] ?? 0),
+  );
 
   const lines = listLines(account, openingCents, entries);
   const amounts = lines.map((line) => line.amountCents);

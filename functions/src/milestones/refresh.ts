@@ -1,16 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 import { addDays, getWeekStart } from '../../../domain/calendar/days';
-import { buildKidChoresQuery } from '../../../domain/chores/chore';
 import { type Kid, kidsCollection } from '../../../domain/family/kid';
-import { rollupsCollection } from '../../../domain/ledger/rollup';
+import { advanceCheckpoint } from '../../../domain/milestones/checkpoint';
 import { milestoneProgressCollection } from '../../../domain/milestones/progress';
-import { calculateMilestoneStats, listAwayWeeks } from '../../../domain/milestones/stats';
+import { calculateMilestoneStats } from '../../../domain/milestones/stats';
 import { listReachedMilestones, type Milestone } from '../../../domain/milestones/tracks';
 import { notifyMember } from '../alerts/notify';
 import { commitFamilyChange } from '../core/commit';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { defineTask } from '../core/outbox';
+import { loadKidHistory } from './loadKidHistory';
 
 function notifyOfMilestones(
   transaction: FamilyTransaction,
@@ -35,26 +35,11 @@ export async function refreshMilestones(
   const kid = await transaction.require(kidsCollection, kidId);
   if (!kid.milestonesEnabled) return;
 
-  const [previousProgress, rollups, unfinishedChores] = await Promise.all([
-    transaction.get(milestoneProgressCollection, kidId),
-    transaction.query({ collection: rollupsCollection, where: [['kidId', '==', kidId]] }),
-    transaction.query(buildKidChoresQuery(kidId, ['open', 'submitted', 'rejected'])),
-  ]);
   const { today } = transaction;
-  const { awayPeriods } = kid.choreSettings;
-  const awayWeeks = [
-    ...new Set([...(previousProgress?.awayWeeks ?? []), ...listAwayWeeks(awayPeriods, today)]),
-  ];
-  const countersByDay = Object.fromEntries(
-    rollups.flatMap((rollup) => Object.entries(rollup.countersByDay)),
-  );
-  const stats = calculateMilestoneStats({
-    countersByDay,
-    unfinishedChores,
-    awayPeriods,
-    awayWeeks,
-    today,
-  });
+  const previousProgress = await transaction.get(milestoneProgressCollection, kidId);
+  const history = await loadKidHistory(transaction, kid, previousProgress);
+  const stats = calculateMilestoneStats(history);
+  const checkpoint = advanceCheckpoint(history);
 
   const earnedDaysByMilestoneId = { ...previousProgress?.earnedDaysByMilestoneId };
   const newMilestones = listReachedMilestones(stats).filter(
@@ -66,8 +51,9 @@ export async function refreshMilestones(
     ...stats,
     id: kidId,
     kidId,
+    checkpoint,
     earnedDaysByMilestoneId,
-    awayWeeks,
+    awayWeeks: history.awayWeeks.filter((week) => week >= checkpoint.resumeDay),
     nextRunAt: transaction.getStartOfDay(addDays(getWeekStart(today), 7)),
   });
   notifyOfMilestones(transaction, kidId, newMilestones);

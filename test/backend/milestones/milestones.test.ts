@@ -82,6 +82,28 @@ test('the weekly job counts a week of saving', async () => {
   expect((await getProgress()).savingStreak.currentLength).toBe(1);
 });
 
+test('a refresh does not depend on the rollups before its checkpoint', async () => {
+  const { backend, family, kid, getProgress, moveVault } = await setUpMilestones();
+  await moveVault('in', 300);
+  await backend.runJobsAt('2027-04-05T17:00:00Z');
+  await family.reference.collection('rollups').doc(`${kid.id}_2027-01`).delete();
+
+  await moveVault('in', 100);
+
+  expect((await getProgress()).peakSavedCents).toBe(400);
+});
+
+test('a chore that is approved months after its due date is counted', async () => {
+  const { backend, family, parent, kid, getProgress } = await setUpMilestones();
+  const { choreId } = await family.createChore(kid);
+  await kid.run('submitChore', { choreId });
+  await backend.runJobsAt('2027-04-05T17:00:00Z');
+
+  await parent.run('approveChore', { choreId });
+
+  expect((await getProgress()).approvedChoreCount).toBe(1);
+});
+
 test('a redeposit adds nothing to the amount saved', async () => {
   const { getProgress, moveVault } = await setUpMilestones();
   await moveVault('in', 300);

@@ -81,6 +81,7 @@ export const fundingArea = {
       },
       plan(world, { index, monthlyCapCents, lowBalanceRule }) {
         const account = pickItem(world.model.bankAccounts, index, isAccountUsable);
+        if (!account) return null;
         return world.createCommandAction(
           'setAutoTopUp',
           { bankAccountId: account.id, monthlyCapCents, lowBalanceRule },

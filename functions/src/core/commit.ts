@@ -7,7 +7,7 @@ import { FamilyTransaction, type TransactionOrigin } from './FamilyTransaction';
 import { runInlineEntries } from './outbox';
 import { partitionTargets, type PrefetchTarget } from './prefetch';
 import { fetchQuerySnapshot } from './queries';
-import { awaitConditionalWrite, retryOnConflict } from './retryOnConflict';
+import { awaitConditionalWrite, ConflictError, retryOnConflict } from './retryOnConflict';
 import { getNow, type Runtime } from './runtime';
 
 export type { DocumentKey } from './prefetch';
@@ -67,6 +67,16 @@ async function runCommitHooks(
   for (const feature of features) feature.beforeCommit?.(transaction);
 }
 
+/** An attempt that overlaps another commit can read from both sides of it, and reject wrongly. */
+async function assertFamilyUnchanged(
+  { firestore }: Runtime,
+  familyId: string,
+  lastUpdateTime: Timestamp,
+): Promise<void> {
+  const { updateTime } = await firestore.doc(getFamilyPath(familyId)).get();
+  if (!updateTime?.isEqual(lastUpdateTime)) throw new ConflictError();
+}
+
 /**
  * Runs `change` and writes what it staged as one batch, on condition that no other commit has
  * touched the family since it was read. On conflict `change` runs again, so it must have no side
@@ -79,7 +89,10 @@ export async function commitFamilyChange<Result>(
 ): Promise<Result> {
   const committed = await retryOnConflict(async () => {
     const { transaction, lastUpdateTime } = await beginTransaction(runtime, options);
-    const result = await change(transaction);
+    const result = await change(transaction).catch(async (error: unknown) => {
+      await assertFamilyUnchanged(runtime, options.familyId, lastUpdateTime);
+      throw error;
+    });
     await runCommitHooks(runtime, transaction);
 
     if (transaction.hasChanges()) {

@@ -11,7 +11,7 @@ const CONFLICT_CODES: unknown[] = [
   GrpcStatus.ABORTED,
 ];
 
-class WriteConflictError extends CommandError {
+export class ConflictError extends CommandError {
   constructor() {
     super('aborted', 'Things are busy right now. Please try again');
   }
@@ -23,11 +23,11 @@ export async function awaitConditionalWrite(write: Promise<unknown>): Promise<vo
     await write;
   } catch (error) {
     const { code } = error as { code?: unknown };
-    throw CONFLICT_CODES.includes(code) ? new WriteConflictError() : error;
+    throw CONFLICT_CODES.includes(code) ? new ConflictError() : error;
   }
 }
 
-/** Repeats `attempt`, with jitter, while its conditional write conflicts and `timeoutMs` allows. */
+/** Repeats `attempt`, with jitter, while it throws `ConflictError` and `timeoutMs` allows. */
 export function retryOnConflict<Result>(
   attempt: () => Promise<Result>,
   timeoutMs: number = DEFAULT_TIMEOUT_MS,
@@ -38,6 +38,6 @@ export function retryOnConflict<Result>(
     minTimeout: 10,
     maxTimeout: 500,
     randomize: true,
-    shouldRetry: ({ error }) => error instanceof WriteConflictError,
+    shouldRetry: ({ error }) => error instanceof ConflictError,
   });
 }

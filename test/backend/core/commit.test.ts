@@ -44,6 +44,22 @@ test('a change that throws writes nothing', async () => {
   expect(await family.getBalances(kid)).toMatchObject({ familyCents: 1000, spendCents: 0 });
 });
 
+test('a change that throws after a concurrent commit runs again on the new state', async () => {
+  const { backend, family, parent, kid } = await setUpFamily({ familyCents: 1000 });
+
+  const commit = commitFamilyChange(
+    backend.runtime,
+    { familyId: family.id, refId: 'test' },
+    async (transaction) => {
+      await parent.run('sendToKid', { refId: 'send-1', kidId: kid.id, amountCents: 100 });
+      const { spendCents } = await transaction.require(kidsCollection, kid.id);
+      throw new Error(`Total ${transaction.family.familyBalanceCents + spendCents}`);
+    },
+  );
+
+  await expect(commit).rejects.toThrow('Total 1000');
+});
+
 test("a query sees the transaction's staged writes", async () => {
   const { backend, family, kid } = await setUpFamily();
 

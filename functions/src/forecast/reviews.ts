@@ -54,7 +54,7 @@ export function scheduleReviewAfterChange(transaction: FamilyTransaction): void 
 
   if (needsImmediateReview(transaction)) {
     scheduleReview(transaction, transaction.now);
-  } else if (!needsDailyReview(initialFamily)) {
+  } else if (!needsDailyReview(initialFamily) || family.timeZone !== initialFamily.timeZone) {
     scheduleReview(transaction, getNextDailyReviewAt(transaction));
   }
 }

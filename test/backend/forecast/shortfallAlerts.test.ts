@@ -32,6 +32,17 @@ test('the daily review alerts two days before the deadline', async () => {
   ]);
 });
 
+test('a time zone change moves the daily review to 09:00 in the new zone', async () => {
+  const { family, parent, kid } = await setUpFamily({ familyCents: 5000 });
+  await family.setAllowance(kid);
+
+  await parent.run('setTimeZone', { timeZone: 'Pacific/Honolulu' });
+
+  expect(await family.getDocument('fundingReviews', family.id)).toMatchObject({
+    dueAt: '2027-01-11T19:00:00.000Z',
+  });
+});
+
 test('a submitted chore that leaves a payday short alerts on the same day', async () => {
   const { backend, family, kid } = await setUpFamily({ familyCents: 1000 });
   await family.setAllowance(kid);

@@ -2,6 +2,7 @@ import type { Decline } from '../../../domain/cards/decline';
 import { getDeclineFix } from '../../../domain/cards/declineFix';
 import { describeDecline, describeRemedy } from '../../../domain/cards/declineText';
 import { type Purchase, purchasesCollection } from '../../../domain/cards/purchase';
+import { buildUnresolvedDeclinesQuery } from '../../../domain/cards/queries';
 import type { CollectionQuery } from '../../../domain/data/query';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
@@ -22,16 +23,12 @@ export function buildMerchantDeclinesQuery(purchase: Purchase): CollectionQuery<
   };
 }
 
-/** Lists the unresolved declines with the merchant, reason and amount of `purchase`. */
-async function listIdenticalDeclines(
-  transaction: FamilyTransaction,
-  purchase: Purchase,
-): Promise<Purchase[]> {
-  const merchantDeclines = await transaction.query(buildMerchantDeclinesQuery(purchase));
-  return merchantDeclines.filter(
-    ({ decline }) =>
-      decline?.reason === purchase.decline?.reason &&
-      decline?.attemptedCents === purchase.decline?.attemptedCents,
+function isIdenticalDecline(first: Purchase, second: Purchase): boolean {
+  return (
+    first.kidId === second.kidId &&
+    first.merchant === second.merchant &&
+    first.decline?.reason === second.decline?.reason &&
+    first.decline?.attemptedCents === second.decline?.attemptedCents
   );
 }
 
@@ -40,19 +37,22 @@ export async function resolveIdenticalDeclines(
   transaction: FamilyTransaction,
   purchase: Purchase,
 ): Promise<void> {
-  for (const { id } of await listIdenticalDeclines(transaction, purchase)) {
-    transaction.update(purchasesCollection, id, { needsAttention: false });
+  for (const other of await transaction.query(buildMerchantDeclinesQuery(purchase))) {
+    if (isIdenticalDecline(other, purchase)) {
+      transaction.update(purchasesCollection, other.id, { needsAttention: false });
+    }
   }
 }
 
+/** Reads only the declines listed for parents, so that old ones do not slow the card decision. */
 async function supersedeIdenticalDeclines(
   transaction: FamilyTransaction,
   purchase: Purchase,
 ): Promise<void> {
   if (!purchase.needsAttention) return;
-  for (const { id, isSuperseded } of await listIdenticalDeclines(transaction, purchase)) {
-    if (id !== purchase.id && !isSuperseded) {
-      transaction.update(purchasesCollection, id, { isSuperseded: true });
+  for (const other of await transaction.query(buildUnresolvedDeclinesQuery(transaction.today))) {
+    if (other.id !== purchase.id && isIdenticalDecline(other, purchase)) {
+      transaction.update(purchasesCollection, other.id, { isSuperseded: true });
     }
   }
 }

@@ -99,6 +99,25 @@ test('only the latest of identical declines is listed for the parent', async () 
   expect(await family.listDocuments('purchases', filter)).toMatchObject([{ id: purchaseId }]);
 });
 
+test("a decline does not supersede a sibling's identical one", async () => {
+  const { family, kid } = await setUpFamily();
+  await family.authorizePurchase(await family.addKid({ firstName: 'Ben' }), 800);
+
+  await family.authorizePurchase(kid, 800);
+
+  expect(await family.listDocuments('purchases', { isSuperseded: true })).toEqual([]);
+});
+
+test('a decline ignores identical ones that are too old to be listed', async () => {
+  const { backend, family, kid } = await setUpFamily();
+  await family.authorizePurchase(kid, 800);
+  backend.clock.setCurrentInstant('2027-01-19T17:00:00Z');
+
+  await family.authorizePurchase(kid, 800);
+
+  expect(await family.listDocuments('purchases', { isSuperseded: true })).toEqual([]);
+});
+
 test('concurrent changes to different limits and blocks all apply', async () => {
   const { family, parent, kid } = await setUpFamily();
   const kidId = kid.id;

@@ -59,6 +59,11 @@ test.each([
     'in_person',
   ],
   ['two monthly visits', { '2027-01-05': 1500, '2027-02-05': 1500 }, 'in_person'],
+  [
+    'monthly visits at different prices',
+    { '2027-01-05': 799, '2027-02-05': 650, '2027-03-05': 650 },
+    'in_person',
+  ],
   ['two different prices', { '2027-01-05': 1500, '2027-02-05': 1650 }, 'online'],
   [
     'irregular purchases at one price',
@@ -67,6 +72,17 @@ test.each([
   ],
 ])('ignores %s', (_description, amountsByDay, channel) => {
   expect(detectOnLastDay(amountsByDay, channel)).toEqual([]);
+});
+
+test('detects a monthly fee that is paid in person, through a price increase', () => {
+  const amountsByDay = {
+    '2027-01-05': 900,
+    '2027-02-05': 900,
+    '2027-03-05': 900,
+    '2027-04-05': 950,
+  };
+
+  expect(detectOnLastDay(amountsByDay, 'in_person')).toMatchObject([{ amountCents: 950 }]);
 });
 
 test('detects two subscriptions at one merchant', () => {

@@ -69,13 +69,16 @@ function takeRegularCharges(group: readonly Charge[], interval: Interval): Charg
   return regularCharges;
 }
 
-/** Two charges suffice only online at one price. A weekly visit in person never qualifies. */
+function countMostCommonPrice(charges: readonly Charge[]): number {
+  const prices = charges.map(({ amountCents }) => amountCents);
+  return Math.max(...prices.map((price) => prices.filter((other) => other === price).length));
+}
+
+/** In person it takes three charges at one price, and a weekly visit never qualifies. */
 function isSubscription(regularCharges: readonly Charge[], { unit }: Interval): boolean {
   const isOnline = regularCharges.every(({ channel }) => channel === 'online');
-  if (unit === 'week') return isOnline && regularCharges.length >= 3;
-
-  const hasOnePrice = new Set(regularCharges.map(({ amountCents }) => amountCents)).size === 1;
-  return regularCharges.length >= (isOnline && hasOnePrice ? 2 : 3);
+  if (isOnline && regularCharges.length >= 3) return true;
+  return unit !== 'week' && countMostCommonPrice(regularCharges) >= (isOnline ? 2 : 3);
 }
 
 function addInterval(day: Day, { unit }: Interval): Day {

@@ -51,9 +51,9 @@ export function createBackend(providers: Providers, providerSecrets: Secret[] = 
     }),
   };
   for (const job of listJobs(runtime)) {
-    jobs[job.name] = onSchedule({ ...backgroundOptions, schedule: JOB_SCHEDULE }, () =>
-      dispatchJob(runtime, job),
-    );
+    jobs[job.name] = onSchedule({ ...backgroundOptions, schedule: JOB_SCHEDULE }, async () => {
+      await dispatchJob(runtime, job);
+    });
   }
 
   return {

@@ -7,11 +7,10 @@ const TIMEOUT_MS = 300_000;
 test(
   'seeded scenarios, with every kind of fault, violate no invariant',
   async () => {
-    const results = await Promise.allSettled(SEEDS.map(runScenario));
+    const results = await Promise.all(SEEDS.map(runScenario));
 
-    const failure = results.find(({ status }) => status === 'rejected');
-    if (failure) throw failure.reason;
-    expect(results.flatMap(({ value }) => Object.keys(value))).toEqual(
+    expect(results.flatMap(({ failure }) => failure ?? [])).toEqual([]);
+    expect(results.flatMap(({ countsByName }) => Object.keys(countsByName))).toEqual(
       expect.arrayContaining([...FAULT_NAMES, 'races', 'accepted closeFamily']),
     );
   },

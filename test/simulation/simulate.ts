@@ -1,5 +1,6 @@
 // Usage: npm run simulate -- [--count 100000] [--seed 1] [--workers 4]
 // Scenarios use consecutive seeds from `--seed`, and each one that starts runs to its end.
+// A failed scenario is printed at once, and the run continues until `MAX_FAILURE_COUNT` have failed.
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, openSync } from 'node:fs';
@@ -16,6 +17,7 @@ import { StartupError } from '../../dev/stack/StartupError';
 import { getEmulatorEnvironment } from '../../dev/urls';
 
 const MIN_OPERATIONS_PER_SCENARIO = 100;
+const MAX_FAILURE_COUNT = 10;
 
 function readOptions() {
   const { values } = parseArgs({
@@ -63,14 +65,19 @@ function startWorkers(lifecycle, portOffset, workerCount) {
 async function runScenarios(workers, { count, seed }) {
   const totals = { operations: 0, scenarios: 0 };
   const startMs = Date.now();
+  const failedSeeds = [];
   let nextSeed = seed;
 
   async function runWorker(worker) {
-    while (totals.operations < count) {
-      worker.send({ seed: nextSeed });
+    while (totals.operations < count && failedSeeds.length < MAX_FAILURE_COUNT) {
+      const scenarioSeed = nextSeed;
       nextSeed += 1;
+      worker.send({ seed: scenarioSeed });
       const [{ countsByName, failure }] = await once(worker, 'message');
-      if (failure) throw new StartupError(failure);
+      if (failure) {
+        console.error(failure);
+        failedSeeds.push(scenarioSeed);
+      }
 
       for (const [name, value] of Object.entries({ ...countsByName, scenarios: 1 }))
         totals[name] = (totals[name] ?? 0) + value;
@@ -83,6 +90,7 @@ async function runScenarios(workers, { count, seed }) {
   }
 
   await Promise.all(workers.map(runWorker));
+  if (failedSeeds.length > 0) throw new StartupError(`Failed seeds: ${failedSeeds.join(', ')}.`);
   return totals;
 }
 

@@ -1,8 +1,3 @@
 import { runScenario } from './harness/runScenario';
 
-process.on('message', ({ seed }) => {
-  runScenario(seed).then(
-    (countsByName) => process.send({ countsByName }),
-    (error) => process.send({ failure: error.message }),
-  );
-});
+process.on('message', async ({ seed }) => process.send(await runScenario(seed)));

@@ -79,8 +79,11 @@ export const processJobPageTask = defineTask({
   },
 });
 
-/** Finds the due documents and enqueues them by page, so the outbox trigger spreads the work. */
-export async function dispatchJob(runtime: Runtime, job: Job): Promise<void> {
+/**
+ * Finds the due documents and enqueues them by page, so the outbox trigger spreads the work.
+ * Returns the ids of the outbox entries.
+ */
+export async function dispatchJob(runtime: Runtime, job: Job): Promise<string[]> {
   const now = getNow(runtime);
   const dueDocumentsQuery = runtime.firestore
     .collectionGroup(job.collection.name)
@@ -88,6 +91,7 @@ export async function dispatchJob(runtime: Runtime, job: Job): Promise<void> {
     .orderBy(job.dueField)
     .select(job.dueField);
 
+  const entryIds: string[] = [];
   for await (const page of paginateQuery(dueDocumentsQuery)) {
     const documentIdsByFamilyId: Record<string, string[]> = {};
     for (const { id, ref } of page) {
@@ -97,7 +101,9 @@ export async function dispatchJob(runtime: Runtime, job: Job): Promise<void> {
     const payload = { jobName: job.name, documentIdsByFamilyId };
     const entry = createOutboxEntry(processJobPageTask, payload, now);
     await runtime.firestore.collection(outboxCollection.name).doc(entry.id).create(entry);
+    entryIds.push(entry.id);
   }
+  return entryIds;
 }
 
 /** After a time zone change, moves work that is due at a local midnight to that day's new midnight. */

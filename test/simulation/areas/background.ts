@@ -12,8 +12,8 @@ const elapsedHoursArbitrary = fc.oneof(
   { weight: 1, arbitrary: fc.nat(150 * 24) },
 );
 
-async function processEntries(runtime, entries) {
-  for (const { id } of entries) await processOutboxEntry(runtime, id);
+async function processEntries(runtime, entryIds) {
+  for (const id of entryIds) await processOutboxEntry(runtime, id);
 }
 
 /** Dispatches at once, so the page can be stale by the time that its action processes it. */
@@ -24,20 +24,11 @@ async function planJobRun(world, job) {
     job.name
   ];
   const dispatchedItems = listDue(model);
-  await dispatchJob(runtime, job);
-  const pages = await runtime.firestore
-    .collection('outbox')
-    .where('taskName', '==', processJobPageTask.name)
-    .where('payload.jobName', '==', job.name)
-    .get();
-  // A concurrent run of the same job has its own, earlier page.
-  const ownPages = pages.docs.filter(
-    (page) => Date.parse(page.get('nextAttemptAt')) === model.clock.nowMs,
-  );
-  if (ownPages.length === 0 && dispatchedItems.length === 0) return null;
+  const pageIds = await dispatchJob(runtime, job);
+  if (pageIds.length === 0 && dispatchedItems.length === 0) return null;
   return {
     name: job.name,
-    execute: (faultyRuntime) => processEntries(faultyRuntime, ownPages),
+    execute: (faultyRuntime) => processEntries(faultyRuntime, pageIds),
     isLeased: true,
     async apply() {
       for (const item of dispatchedItems) if (listDue(model).includes(item)) process(model, item);
@@ -92,7 +83,11 @@ export const backgroundArea = {
         return {
           name: 'outbox',
           input: entries.map(({ taskName }) => taskName),
-          execute: (runtime) => processEntries(runtime, entries),
+          execute: (runtime) =>
+            processEntries(
+              runtime,
+              entries.map(({ id }) => id),
+            ),
         };
       },
     },

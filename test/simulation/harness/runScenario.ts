@@ -28,7 +28,7 @@ async function runConcurrently(world, { invocations, schedule }) {
   world.clock.advanceToNextQuarterHour();
 }
 
-/** Returns counts of what ran. Throws, with the latest calls, on the first violation. */
+/** Returns counts of what ran. `failure` describes the first violation, with the latest calls. */
 export async function runScenario(seed) {
   const world = new World(areas);
   try {
@@ -37,14 +37,15 @@ export async function runScenario(seed) {
       const isSequence = 'planSequence' in operations[step.invocations[0].name];
       await (isSequence ? runSequence(world, step) : runConcurrently(world, step));
     }
-    return world.countsByName;
+    return { countsByName: world.countsByName };
   } catch (error) {
     const lines = [
       ...world.traceLines.slice(-REPORTED_TRACE_LINE_COUNT),
       error.stack,
       `Replay with: npm run simulate -- --seed ${seed} --count 1`,
     ];
-    throw new Error(`Scenario ${seed} failed. Its latest calls:\n${lines.join('\n')}`);
+    const failure = `Scenario ${seed} failed. Its latest calls:\n${lines.join('\n')}`;
+    return { countsByName: world.countsByName, failure };
   } finally {
     await world.dispose();
   }

@@ -1,8 +1,7 @@
-import type { Cents } from '../money/cents';
+import { type Cents, CENTS_PER_DOLLAR } from '../money/cents';
 import { MAX_LOAD_CENTS, MIN_LOAD_CENTS } from './transfer';
 
 const FIRST_LOAD_CENTS = 5000;
-const CENTS_PER_DOLLAR = 100;
 
 function clampToLoadLimits(amountCents: Cents): Cents {
   return Math.min(Math.max(amountCents, MIN_LOAD_CENTS), MAX_LOAD_CENTS);

@@ -13,6 +13,7 @@ export type Day = z.infer<typeof daySchema>;
 export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Pick a month');
 export type Month = z.infer<typeof monthSchema>;
 
+export const DAYS_PER_WEEK = 7;
 const DAY_FORMAT = 'YYYY-MM-DD';
 
 export function addDays(day: Day, dayCount: number): Day {

@@ -2,7 +2,7 @@ import type { Allowance } from '../allowance/allowance';
 import { listPaydaysBetween } from '../allowance/schedule';
 import { addDays, type Day, listDays } from '../calendar/days';
 import { type Cents, splitEarnings, sumCents } from '../money/cents';
-import { listGiftShares } from '../savings/giving';
+import { listGiftShares, sumGiftShares } from '../savings/giving';
 import type { Goal } from '../vault/goal';
 import { decidePurchase, type SpendingState } from './decision';
 import type { PurchaseAttempt } from './purchaseAttempt';
@@ -24,7 +24,7 @@ export function listExpectedDeposits(
 ): ExpectedDeposit[] {
   if (allowance.nextPayday === null) return [];
   const { spendCents } = splitEarnings(allowance.amountCents, allowance.vaultPercent);
-  const givingCents = sumCents(listGiftShares(goals, allowance).map((share) => share.amountCents));
+  const givingCents = sumGiftShares(listGiftShares(goals, allowance));
   const paydays = listPaydaysBetween(allowance, allowance.nextPayday, addDays(today, HORIZON_DAYS));
   return paydays.map((day) => ({ day, amountCents: spendCents - givingCents }));
 }

@@ -6,7 +6,7 @@ import { createDigitsSchema, pinSchema } from '../input/credentials';
 import { createTextSchema, idSchema } from '../input/text';
 import { categorySchema, channelSchema } from './categories';
 import { declineReasonSchema, declineSchema } from './decline';
-import { blockSchema, optionalBlockSchema, passSchema } from './limits';
+import { blockSchema, limitFieldSchema, optionalBlockSchema, passSchema } from './limits';
 import { nextStepSchema } from './nextSteps';
 
 export const limitAmountSchema = createAmountSchema(0);
@@ -41,7 +41,7 @@ export const cardCommands = {
   setSpendingLimit: {
     input: z.object({
       kidId: idSchema,
-      field: z.enum(['perTxnCents', 'dailyCents', 'weeklyCents']),
+      field: limitFieldSchema,
       limitCents: limitAmountSchema.nullable(),
     }),
   },

@@ -1,10 +1,8 @@
 import type { Cents } from '../money/cents';
 import type { SpendingState } from './decision';
 import type { Decline } from './decline';
-import { type Block, PERMANENT_BLOCKS } from './limits';
+import { type Block, type LimitField, PERMANENT_BLOCKS } from './limits';
 import { getSpentThisWeek, getSpentToday } from './spendingTotals';
-
-type LimitField = 'perTxnCents' | 'dailyCents' | 'weeklyCents';
 
 export type DeclineFix =
   | { type: 'send_money'; amountCents: Cents }

@@ -1,9 +1,8 @@
 import { CATEGORY_LABELS } from './categories';
-import type { Block } from './limits';
-import type { LimitUsage } from './limitUsage';
+import type { Block, LimitField } from './limits';
 
 /** `title` heads a row, and `name` fits inside a sentence. */
-export const LIMIT_LABELS: Record<LimitUsage['field'], { title: string; name: string }> = {
+export const LIMIT_LABELS: Record<LimitField, { title: string; name: string }> = {
   perTxnCents: { title: 'Each purchase', name: 'purchase limit' },
   dailyCents: { title: 'Each day', name: 'daily limit' },
   weeklyCents: { title: 'Each week', name: 'weekly limit' },

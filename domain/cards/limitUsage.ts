@@ -1,10 +1,11 @@
 import type { Role } from '../auth/session';
 import { type Cents, formatCents } from '../money/cents';
 import type { SpendingState } from './decision';
+import type { LimitField } from './limits';
 import { getSpentThisWeek, getSpentToday } from './spendingTotals';
 
 export interface LimitUsage {
-  field: 'perTxnCents' | 'dailyCents' | 'weeklyCents';
+  field: LimitField;
   limitCents: Cents | null;
   /** Null for the per-purchase limit, which does not accumulate. */
   period: { usedCents: Cents; resetLabel: string } | null;

@@ -6,6 +6,9 @@ import { isSameMerchant } from './merchantKey';
 
 export const MAX_BLOCKED_MERCHANT_COUNT = 50;
 
+export const limitFieldSchema = z.enum(['perTxnCents', 'dailyCents', 'weeklyCents']);
+export type LimitField = z.infer<typeof limitFieldSchema>;
+
 /** What a parent can block: merchant categories, plus the `online` and `atm` channels. */
 export const blockSchema = z.enum(['gambling', 'adult', 'atm', 'online', 'gaming', 'fast_food']);
 export type Block = z.infer<typeof blockSchema>;

@@ -1,11 +1,9 @@
 import { PAYDAY_KIND_NAMES } from '../allowance/paydayText';
 import { getExpectedSettlementDay, SETTLEMENT_BUSINESS_DAYS } from '../bank/transfer';
-import { countDaysBetween, type Day, formatDay } from '../calendar/days';
+import { countDaysBetween, type Day, DAYS_PER_WEEK, formatDay } from '../calendar/days';
 import { formatCompactCents } from '../money/cents';
 import type { Shortfall } from './forecast';
 import type { Payout } from './payouts';
-
-const DAYS_PER_WEEK = 7;
 
 interface ShortfallText {
   /** "Load $35 by Tuesday" */

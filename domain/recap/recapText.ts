@@ -1,4 +1,5 @@
 import { addDays, type Day, formatDay } from '../calendar/days';
+import { formatCount } from '../input/text';
 import { formatCents, sumCents } from '../money/cents';
 import type { KidRecap, Recap } from './recap';
 
@@ -47,8 +48,7 @@ export function describeChores({
   finishedChoreCount,
 }: KidRecap): string | null {
   if (finishedChoreCount === 0) return null;
-  const noun = finishedChoreCount === 1 ? 'chore' : 'chores';
-  return `${approvedChoreCount} of ${finishedChoreCount} ${noun} done`;
+  return `${approvedChoreCount} of ${formatCount(finishedChoreCount, 'chore')} done`;
 }
 
 function formatKidParagraph(kid: KidRecap): string {

@@ -1,6 +1,6 @@
 import type { Allowance } from '../allowance/allowance';
 import { findPaydayFrom } from '../allowance/schedule';
-import { addDays, type Day, getEarliestDay, getMonth } from '../calendar/days';
+import { addDays, type Day, DAYS_PER_WEEK, getEarliestDay, getMonth } from '../calendar/days';
 import type { Cents } from '../money/cents';
 import type { Goal } from '../vault/goal';
 import { getGoalFunding } from '../vault/goalForecast';
@@ -11,7 +11,6 @@ import type { SavingsPlan } from './plan';
 
 export const MAX_PROJECTION_YEARS = 5;
 export const MAX_PROJECTION_DAYS = MAX_PROJECTION_YEARS * 365;
-const DAYS_PER_WEEK = 7;
 
 export interface ProjectionInput {
   goal: Goal;

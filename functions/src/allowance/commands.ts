@@ -5,7 +5,7 @@ import { PAYDAY_KIND_NAMES } from '../../../domain/allowance/paydayText';
 import { addDays } from '../../../domain/calendar/days';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
-import { processDuePaydays, scheduleNextPayday } from './paydays';
+import { processDuePaydays, scheduleNextPayday } from './allowances';
 import { settlePayday } from './settlement';
 
 export const setAllowance = defineCommand('setAllowance', {

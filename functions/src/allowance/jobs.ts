@@ -1,13 +1,14 @@
 import { allowancesCollection } from '../../../domain/allowance/allowance';
 import { type Payday, paydaysCollection } from '../../../domain/allowance/payday';
 import { formatPaydayTitle } from '../../../domain/allowance/paydayText';
-import { addDays, formatDay } from '../../../domain/calendar/days';
+import { formatDay } from '../../../domain/calendar/days';
 import { kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyParentsUrgently } from '../alerts/notify';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { defineJob } from '../core/jobs';
-import { payWaitingPaydays, processDuePaydays } from './paydays';
+import { processDuePaydays } from './allowances';
+import { payWaitingPaydays } from './paydays';
 
 export const payAllowancesJob = defineJob({
   name: 'payAllowances',
@@ -40,7 +41,7 @@ export const retryPaydaysJob = defineJob({
     if (today >= payday.lastRetryDay) await skipPayday(transaction, payday);
     else
       transaction.update(paydaysCollection, id, {
-        nextRetryAt: transaction.getStartOfDay(addDays(today, 1)),
+        nextRetryAt: transaction.getEndOfDay(today),
       });
   },
 });

@@ -1,4 +1,3 @@
-import { type Allowance, allowancesCollection } from '../../../domain/allowance/allowance';
 import {
   getPaydayId,
   type Payday,
@@ -7,9 +6,8 @@ import {
   waitingPaydaysQuery,
 } from '../../../domain/allowance/payday';
 import { formatPaydayTitle } from '../../../domain/allowance/paydayText';
-import { findPaydayFrom, listPaydaysBetween } from '../../../domain/allowance/schedule';
 import { describeArrival } from '../../../domain/bank/transferLabels';
-import { addDays, type Day } from '../../../domain/calendar/days';
+import { addDays } from '../../../domain/calendar/days';
 import { activeKidsQuery, kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyParentsUrgently } from '../alerts/notify';
@@ -42,18 +40,6 @@ export async function payWaitingPaydays(transaction: FamilyTransaction): Promise
     if (payday.amountCents <= transaction.family.familyBalanceCents)
       await settlePayday(transaction, payday);
   }
-}
-
-export function scheduleNextPayday(
-  transaction: FamilyTransaction,
-  allowance: Allowance,
-  fromDay: Day,
-): void {
-  const nextPayday = findPaydayFrom(allowance, fromDay);
-  transaction.update(allowancesCollection, allowance.id, {
-    nextPayday,
-    nextRunAt: transaction.getStartOfDay(nextPayday),
-  });
 }
 
 /** Mentions a pending load, so that a parent who acted on the forecast does not load again. */
@@ -93,7 +79,7 @@ export async function recordAndPayPaydays(
       givingCents: 0,
       status: 'waiting',
       lastRetryDay: addDays(today, PAYDAY_RETRY_DAYS),
-      nextRetryAt: transaction.getStartOfDay(addDays(today, 1)),
+      nextRetryAt: transaction.getEndOfDay(today),
       paidAt: null,
     });
     if (duePayday.kind === 'allowance') await applyChoreCondition(transaction, id);
@@ -103,41 +89,4 @@ export async function recordAndPayPaydays(
 
   await payWaitingPaydays(transaction);
   for (const paydayId of paydayIds) await notifyIfWaiting(transaction, paydayId);
-}
-
-/** Moves the schedule past today. Returns the paydays passed, including any that the job missed. */
-function advanceAllowance(transaction: FamilyTransaction, allowance: Allowance): DuePayday[] {
-  const { today } = transaction;
-  const { kidId, amountCents, vaultPercent, nextPayday } = allowance;
-  if (nextPayday === null || nextPayday > today) return [];
-
-  scheduleNextPayday(transaction, allowance, addDays(today, 1));
-  return listPaydaysBetween(allowance, nextPayday, today).map((day) => ({
-    kind: 'allowance',
-    kidId,
-    day,
-    amountCents,
-    vaultPercent,
-  }));
-}
-
-export async function processDuePaydays(transaction: FamilyTransaction): Promise<void> {
-  const allowances = await transaction.query({ collection: allowancesCollection });
-  const duePaydays = allowances.flatMap((allowance) => advanceAllowance(transaction, allowance));
-  await recordAndPayPaydays(transaction, duePaydays);
-}
-
-export async function endKidAllowance(
-  transaction: FamilyTransaction,
-  kidId: string,
-): Promise<void> {
-  transaction.delete(allowancesCollection, kidId);
-  const unpaidPaydays = await transaction.query({
-    collection: paydaysCollection,
-    where: [
-      ['kidId', '==', kidId],
-      ['status', 'in', ['waiting', 'skipped', 'withheld']],
-    ],
-  });
-  for (const payday of unpaidPaydays) transaction.delete(paydaysCollection, payday.id);
 }

@@ -8,7 +8,7 @@ export const memberSecretsCollection = defineCollection(
   z.object({
     id: z.string(),
     pinHash: z.string(),
-    /** The only pairing code that this kid can use. Null once it is used or burned. */
+    /** The only pairing code that this kid can use. Null once it is used or revoked. */
     pairingCodeHash: z.string().nullable(),
   }),
 );

@@ -50,7 +50,7 @@ async function matchesKidPin(
   return secret !== null && matchesPinHash(runtime, pin, secret.pinHash);
 }
 
-/** Throws if the code was already used, burned or superseded. */
+/** Throws if the code was already used, revoked or superseded. */
 async function invalidatePairing(
   transaction: FamilyTransaction,
   { id, kidId }: Pairing,

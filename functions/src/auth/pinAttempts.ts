@@ -8,19 +8,21 @@ import {
 import { defineCollection } from '../../../domain/data/collection';
 import { formatCount } from '../../../domain/input/text';
 import { deleteTopLevelDocument, updateAtomically } from '../core/atomicUpdate';
-import { CommandError } from '../core/errors';
+import { CommandError, createFieldError } from '../core/errors';
 import { getNow, type Runtime } from '../core/runtime';
+import { matchesPinHash } from './pinHash';
 
 const MISSES_PER_LOCKOUT = 5;
 const FIRST_LOCKOUT_MINUTES = 5;
 const LOCKOUT_GROWTH_FACTOR = 3;
 const MAX_LOCKOUT_MINUTES = 24 * 60;
 const COUNTER_RETENTION_HOURS = 90 * 24;
+const WRONG_PIN_MESSAGE = "That PIN isn't right. Try again";
 
-/** A kid's tries at a parent's PIN have their own counter, so they cannot lock the parent out. */
-export interface PinCounterKey {
+/** A kid's attempts at a parent's PIN have their own counter, so they cannot lock the parent out. */
+interface PinCounterKey {
   memberId: string;
-  /** Each shared device also counts the tries at each member's PIN apart. */
+  /** Each shared device has its own counter for each member. */
   target: 'own' | 'parent' | `sharedDevice_${string}`;
 }
 
@@ -45,7 +47,7 @@ function calculateLockedUntil(missCount: number, now: Instant): Instant | null {
   return addMinutes(now, Math.min(lockoutMinutes, MAX_LOCKOUT_MINUTES));
 }
 
-export function createLockoutError(lockedUntil: Instant, now: Instant): CommandError {
+function createLockoutError(lockedUntil: Instant, now: Instant): CommandError {
   const minuteCount = Math.max(1, Math.round((Date.parse(lockedUntil) - Date.parse(now)) / 60_000));
   const duration =
     minuteCount > 90
@@ -55,7 +57,7 @@ export function createLockoutError(lockedUntil: Instant, now: Instant): CommandE
 }
 
 /** Counts an attempt as a miss before it is compared. Throws during a lockout. */
-export function recordPinAttempt(runtime: Runtime, key: PinCounterKey): Promise<PinCounter> {
+function recordPinAttempt(runtime: Runtime, key: PinCounterKey): Promise<PinCounter> {
   const id = getCounterId(key);
   const now = getNow(runtime);
   return updateAtomically(runtime, pinCountersCollection, id, (counter) => {
@@ -74,4 +76,36 @@ export function recordPinAttempt(runtime: Runtime, key: PinCounterKey): Promise<
 
 export function resetPinCounter(runtime: Runtime, key: PinCounterKey): Promise<void> {
   return deleteTopLevelDocument(runtime, pinCountersCollection, getCounterId(key));
+}
+
+interface PinCheck {
+  counterKey: PinCounterKey;
+  /** A match with any of these succeeds. */
+  pinHashes: readonly string[];
+  /** The input field that held the PIN. */
+  field?: string;
+  mismatchMessage?: string;
+  onMismatch?(counter: PinCounter): Promise<void>;
+}
+
+/** Throws when `pin` matches none of `pinHashes`, and during a lockout of `counterKey`. */
+export async function verifyPin(
+  runtime: Runtime,
+  pin: string,
+  {
+    counterKey,
+    pinHashes,
+    field = 'pin',
+    mismatchMessage = WRONG_PIN_MESSAGE,
+    onMismatch,
+  }: PinCheck,
+): Promise<void> {
+  const counter = await recordPinAttempt(runtime, counterKey);
+  for (const pinHash of pinHashes) {
+    if (await matchesPinHash(runtime, pin, pinHash)) return resetPinCounter(runtime, counterKey);
+  }
+
+  await onMismatch?.(counter);
+  if (counter.lockedUntil) throw createLockoutError(counter.lockedUntil, getNow(runtime));
+  throw createFieldError(field, mismatchMessage);
 }

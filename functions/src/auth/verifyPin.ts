@@ -1,40 +1,29 @@
 import { kidsCollection } from '../../../domain/family/kid';
 import { notifyParentsUrgently } from '../alerts/notify';
 import type { CommandContext } from '../core/command';
-import { commitFamilyChange } from '../core/commit';
-import { createFieldError } from '../core/errors';
+import { commitFamilyChange, type FamilyReader } from '../core/commit';
 import { memberSecretsCollection } from './memberSecrets';
-import { createLockoutError, recordPinAttempt, resetPinCounter } from './pinAttempts';
-import { matchesPinHash } from './pinHash';
+import { verifyPin } from './pinAttempts';
 
-export const WRONG_PIN_MESSAGE = "That PIN isn't right. Try again";
-
-async function matchesAnyMemberPin(
-  { runtime, reader }: CommandContext,
+async function loadPinHashes(
+  reader: FamilyReader,
   memberIds: readonly string[],
-  pin: string,
-): Promise<boolean> {
-  for (const memberId of memberIds) {
-    const secret = await reader.get(memberSecretsCollection, memberId);
-    if (secret && (await matchesPinHash(runtime, pin, secret.pinHash))) return true;
-  }
-  return false;
+): Promise<string[]> {
+  const secrets = await Promise.all(memberIds.map((id) => reader.get(memberSecretsCollection, id)));
+  return secrets.flatMap((secret) => secret?.pinHash ?? []);
 }
 
 /** Throws unless `pin` is the caller's own. `field` names the input that held it. */
 export async function verifyOwnPin(
-  context: CommandContext,
+  { runtime, reader, session: { memberId } }: CommandContext,
   pin: string,
-  field: string = 'pin',
+  field?: string,
 ): Promise<void> {
-  const { runtime, reader, session } = context;
-  const counterKey = { memberId: session.memberId, target: 'own' } as const;
-  const { lockedUntil } = await recordPinAttempt(runtime, counterKey);
-  if (await matchesAnyMemberPin(context, [session.memberId], pin)) {
-    return resetPinCounter(runtime, counterKey);
-  }
-  if (lockedUntil) throw createLockoutError(lockedUntil, reader.now);
-  throw createFieldError(field, WRONG_PIN_MESSAGE);
+  await verifyPin(runtime, pin, {
+    counterKey: { memberId, target: 'own' },
+    pinHashes: await loadPinHashes(reader, [memberId]),
+    field,
+  });
 }
 
 function reportParentPinMiss(
@@ -59,13 +48,13 @@ export async function verifyParentPinOnKidDevice(
   pin: string,
 ): Promise<void> {
   const { runtime, reader, session } = context;
-  const counterKey = { memberId: session.memberId, target: 'parent' } as const;
-  const { missCount, lockedUntil } = await recordPinAttempt(runtime, counterKey);
-  if (await matchesAnyMemberPin(context, reader.family.parentIds, pin)) {
-    return resetPinCounter(runtime, counterKey);
-  }
-  // Reporting only the first miss and each lockout keeps a run of guesses from flooding the inbox.
-  if (missCount === 1 || lockedUntil) await reportParentPinMiss(context, missCount);
-  if (lockedUntil) throw createLockoutError(lockedUntil, reader.now);
-  throw createFieldError('pin', "That isn't a parent's PIN. Try again");
+  await verifyPin(runtime, pin, {
+    counterKey: { memberId: session.memberId, target: 'parent' },
+    pinHashes: await loadPinHashes(reader, reader.family.parentIds),
+    mismatchMessage: "That isn't a parent's PIN. Try again",
+    async onMismatch({ missCount, lockedUntil }) {
+      // Reporting only the first miss and each lockout bounds the notifications that guessing causes.
+      if (missCount === 1 || lockedUntil) await reportParentPinMiss(context, missCount);
+    },
+  });
 }

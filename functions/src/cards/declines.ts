@@ -32,7 +32,7 @@ function isIdenticalDecline(first: Purchase, second: Purchase): boolean {
   );
 }
 
-/** A kid who retries causes several identical declines. One answer resolves all of them. */
+/** A kid who retries causes several identical declines. One fix or dismissal resolves all of them. */
 export async function resolveIdenticalDeclines(
   transaction: FamilyTransaction,
   purchase: Purchase,

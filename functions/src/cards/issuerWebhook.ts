@@ -1,8 +1,8 @@
 import { purchasesCollection } from '../../../domain/cards/purchase';
 import { kidsCollection } from '../../../domain/family/kid';
 import { merchantHistoriesCollection } from '../../../domain/repeatingCharges/merchantHistory';
-import type { DocumentKey } from '../core/commit';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
+import type { DocumentKey } from '../core/prefetch';
 import { requireProvider, type Runtime } from '../core/runtime';
 import { applyProviderEvents, parseSignedPayload } from '../core/webhooks';
 import { applyIdentityReview } from '../family/identity';

@@ -1,7 +1,8 @@
 import type { SpendingState } from '../../../domain/cards/decision';
 import { createDefaultLimits, limitsCollection } from '../../../domain/cards/limits';
 import { type Kid, kidsCollection } from '../../../domain/family/kid';
-import type { DocumentKey, FamilyReader } from '../core/commit';
+import type { FamilyReader } from '../core/commit';
+import type { DocumentKey } from '../core/prefetch';
 
 export function listLimitsDocuments({ kidId }: { kidId: string }): DocumentKey[] {
   return [[limitsCollection, kidId]];

@@ -1,4 +1,3 @@
-import { addDays } from '../../../domain/calendar/days';
 import { getAutoApprovalInstant } from '../../../domain/chores/autoApproval';
 import { buildKidChoresQuery, type Chore, choresCollection } from '../../../domain/chores/chore';
 import { kidsCollection } from '../../../domain/family/kid';
@@ -29,7 +28,7 @@ export const setAutoApproval = defineCommand('setAutoApproval', {
 /** Schedules a retry for the next midnight. Only the first deferral notifies the parents. */
 async function deferApproval(transaction: FamilyTransaction, chore: Chore): Promise<void> {
   transaction.update(choresCollection, chore.id, {
-    autoApproveAt: transaction.getStartOfDay(addDays(transaction.today, 1)),
+    autoApproveAt: transaction.getEndOfDay(transaction.today),
     isWaitingForFunds: true,
   });
   if (chore.isWaitingForFunds) return;

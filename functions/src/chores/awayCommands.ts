@@ -9,13 +9,13 @@ import {
   MAX_BACKDATED_DAYS,
 } from '../../../domain/chores/awayPeriods';
 import { kidsCollection } from '../../../domain/family/kid';
+import { requireActiveKid } from '../core/access';
 import { defineCommand } from '../core/command';
 import { createFieldError, createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { generateId } from '../core/hashing';
 import { requestMilestoneRefresh } from '../milestones/refresh';
-import { deleteInstance } from './series';
-import { requireActiveKid } from './seriesCreation';
+import { deleteInstance } from './instances';
 import { loadChoreSettings, updateChoreSettings } from './settings';
 
 const MAX_DAYS_UNTIL_RETURN = 366;

@@ -4,7 +4,7 @@ import { choreSeriesCollection } from '../../../domain/chores/series';
 import { kidsCollection } from '../../../domain/family/kid';
 import { defineCommand } from '../core/command';
 import { createNotFoundError, createStateError } from '../core/errors';
-import { createInstance, deleteInstance } from './series';
+import { createInstance, deleteInstance } from './instances';
 import { assertOpenChoreLimit, listAssignmentTargets } from './seriesCreation';
 import { assertChoreStatus, assertChoreSubmittable, assertKidNotAway } from './statusChecks';
 

@@ -4,7 +4,8 @@ import { choreSeriesCollection } from '../../../domain/chores/series';
 import { kidsCollection } from '../../../domain/family/kid';
 import { defineJob } from '../core/jobs';
 import { requestMilestoneRefresh } from '../milestones/refresh';
-import { advanceSeries, deleteInstance, finishChore } from './series';
+import { deleteInstance, finishChore } from './instances';
+import { advanceSeries } from './series';
 
 export const expireChoresJob = defineJob({
   name: 'expireChores',

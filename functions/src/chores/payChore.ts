@@ -8,7 +8,7 @@ import { notifyMember } from '../alerts/notify';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import type { PrefetchTarget } from '../core/prefetch';
 import { describeEarningsSplit, payEarnings } from '../vault/earnings';
-import { finishChore, listSuccessorDocuments } from './series';
+import { finishChore, listSuccessorDocuments } from './instances';
 
 /** Lists what `payChore` reads, including the rules for the low-balance alert that may follow. */
 export function listPayoutTargets(chore: Chore, today: Day): PrefetchTarget[] {

@@ -96,7 +96,7 @@ export const rejectChore = defineCommand('rejectChore', {
       autoApproveAt: null,
       isWaitingForFunds: false,
       lastDay,
-      expiresAt: transaction.getStartOfDay(addDays(lastDay, 1)),
+      expiresAt: transaction.getEndOfDay(lastDay),
       updatedAt: transaction.now,
     });
     notifyMember(transaction, chore.kidId, {

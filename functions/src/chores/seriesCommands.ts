@@ -8,7 +8,8 @@ import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import type { PrefetchTarget } from '../core/prefetch';
-import { advanceSeries, buildSeriesChoresQuery, deleteInstance } from './series';
+import { deleteInstance } from './instances';
+import { advanceSeries, buildSeriesChoresQuery } from './series';
 import {
   listAssignmentTargets,
   resolveFirstDueDate,

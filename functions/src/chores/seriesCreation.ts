@@ -13,14 +13,16 @@ import {
   findDueDateFrom,
   normalizeWeekdays,
 } from '../../../domain/chores/series';
-import { activeKidsQuery, type Kid, kidsCollection } from '../../../domain/family/kid';
+import { activeKidsQuery, kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyMember } from '../alerts/notify';
-import { createFieldError, createNotFoundError, createStateError } from '../core/errors';
+import { requireActiveKid } from '../core/access';
+import { createFieldError, createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { generateId } from '../core/hashing';
 import type { PrefetchTarget } from '../core/prefetch';
-import { advanceSeries, createInstance } from './series';
+import { createInstance } from './instances';
+import { advanceSeries } from './series';
 
 const MAX_DAYS_UNTIL_DUE = 366;
 
@@ -34,16 +36,6 @@ export function resolveFirstDueDate(fields: ChoreFields, today: Day): Day {
   const firstDueDate = findDueDateFrom({ repeat, weekdays, firstDueDate: dueDate }, dueDate);
   if (!firstDueDate) throw createFieldError('weekdays', 'Pick at least one day');
   return firstDueDate;
-}
-
-/** The runner checks only `input.kidId`, so a command that takes `kidIds` checks each with this. */
-export async function requireActiveKid(
-  transaction: FamilyTransaction,
-  kidId: string,
-): Promise<Kid> {
-  const kid = await transaction.require(kidsCollection, kidId);
-  if (kid.status !== 'active') throw createNotFoundError();
-  return kid;
 }
 
 export async function assertOpenChoreLimit(

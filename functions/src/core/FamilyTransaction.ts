@@ -1,6 +1,6 @@
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import type { Session } from '../../../domain/auth/session';
-import type { Day } from '../../../domain/calendar/days';
+import { addDays, type Day } from '../../../domain/calendar/days';
 import { getDayInTimeZone, getStartOfDay, type Instant } from '../../../domain/calendar/timeZones';
 import type { Collection, StoredDocument } from '../../../domain/data/collection';
 import type { Family } from '../../../domain/family/family';
@@ -48,6 +48,11 @@ export class FamilyTransaction extends UnitOfWork {
 
   getStartOfDay(day: Day): Instant {
     return getStartOfDay(day, this.family.timeZone);
+  }
+
+  /** Exclusive: the first instant of the next day. */
+  getEndOfDay(day: Day): Instant {
+    return this.getStartOfDay(addDays(day, 1));
   }
 
   /** Like `get`, but throws not-found for a missing document, or when a kid asks for a sibling's. */

@@ -1,15 +1,16 @@
 import { devicesCollection } from '../../../domain/auth/device';
 import type { Session } from '../../../domain/auth/session';
-import { kidsCollection } from '../../../domain/family/kid';
+import { type Kid, kidsCollection } from '../../../domain/family/kid';
 import { parentsCollection } from '../../../domain/family/parent';
 import type { CommandRole, FamilyCommand } from './command';
-import type { DocumentKey, FamilyReader } from './commit';
+import type { FamilyReader } from './commit';
 import {
   CommandError,
   createNotFoundError,
   createSignedOutError,
   createStateError,
 } from './errors';
+import type { DocumentKey } from './prefetch';
 
 export interface AccessRequest {
   session: Session;
@@ -65,12 +66,17 @@ export async function assertAccess(reader: FamilyReader, request: AccessRequest)
   else assertKidAccess(request);
 }
 
+/** The runner checks only `input.kidId`, so a command that takes `kidIds` checks each with this. */
+export async function requireActiveKid(reader: FamilyReader, kidId: string): Promise<Kid> {
+  const kid = await reader.require(kidsCollection, kidId);
+  if (kid.status !== 'active') throw createNotFoundError();
+  return kid;
+}
+
 /** Separate from `assertAccess`, because a replay succeeds even after the kid's removal. */
 export async function assertTargetKidActive(
   reader: FamilyReader,
   { targetKidId }: AccessRequest,
 ): Promise<void> {
-  if (!targetKidId) return;
-  const kid = await reader.require(kidsCollection, targetKidId);
-  if (kid.status !== 'active') throw createNotFoundError();
+  if (targetKidId) await requireActiveKid(reader, targetKidId);
 }

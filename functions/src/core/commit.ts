@@ -10,8 +10,6 @@ import { fetchQuerySnapshot } from './queries';
 import { awaitConditionalWrite, ConflictError, retryOnConflict } from './retryOnConflict';
 import { getNow, type Runtime } from './runtime';
 
-export type { DocumentKey } from './prefetch';
-
 export interface CommitOptions extends TransactionOrigin {
   familyId: string;
   /** Documents and queries to read in the same round trip as the family. */

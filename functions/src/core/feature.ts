@@ -3,7 +3,7 @@ import type { FamilyTransaction } from './FamilyTransaction';
 import type { Job } from './jobs';
 import type { Task } from './outbox';
 
-/** What one feature folder registers with the back end. */
+/** What one feature module registers with the back end. */
 export interface Feature {
   commands?: readonly FamilyCommand[];
   tasks?: readonly Task<unknown>[];

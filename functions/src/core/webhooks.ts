@@ -1,12 +1,13 @@
 import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
 import type { WebhookResponse } from '../providers/webhook';
-import { commitFamilyChange, type DocumentKey } from './commit';
+import { commitFamilyChange } from './commit';
 import { CommandError } from './errors';
 import type { FamilyTransaction } from './FamilyTransaction';
 import { deriveId } from './hashing';
 import { idempotencyRecordsCollection, runOnce } from './idempotency';
 import { parseInput } from './parseInput';
+import type { DocumentKey } from './prefetch';
 import type { Runtime } from './runtime';
 
 /** Awaits an adapter's signature check, then validates what the adapter returned. */

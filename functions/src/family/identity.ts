@@ -65,7 +65,7 @@ export async function applyIdentityReview(
   // The parent left, was removed or closed the family during the review.
   if (!parent || transaction.family.status === 'closed') return;
   if (parent.kycStatus === null) {
-    // The event overtook the commit of `submitIdentity`. Failing makes the issuer redeliver it.
+    // The event arrived before the commit of `submitIdentity`. Failing makes the issuer redeliver it.
     throw new CommandError(
       'unavailable',
       `Parent ${parentId} has no committed identity submission`,

@@ -1,16 +1,8 @@
 import type { SharedDevice } from '../../../domain/household/sharedDevice';
 import { notifyParentsUrgently } from '../alerts/notify';
 import { memberSecretsCollection } from '../auth/memberSecrets';
-import {
-  createLockoutError,
-  type PinCounterKey,
-  recordPinAttempt,
-  resetPinCounter,
-} from '../auth/pinAttempts';
-import { matchesPinHash } from '../auth/pinHash';
-import { WRONG_PIN_MESSAGE } from '../auth/verifyPin';
+import { verifyPin } from '../auth/pinAttempts';
 import { commitFamilyChange, type FamilyReader } from '../core/commit';
-import { createFieldError } from '../core/errors';
 import { computeKeyedHash } from '../core/hashing';
 import type { Runtime } from '../core/runtime';
 
@@ -20,36 +12,45 @@ interface PinAttempt {
   pin: string;
 }
 
-/** Throws unless `pin` is the member's. Misses lock out only that member on that shared device. */
+function reportParentLockout(
+  runtime: Runtime,
+  familyId: string,
+  { sharedDevice, memberId }: PinAttempt,
+  missCount: number,
+): Promise<void> {
+  const content = {
+    title: `Wrong parent PIN on ${sharedDevice.name}`,
+    body: `It was entered wrong ${missCount} times. Your other devices are not affected.`,
+    refType: 'sharedDevice',
+    refId: sharedDevice.id,
+  } as const;
+  return commitFamilyChange(
+    runtime,
+    { familyId, refId: 'unlockSharedDevice' },
+    async (transaction) => notifyParentsUrgently(transaction, content, [memberId]),
+  );
+}
+
+/** Throws unless the PIN is the member's. Misses lock out only that member on that shared device. */
 export async function verifySharedDevicePin(
   runtime: Runtime,
   reader: FamilyReader,
-  { sharedDevice, memberId, pin }: PinAttempt,
+  attempt: PinAttempt,
 ): Promise<void> {
-  const { familyId, family, now } = reader;
+  const { sharedDevice, memberId, pin } = attempt;
   const { pinHash } = await reader.require(memberSecretsCollection, memberId);
-  // The key includes `pinHash`, so setting a new PIN also ends a lockout.
-  const counterKey: PinCounterKey = {
-    memberId,
-    target: `sharedDevice_${computeKeyedHash(runtime, sharedDevice.id, pinHash)}`,
-  };
-  const { missCount, lockedUntil } = await recordPinAttempt(runtime, counterKey);
-  if (await matchesPinHash(runtime, pin, pinHash)) return resetPinCounter(runtime, counterKey);
-  if (!lockedUntil) throw createFieldError('pin', WRONG_PIN_MESSAGE);
-
-  // Only a lockout is reported, because a single miss is usually the parent's own typo.
-  if (family.parentIds.includes(memberId)) {
-    const content = {
-      title: `Wrong parent PIN on ${sharedDevice.name}`,
-      body: `It was entered wrong ${missCount} times. Your other devices are not affected.`,
-      refType: 'sharedDevice',
-      refId: sharedDevice.id,
-    } as const;
-    await commitFamilyChange(
-      runtime,
-      { familyId, refId: 'unlockSharedDevice' },
-      async (transaction) => notifyParentsUrgently(transaction, content, [memberId]),
-    );
-  }
-  throw createLockoutError(lockedUntil, now);
+  await verifyPin(runtime, pin, {
+    // The key includes `pinHash`, so setting a new PIN also ends a lockout.
+    counterKey: {
+      memberId,
+      target: `sharedDevice_${computeKeyedHash(runtime, sharedDevice.id, pinHash)}`,
+    },
+    pinHashes: [pinHash],
+    async onMismatch({ missCount, lockedUntil }) {
+      // Only a lockout is reported, because a single miss is usually the parent's own typo.
+      if (lockedUntil && reader.family.parentIds.includes(memberId)) {
+        await reportParentLockout(runtime, reader.familyId, attempt, missCount);
+      }
+    },
+  });
 }

@@ -4,7 +4,7 @@ import { ERASED_DOB, kidsCollection } from '../../../domain/family/kid';
 import { type KidRemovalBlocker, listKidRemovalBlockers } from '../../../domain/family/leaving';
 import { lessonProgressCollection } from '../../../domain/lessons/progress';
 import { buildGoalsQuery } from '../../../domain/vault/goal';
-import { endKidAllowance } from '../allowance/paydays';
+import { endKidAllowance } from '../allowance/allowances';
 import { cancelKidCards } from '../cards/cardState';
 import { dismissKidDeclines } from '../cards/declineCommands';
 import { endKidChores } from '../chores/series';

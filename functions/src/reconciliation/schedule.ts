@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { addDays } from '../../../domain/calendar/days';
 import { instantSchema } from '../../../domain/calendar/timeZones';
 import { defineCollection } from '../../../domain/data/collection';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
@@ -16,6 +15,6 @@ export function scheduleReconciliation(transaction: FamilyTransaction): void {
   transaction.updateFamily({ isReconciliationPending: true });
   transaction.set(reconciliationRequestsCollection, {
     id: transaction.familyId,
-    dueAt: transaction.getStartOfDay(addDays(transaction.today, 1)),
+    dueAt: transaction.getEndOfDay(transaction.today),
   });
 }

@@ -3,9 +3,9 @@ import {
   type KidRequest,
   requestsCollection,
 } from '../../../domain/requests/request';
-import type { DocumentKey } from '../core/commit';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
+import type { DocumentKey } from '../core/prefetch';
 
 const CLOSED_REQUEST_MESSAGES: Record<KidRequest['status'], string> = {
   pending: 'This request has expired',

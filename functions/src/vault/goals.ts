@@ -9,9 +9,9 @@ import {
   goalsCollection,
 } from '../../../domain/vault/goal';
 import { notifyParents } from '../alerts/notify';
-import type { DocumentKey } from '../core/commit';
 import { createNotFoundError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
+import type { DocumentKey } from '../core/prefetch';
 
 export function listGoalDocuments({ goalId }: { goalId?: string }): DocumentKey[] {
   return goalId ? [[goalsCollection, goalId]] : [];

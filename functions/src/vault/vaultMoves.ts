@@ -9,7 +9,7 @@ import { postEntry } from '../core/ledger';
 import { recordVaultMove } from '../savings/plans';
 import { changeGoalSavings, listGoalDocuments, loadUnassignedCents, requireKidGoal } from './goals';
 
-function assertGoalHolds(goal: Goal, amountCents: Cents): void {
+function assertGoalBalanceCovers(goal: Goal, amountCents: Cents): void {
   if (amountCents > goal.savedCents) {
     const message = `There is only ${formatCents(goal.savedCents)} saved for ${goal.name}`;
     throw createStateError(message, { field: 'amountCents' });
@@ -40,7 +40,7 @@ export const moveVault = defineCommand('moveVault', {
     await recordVaultMove(transaction, kidId, changeCents);
 
     if (goal) {
-      if (direction === 'out') assertGoalHolds(goal, amountCents);
+      if (direction === 'out') assertGoalBalanceCovers(goal, amountCents);
       await changeGoalSavings(transaction, goal, changeCents);
     } else if (direction === 'out') {
       await assertGoalsFitInVault(transaction, kidId);

@@ -104,7 +104,7 @@ test('switching raises no alert', async () => {
   expect(await family.listDocuments('notifications')).toEqual(previousNotifications);
 });
 
-test('20 parallel wrong PINs get 5 tries', async () => {
+test('20 parallel wrong PINs get 5 attempts', async () => {
   const outcomes = await enterWrongPins(kid, 20);
 
   // The fifth try reports the lockout that it starts.

@@ -1,5 +1,5 @@
 import { shiftDay } from '../../backend/support/referenceCalendar';
-import { isBrandBlocked, isCategoryBlocked, listDeclineReasons } from './decisionModel';
+import { findPass, isBrandBlocked, isCategoryBlocked, listDeclineReasons } from './decisionModel';
 import { getBrand } from './purchaseModel';
 
 const MINUTE_MS = 60_000;
@@ -40,6 +40,7 @@ export function buildPassTerms(attempt) {
 
 export function canPassHelp(model, attempt, amountCents) {
   if (attempt.kid.isLocked || attempt.block === 'gambling') return false;
+  if (findPass(model, attempt, amountCents)) return false;
   return listDeclineReasons(model, attempt, amountCents).some(
     (reason) => reason !== 'insufficient_balance',
   );

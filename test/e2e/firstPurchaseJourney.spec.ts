@@ -1,16 +1,14 @@
 import type { Page } from '@playwright/test';
 import {
-  ADDRESS,
   expect,
   generateEmail,
   getMailedCode,
   KID_PIN,
-  PARENT_PIN,
   sandbox,
   signUpParent,
   test,
 } from './support';
-import { fillNewPin, getButton, submitPairingCode } from './support/accountSteps';
+import { fillIdentitySteps, getButton, submitPairingCode } from './support/accountSteps';
 import { addKidOnScreen, getBalance, linkBankOnScreen } from './support/parentFlows';
 
 async function signUpOnScreen(page: Page, email: string) {
@@ -22,16 +20,7 @@ async function signUpOnScreen(page: Page, email: string) {
 }
 
 async function completeOnboarding(page: Page) {
-  await page.getByLabel('Legal name').fill('Jordan Rivera');
-  await page.getByLabel('Date of birth').fill('4/12/1986');
-  await page.getByLabel('Last 4 digits').fill('4821');
-  await getButton(page, 'Continue').click();
-  await page.getByLabel('Street address').fill(ADDRESS.line1);
-  await page.getByLabel('City').fill(ADDRESS.city);
-  await page.getByLabel('State').fill(ADDRESS.state);
-  await page.getByLabel('ZIP code').fill(ADDRESS.zip);
-  await getButton(page, 'Continue').click();
-  await fillNewPin(page, PARENT_PIN);
+  await fillIdentitySteps(page);
   await getButton(page, 'Continue').click();
   await getButton(page, 'Verify my identity').click();
 }

@@ -47,7 +47,7 @@ export function ClockPanel({ timeZone }: { timeZone?: string }): ReactElement {
               timeZone,
             })}
             badge={
-              clock.offsetMs === 0 ? { label: 'Real time' } : { label: 'Moved', tone: 'caution' }
+              clock.offsetMs === 0 ? { label: 'Real time' } : { label: 'Moved', tone: 'warning' }
             }
           />
         )}

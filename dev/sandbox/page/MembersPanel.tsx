@@ -7,7 +7,7 @@ import { List, Panel, Row } from './layout';
 import { describeDelivery, type FamilyPanelProps } from './panelSupport';
 import { client } from './SandboxContext';
 
-const IDENTITY_TONES = { verified: 'good', pending: 'caution', rejected: 'bad' } as const;
+const IDENTITY_TONES = { verified: 'success', pending: 'warning', rejected: 'danger' } as const;
 
 function SignInLink({
   name,
@@ -36,7 +36,7 @@ export function MembersPanel({
 
   return (
     <Panel title="Members">
-      <p className="quiet">
+      <p className="muted">
         Each member opens in its own tab. You can also{' '}
         <a href="/app" target="_blank">
           sign up a new family
@@ -63,7 +63,7 @@ export function MembersPanel({
             key={id}
             title={firstName}
             detail={`Spend ${formatCents(spendCents)} · Vault ${formatCents(vaultCents)}`}
-            badge={cardLocked ? { label: 'Locked', tone: 'caution' } : undefined}
+            badge={cardLocked ? { label: 'Locked', tone: 'warning' } : undefined}
           >
             <SignInLink name={firstName} familyId={familyId} memberId={id} />
           </Row>

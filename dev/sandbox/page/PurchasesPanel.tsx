@@ -14,11 +14,11 @@ interface PurchaseActionsProps {
 }
 
 function getPurchaseBadge(purchase: IssuerPurchase): Badge {
-  if (purchase.dispute?.status === 'open') return { label: 'Disputed', tone: 'bad' };
-  if (purchase.heldCents > 0) return { label: 'Pending', tone: 'caution' };
+  if (purchase.dispute?.status === 'open') return { label: 'Disputed', tone: 'danger' };
+  if (purchase.heldCents > 0) return { label: 'Pending', tone: 'warning' };
   if (purchase.refundedCents > 0) return { label: 'Refunded' };
-  if (purchase.clearedCents > 0) return { label: 'Cleared', tone: 'good' };
-  return purchase.isDeclined ? { label: 'Declined', tone: 'bad' } : { label: 'Released' };
+  if (purchase.clearedCents > 0) return { label: 'Cleared', tone: 'success' };
+  return purchase.isDeclined ? { label: 'Declined', tone: 'danger' } : { label: 'Released' };
 }
 
 function describeAmounts({

@@ -31,7 +31,7 @@ export function SandboxPage(): ReactElement {
         <img src="/assets/logo.png" alt="" width={48} height={48} />
         <hgroup>
           <h1>Pennyburrow sandbox</h1>
-          <p className="quiet">Play the bank, the card issuer, the mailbox and the clock.</p>
+          <p className="muted">Play the bank, the card issuer, the mailbox and the clock.</p>
         </hgroup>
         {families && family && (
           <SelectField

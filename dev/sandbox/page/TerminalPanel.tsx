@@ -34,7 +34,7 @@ export function TerminalPanel({
   if (!kid) {
     return (
       <Panel title="Card terminal">
-        <p className="quiet">Add a kid in the app to get a card to swipe.</p>
+        <p className="muted">Add a kid in the app to get a card to swipe.</p>
       </Panel>
     );
   }
@@ -78,7 +78,7 @@ export function TerminalPanel({
       </div>
       <ActionButton label="Swipe card" action={authorizePurchase} isPrimary />
       <div className="row">
-        <p className="row-text quiet">With no authorization</p>
+        <p className="row-text muted">With no authorization</p>
         <ActionButton label="Charge" action={() => forceEvent('clear')} />
         <ActionButton label="Refund" action={() => forceEvent('refund')} />
       </div>

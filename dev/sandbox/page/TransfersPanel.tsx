@@ -17,10 +17,10 @@ const STATUS_VIEWS: Record<
   Transfer['status'],
   { tone?: Badge['tone']; nextEvents: PostBody<'/bank/transfer'>['event'][] }
 > = {
-  pending: { tone: 'caution', nextEvents: ['settle', 'fail'] },
-  settled: { tone: 'good', nextEvents: ['return'] },
-  failed: { tone: 'bad', nextEvents: [] },
-  returned: { tone: 'bad', nextEvents: [] },
+  pending: { tone: 'warning', nextEvents: ['settle', 'fail'] },
+  settled: { tone: 'success', nextEvents: ['return'] },
+  failed: { tone: 'danger', nextEvents: [] },
+  returned: { tone: 'danger', nextEvents: [] },
   cancelled: { nextEvents: [] },
 };
 

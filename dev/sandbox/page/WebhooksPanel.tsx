@@ -21,8 +21,8 @@ function describeEvent({ source, event }: EventRecord): string {
 }
 
 function getStatusBadge({ webhookStatus }: EventRecord): Badge {
-  if (webhookStatus === null) return { label: 'Withheld', tone: 'caution' };
-  return { label: String(webhookStatus), tone: webhookStatus === 200 ? 'good' : 'bad' };
+  if (webhookStatus === null) return { label: 'Withheld', tone: 'warning' };
+  return { label: String(webhookStatus), tone: webhookStatus === 200 ? 'success' : 'danger' };
 }
 
 export function WebhooksPanel({

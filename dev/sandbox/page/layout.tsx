@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 
 export interface Badge {
   label: string;
-  tone?: 'good' | 'bad' | 'caution';
+  tone?: 'success' | 'danger' | 'warning';
 }
 
 interface RowProps {
@@ -28,7 +28,7 @@ export function List({
   emptyText: string;
   children: ReactNode;
 }): ReactElement {
-  if (Children.count(children) === 0) return <p className="quiet">{emptyText}</p>;
+  if (Children.count(children) === 0) return <p className="muted">{emptyText}</p>;
   return (
     <ul className="list" tabIndex={0}>
       {children}
@@ -41,7 +41,7 @@ export function Row({ title, detail, badge, children }: RowProps): ReactElement 
     <li className="row">
       <div className="row-text">
         <strong>{title}</strong>
-        <p className="quiet">{detail}</p>
+        <p className="muted">{detail}</p>
       </div>
       {badge && <span className={`badge ${badge.tone ?? ''}`}>{badge.label}</span>}
       {children}

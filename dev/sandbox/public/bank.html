@@ -11,17 +11,17 @@
   <body>
     <main class="bank column">
       <h1>Sandbox Bank</h1>
-      <p class="quiet">Choose an account to link to Pennyburrow. No real money moves here.</p>
+      <p class="muted">Choose an account to link to Pennyburrow. No real money moves here.</p>
       <form method="post">
         <input type="hidden" name="nickname" value="Everyday Checking" />
         <button class="account" name="last4" value="6789">
-          Everyday Checking <span class="quiet">•••• 6789</span>
+          Everyday Checking <span class="muted">•••• 6789</span>
         </button>
       </form>
       <form method="post">
         <input type="hidden" name="nickname" value="Rainy Day Savings" />
         <button class="account" name="last4" value="4321">
-          Rainy Day Savings <span class="quiet">•••• 4321</span>
+          Rainy Day Savings <span class="muted">•••• 4321</span>
         </button>
       </form>
       <form method="post" class="panel">

@@ -5,12 +5,12 @@
   --raised: light-dark(#e8ecff, #181f38);
   --outline: light-dark(#c5cbec, #333d63);
   --text: light-dark(#1e1b4b, #f1f5f9);
-  --quiet: light-dark(#585c7e, #9aa5bd);
+  --muted: light-dark(#585c7e, #9aa5bd);
   --brand: light-dark(#4f46e5, #a5b4fc);
   --on-brand: light-dark(#ffffff, #1e1b4b);
-  --good: light-dark(#047857, #34d399);
-  --bad: light-dark(#b91c1c, #f87171);
-  --caution: light-dark(#92600a, #fbbf24);
+  --success: light-dark(#047857, #34d399);
+  --danger: light-dark(#b91c1c, #f87171);
+  --warning: light-dark(#92600a, #fbbf24);
 }
 
 * {
@@ -35,7 +35,7 @@ h1 {
 }
 
 h2 {
-  color: var(--quiet);
+  color: var(--muted);
   font-size: 12px;
   letter-spacing: 0.1em;
   text-transform: uppercase;
@@ -48,7 +48,7 @@ a {
 label {
   display: grid;
   gap: 4px;
-  color: var(--quiet);
+  color: var(--muted);
   font-size: 12px;
   font-weight: 600;
 }
@@ -103,8 +103,8 @@ button,
   outline-offset: 1px;
 }
 
-.quiet {
-  color: var(--quiet);
+.muted {
+  color: var(--muted);
 }
 
 .badge {
@@ -112,17 +112,17 @@ button,
   padding: 2px 10px;
   border: 1px solid;
   border-radius: 12px;
-  color: var(--quiet);
+  color: var(--muted);
   font-size: 12px;
   font-weight: 600;
   text-transform: capitalize;
-  &.good {
-    color: var(--good);
+  &.success {
+    color: var(--success);
   }
-  &.bad {
-    color: var(--bad);
+  &.danger {
+    color: var(--danger);
   }
-  &.caution {
-    color: var(--caution);
+  &.warning {
+    color: var(--warning);
   }
 }

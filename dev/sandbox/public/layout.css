@@ -88,7 +88,7 @@ header {
   color: var(--ground);
   font-weight: 600;
   &.error {
-    background: var(--bad);
+    background: var(--danger);
   }
 }
 

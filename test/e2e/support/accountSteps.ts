@@ -29,7 +29,7 @@ export async function fillNewPin(page: Page, pin: string, pinConfirmation = pin)
 /** Starts on onboarding's first step, and ends on its PIN step. */
 export async function fillIdentitySteps(
   page: Page,
-  { legalName = 'Jordan Rivera', dob = '4/12/1986' },
+  { legalName = 'Jordan Rivera', dob = '4/12/1986' } = {},
 ) {
   await page.getByLabel('Legal name').fill(legalName);
   await page.getByLabel('Date of birth').fill(dob);

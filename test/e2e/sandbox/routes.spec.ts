@@ -9,7 +9,7 @@ import {
   sandbox,
   signUpParent,
   test,
-} from '.';
+} from '../support';
 
 const MERCHANT = { merchant: 'Corner Market', mcc: '5411' };
 const IDENTITY = {

@@ -7,7 +7,7 @@ import {
   sandbox,
   test,
   urls,
-} from '.';
+} from '../support';
 
 async function openSandboxPage(page: Page, familyId: string) {
   await page.goto(urls.sandbox);

@@ -49,6 +49,8 @@ export const addressSchema = z.object(
 );
 export type Address = z.infer<typeof addressSchema>;
 
+export const EMPTY_ADDRESS: Address = { line1: '', line2: '', city: '', state: '', zip: '' };
+
 export function formatAddress({ line1, line2, city, state, zip }: Address): string {
   return [line1, line2, city, `${state} ${zip}`].filter(Boolean).join(', ');
 }

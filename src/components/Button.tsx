@@ -1,7 +1,8 @@
 import { type ReactElement, useContext } from 'react';
 import { Pressable, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
-import { type AvailabilityProps, OFFLINE_MESSAGE, useDisabledReason } from '../hooks/useIsOffline';
+import { type AvailabilityProps, useDisabledReason } from '../hooks/useDisabledReason';
+import { OFFLINE_MESSAGE } from '../hooks/useIsOffline';
 import { type ColorName, GRADIENTS } from '../theme/colors';
 import { AppText } from './AppText';
 import { GradientContext } from './BalanceCard';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { getGreeting } from '../../domain/calendar/timeLabels';
 import type { AvatarColor } from '../../domain/family/kid';
 import { useIsSharedDevice } from '../context/SharedDeviceContext';
-import { getGreeting } from '../hooks/timeLabels';
 import { useNow, useTimeZone } from '../hooks/useClock';
+import { InboxButton } from './alerts/InboxButton';
 import { AppText } from './AppText';
 import { SwitchMemberButton } from './household/SwitchMemberButton';
-import { InboxButton } from './InboxButton';
 import { MemberAvatar } from './MemberAvatar';
 
 interface HomeHeaderProps {

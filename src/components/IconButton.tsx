@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { type AvailabilityProps, useDisabledReason } from '../hooks/useIsOffline';
+import { type AvailabilityProps, useDisabledReason } from '../hooks/useDisabledReason';
 import type { TextTone } from '../theme/tones';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatUpdatedAt } from '../hooks/timeLabels';
+import { formatUpdatedAt } from '../../domain/calendar/timeLabels';
 import { useTimeZone, useToday } from '../hooks/useClock';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { selectCachedBalances } from '../store/balancesSlice';

@@ -15,7 +15,7 @@ interface PlaceholderProps {
   children?: ReactNode;
 }
 
-/** Takes the place of content that is empty, missing or unavailable. */
+/** Replaces content that is empty, missing or unavailable. */
 export function Placeholder({
   icon,
   tone,

@@ -14,7 +14,7 @@ interface SliderControlProps {
   onChange: (value: number) => void;
 }
 
-/** The buttons serve those who cannot drag the slider. */
+/** The step buttons are the accessible alternative to dragging. */
 export function SliderControl(props: SliderControlProps): ReactElement {
   const { label, value, maxValue, buttonStep, formatValue, onChange } = props;
   const { colors } = useAppearance();

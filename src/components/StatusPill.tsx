@@ -4,10 +4,15 @@ import { TINT_CLASSES, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-interface StatusPillProps {
+/** How one status of a record is shown. */
+export interface StatusStyle {
   label: string;
-  tone?: Tone;
-  icon?: IconName;
+  icon: IconName;
+  tone: Tone;
+}
+
+interface StatusPillProps extends Partial<StatusStyle> {
+  label: string;
 }
 
 /** The label stays in the text color: some tones are below 4.5:1 on their own tint. */

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { type AvailabilityProps, useDisabledReason } from '../hooks/useIsOffline';
+import { type AvailabilityProps, useDisabledReason } from '../hooks/useDisabledReason';
 import { TINT_CLASSES, type Tone } from '../theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

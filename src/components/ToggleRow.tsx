@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { type AvailabilityProps, useDisabledReason } from '../hooks/useIsOffline';
+import { type AvailabilityProps, useDisabledReason } from '../hooks/useDisabledReason';
 import { ROW_CLASSES, RowLabel, type RowLabelProps } from './ListRow';
 import { Spinner } from './Spinner';
 

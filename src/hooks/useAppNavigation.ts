@@ -22,3 +22,11 @@ export function useOpenTab(): (tabName: TabName) => void {
   const navigation = useAppNavigation();
   return (tabName) => navigation.navigate('Tabs', { screen: tabName }, { pop: true });
 }
+
+/** Returns a function that goes back, unless the user has already left during a pending command. */
+export function useCloseScreen(): () => void {
+  const navigation = useAppNavigation();
+  return () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}

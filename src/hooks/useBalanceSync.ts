@@ -1,15 +1,10 @@
 import { useEffect } from 'react';
-import { formatCents } from '../../domain/money/cents';
 import { useFirebase } from '../context/FirebaseContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { useIsSharedDevice } from '../context/SharedDeviceContext';
-import {
-  type CachedBalances,
-  getBalancesItem,
-  getLaunchSummaryItem,
-  type LaunchSummary,
-} from '../services/deviceStorage';
+import type { CachedBalances } from '../services/deviceStorage';
+import { persistBalances } from '../services/persistBalances';
 import { cacheBalances, selectCachedBalances } from '../store/balancesSlice';
 import { updateConnection } from '../store/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../store/store';
@@ -17,34 +12,6 @@ import { combineQueries, type QueryResult, replaceQueryData } from './queryResul
 import { useNow } from './useClock';
 import { useIsOffline } from './useIsOffline';
 import { useLiveFamily, useLiveKids, useLiveParent } from './useLiveBalances';
-
-function createLaunchSummary({ family, parent, kids }: CachedBalances): LaunchSummary | null {
-  if (family && parent?.kycStatus === 'verified') {
-    return {
-      title: family.name,
-      mainBalance: { label: 'Family balance', amount: formatCents(family.familyBalanceCents) },
-      otherBalances: kids.map((kid) => ({
-        label: kid.firstName,
-        amount: formatCents(kid.spendCents),
-      })),
-    };
-  }
-  const [kid] = kids;
-  if (family || !kid) return null;
-  return {
-    title: `Hi, ${kid.firstName}`,
-    mainBalance: { label: 'To spend', amount: formatCents(kid.spendCents) },
-    otherBalances: [{ label: 'Vault', amount: formatCents(kid.vaultCents) }],
-  };
-}
-
-async function persistBalances(memberId: string, balances: CachedBalances): Promise<void> {
-  const summary = createLaunchSummary(balances);
-  await Promise.all([
-    getBalancesItem(memberId).write(balances),
-    summary && getLaunchSummaryItem(memberId).write(summary),
-  ]);
-}
 
 /** Copies the live balances to the store and the device, on each change and once a minute. */
 export function useBalanceSync(): QueryResult<CachedBalances> {

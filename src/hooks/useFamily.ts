@@ -43,6 +43,11 @@ export function useKid(kidId: string | null): QueryResult<Kid | null> {
   return isInactive ? inactiveKid : activeKid;
 }
 
+/** `data` is null when the kid has been removed or does not exist. */
+export function useActiveKid(kidId: string): QueryResult<Kid | null> {
+  return mapQuery(useKid(kidId), (kid) => (kid?.status === 'active' ? kid : null));
+}
+
 /** For kids only: the signed-in kid. */
 export function useCurrentKid(): QueryResult<Kid> {
   const { memberId } = useSession();

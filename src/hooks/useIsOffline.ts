@@ -7,19 +7,3 @@ export const OFFLINE_MESSAGE = "You're offline. Reconnect to do this.";
 export function useIsOffline(): boolean {
   return useAppSelector(selectIsOffline);
 }
-
-export interface AvailabilityProps {
-  /** Disables the control while offline. */
-  requiresConnection?: boolean;
-  /** Disables the control, and says why. */
-  disabledReason?: string | null;
-}
-
-/** Returns why a control is disabled, or null when it is enabled. */
-export function useDisabledReason({
-  requiresConnection,
-  disabledReason,
-}: AvailabilityProps): string | null {
-  const isOffline = useIsOffline();
-  return disabledReason ?? (requiresConnection && isOffline ? OFFLINE_MESSAGE : null);
-}

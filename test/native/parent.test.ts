@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { EMPTY_FORECAST_INPUTS } from '../../domain/forecast/inputs';
 import {
   fillField,
   findButton,
@@ -8,7 +9,7 @@ import {
   pressButton,
   queryHeading,
 } from './support/app';
-import { NOW, PARENT_SESSION, writeChore, writeKid } from './support/family';
+import { NOW, PARENT_SESSION, writeChore, writeFamilyRecord, writeKid } from './support/family';
 import { stubCommand } from './support/firebase/functions';
 
 test("Home shows the family balance and each kid's balance", async () => {
@@ -59,4 +60,51 @@ test("the lock button on Home locks a kid's card", async () => {
   await pressButton("Lock Ava's card");
 
   expect(await findButton("Unlock Ava's card")).toBeVisible();
+});
+
+test('every pending load counts toward an overdraft', async () => {
+  const pendingLoads = ['first', 'second', 'third'].map((id) => ({
+    id,
+    amountCents: 1000,
+    expectedAt: '2027-01-14',
+    isAutomatic: false,
+  }));
+  await launchApp(PARENT_SESSION);
+
+  await act(async () =>
+    writeFamilyRecord({
+      familyBalanceCents: -3000,
+      overdraftCause: 'returned_load',
+      forecastInputs: { ...EMPTY_FORECAST_INPUTS, pendingLoads },
+    }),
+  );
+
+  expect(await screen.findByText('Money is on its way to cover $30.00')).toBeVisible();
+});
+
+describe('past chores', () => {
+  async function openPastChores(choreCount) {
+    for (let index = 0; index < choreCount; index += 1) {
+      writeChore({ id: `chore-${index}`, title: 'Old chore', status: 'approved' });
+    }
+    await launchApp(PARENT_SESSION);
+    await openTab('Chores');
+    await findHeading('Past chores');
+  }
+
+  it('offers no next page when every chore is shown', async () => {
+    await openPastChores(5);
+
+    expect(screen.getAllByText('Old chore')).toHaveLength(5);
+    expect(screen.queryByRole('button', { name: 'Show more' })).toBeNull();
+  });
+
+  it('shows the sixth chore on the next page', async () => {
+    await openPastChores(6);
+    expect(screen.getAllByText('Old chore')).toHaveLength(5);
+
+    await pressButton('Show more');
+
+    await waitFor(() => expect(screen.getAllByText('Old chore')).toHaveLength(6));
+  });
 });

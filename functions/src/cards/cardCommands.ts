@@ -1,10 +1,10 @@
-import { calculateAge } from '../../../domain/calendar/days';
 import {
   buildCurrentCardsQuery,
   cardsCollection,
   getActivatedCardState,
 } from '../../../domain/cards/card';
-import { kidsCollection, TEEN_AGE } from '../../../domain/family/kid';
+import { requiresParentPin } from '../../../domain/cards/reveal';
+import { kidsCollection } from '../../../domain/family/kid';
 import { notifyParents } from '../alerts/notify';
 import { verifyOwnPin, verifyParentPinOnKidDevice } from '../auth/verifyPin';
 import { defineCommand, defineCommandWithResponder } from '../core/command';
@@ -96,7 +96,7 @@ export const revealCard = defineCommandWithResponder('revealCard', {
     }
 
     const kid = await reader.require(kidsCollection, kidId);
-    const needsParentPin = session.role === 'kid' && calculateAge(kid.dob, reader.today) < TEEN_AGE;
+    const needsParentPin = requiresParentPin(session.role, kid, reader.today);
     if (needsParentPin) await verifyParentPinOnKidDevice(context, pin);
     else await verifyOwnPin(context, pin);
 

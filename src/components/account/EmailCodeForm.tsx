@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { commandContracts } from '../../../domain/commands';
-import { useSignIn } from '../../hooks/useAuth';
+import { useSignIn } from '../../hooks/account/useSignIn';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { getDeviceName } from '../../services/deviceInfo';
 import { Button } from '../Button';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { commandContracts } from '../../../domain/commands';
-import { useSignIn } from '../../hooks/useAuth';
+import { useSignIn } from '../../hooks/account/useSignIn';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { getDeviceName } from '../../services/deviceInfo';
 import { CodeField } from '../form/CodeField';

@@ -1,21 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { renewPairingFormSchema } from '../../../domain/auth/formSchemas';
-import type { Kid } from '../../../domain/family/kid';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { SubmitButton } from '../form/SubmitButton';
+import type { KidSheetProps } from '../KidSheetProps';
 import { Sheet } from '../Sheet';
 import { NewPinFields } from './NewPinFields';
 import { PairingCodePanel } from './PairingCodePanel';
 
-interface RenewPairingSheetProps {
-  kid: Kid;
-  onClose: () => void;
-}
-
 /** Sets a new PIN for `kid`, then shows the new pairing code. */
-export function RenewPairingSheet({ kid, onClose }: RenewPairingSheetProps): ReactElement {
+export function RenewPairingSheet({ kid, onClose }: KidSheetProps): ReactElement {
   const [pairingCode, setPairingCode] = useState<string | null>(null);
   const form = useCommandForm('renewPairingCode', {
     schema: renewPairingFormSchema,

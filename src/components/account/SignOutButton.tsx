@@ -3,7 +3,7 @@ import type { Role } from '../../../domain/auth/session';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useSession } from '../../context/SessionContext';
 import { useIsSharedDevice } from '../../context/SharedDeviceContext';
-import { useSignOut } from '../../hooks/useAuth';
+import { useSignOut } from '../../hooks/account/useSignOut';
 import { Button, type ButtonProps } from '../Button';
 
 const MESSAGES_BY_ROLE: Record<Role, string> = {

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
+import { formatTime } from '../../../domain/calendar/timeLabels';
 import { listTimeZoneOptions } from '../../../domain/calendar/timeZoneOptions';
-import { formatTime } from '../../hooks/timeLabels';
 import { useNow } from '../../hooks/useClock';
 import { getDeviceTimeZone } from '../../services/deviceInfo';
 import { ChoiceField } from '../form/ChoiceFields';

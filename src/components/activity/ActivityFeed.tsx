@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import type { ActivityFilter, ActivityScope } from '../../../domain/activity/queries';
 import { useActivity } from '../../hooks/activity/useActivity';
 import { ChoiceChips, type ChoiceOption } from '../ChoiceChips';
+import { DayList } from '../DayList';
 import { Placeholder } from '../Placeholder';
 import { QueryView } from '../QueryView';
 import { ActivityRow } from './ActivityRow';
-import { DayList } from './DayList';
 
 const FILTER_OPTIONS: ChoiceOption<ActivityFilter>[] = [
   { value: 'all', label: 'All' },

@@ -13,11 +13,11 @@ import { useKidNames } from '../../hooks/activity/useKidNames';
 import { useStatement } from '../../hooks/activity/useStatement';
 import { combineQueries } from '../../hooks/queryResult';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { DayList } from '../DayList';
 import { ListRow } from '../ListRow';
 import { Placeholder } from '../Placeholder';
 import { QueryView } from '../QueryView';
 import { SegmentedTabs } from '../SegmentedTabs';
-import { DayList } from './DayList';
 import { StatementSummary } from './StatementSummary';
 
 function StatementRow({ line, kidName }: { line: StatementLine; kidName?: string }): ReactElement {

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import type { AlertKind } from '../../../domain/alerts/alertRule';
 import { formatCompactCents } from '../../../domain/money/cents';
-import { type AlertSetting, useSaveAlertRule } from '../../hooks/alerts/useAlertSettings';
+import { type AlertSetting } from '../../hooks/alerts/useAlertSettings';
+import { useSaveAlertRule } from '../../hooks/alerts/useSaveAlertRule';
 import { Button } from '../Button';
 import type { RowLabelProps } from '../ListRow';
 import { ToggleRow } from '../ToggleRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Notification, RefType } from '../../../domain/alerts/notification';
-import { formatTime } from '../../hooks/timeLabels';
+import { formatTime } from '../../../domain/calendar/timeLabels';
 import { useTimeZone } from '../../hooks/useClock';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';

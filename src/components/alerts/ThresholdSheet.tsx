@@ -12,7 +12,7 @@ import { Button } from '../Button';
 import { LargeAmountField } from '../form/LargeAmountField';
 import { Sheet } from '../Sheet';
 
-const PRESETS_CENTS = [1000, 2500, 5000, 10000];
+const PRESET_CENTS = [1000, 2500, 5000, 10000];
 const schema = z.object({ thresholdCents: createTypedAmountSchema(createAmountSchema()) });
 
 interface ThresholdSheetProps {
@@ -44,7 +44,7 @@ export function ThresholdSheet({
         control={control}
         name="thresholdCents"
         label="Amount"
-        presets={PRESETS_CENTS}
+        presets={PRESET_CENTS}
       />
       <Button
         label="Save"

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMarkAllRead } from '../../hooks/alerts/useMarkAllRead';
-import { formatUnreadCount, useUnreadNotifications } from '../../hooks/useUnreadNotifications';
+import {
+  formatUnreadCount,
+  useUnreadNotifications,
+} from '../../hooks/alerts/useUnreadNotifications';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 

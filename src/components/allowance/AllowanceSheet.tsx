@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Allowance, Frequency } from '../../../domain/allowance/allowance';
 import { LAST_DAY_OF_MONTH } from '../../../domain/allowance/scheduleText';
-import { WEEKDAY_NAMES } from '../../../domain/calendar/dayLabels';
 import type { Kid } from '../../../domain/family/kid';
 import { useAllowanceForm } from '../../hooks/allowance/useAllowanceForm';
 import type { ChoiceOption } from '../ChoiceChips';
@@ -11,21 +10,17 @@ import { DayField } from '../form/DayField';
 import { LargeAmountField } from '../form/LargeAmountField';
 import { PercentField } from '../form/PercentField';
 import { SubmitButton } from '../form/SubmitButton';
+import { WEEKDAY_OPTIONS } from '../form/weekdayOptions';
 import { Sheet } from '../Sheet';
 import { PaydayPreview } from './PaydayPreview';
 
-const AMOUNT_PRESETS = [500, 1000, 1500, 2000];
+const PRESET_CENTS = [500, 1000, 1500, 2000];
 
 const FREQUENCY_OPTIONS: ChoiceOption<Frequency>[] = [
   { value: 'weekly', label: 'Weekly' },
   { value: 'biweekly', label: 'Every 2 weeks' },
   { value: 'monthly', label: 'Monthly' },
 ];
-
-const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((name, index) => ({
-  value: index + 1,
-  label: name.slice(0, 3),
-}));
 
 const DAY_OF_MONTH_OPTIONS = Array.from({ length: LAST_DAY_OF_MONTH }, (_, index) => {
   const value = index + 1;
@@ -48,7 +43,7 @@ export function AllowanceSheet({ kid, allowance, onClose }: AllowanceSheetProps)
         name="amountCents"
         label="Amount"
         hint="$1 to $500, from the family balance"
-        presets={AMOUNT_PRESETS}
+        presets={PRESET_CENTS}
       />
       <ChoiceField
         control={control}

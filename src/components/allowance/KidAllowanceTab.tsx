@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { allowancesCollection } from '../../../domain/allowance/allowance';
 import type { Kid } from '../../../domain/family/kid';
-import { useDocument } from '../../hooks/useDocument';
+import { useAllowance } from '../../hooks/allowance/useAllowance';
 import { Button } from '../Button';
 import { AllowanceConditionSection } from '../choreSettings/AllowanceConditionSection';
 import { Placeholder } from '../Placeholder';
@@ -12,7 +11,7 @@ import { PaydayHistorySection } from './PaydayHistorySection';
 
 export function KidAllowanceTab({ kid }: { kid: Kid }): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
-  const query = useDocument(allowancesCollection, kid.id);
+  const query = useAllowance(kid.id);
   const allowance = query.data;
   if (allowance === undefined) return <QueryFallback query={query} />;
 

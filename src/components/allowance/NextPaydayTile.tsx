@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { allowancesCollection } from '../../../domain/allowance/allowance';
 import { formatInlineDay } from '../../../domain/calendar/dayLabels';
 import { addDays, type Day, formatDay } from '../../../domain/calendar/days';
 import { isConditionMet } from '../../../domain/chores/allowanceCondition';
 import type { Kid } from '../../../domain/family/kid';
 import { formatSignedCents } from '../../../domain/money/cents';
+import { useAllowance } from '../../hooks/allowance/useAllowance';
 import { useAllowanceStanding } from '../../hooks/chores/useAllowanceStanding';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
-import { useDocument } from '../../hooks/useDocument';
 import { BalanceTile } from '../BalanceCardParts';
 
 /** Omits the weekday, so that two tiles fit side by side on a narrow screen. */
@@ -19,7 +18,7 @@ function formatShortDay(day: Day, today: Day): string {
 /** A balance card tile. It renders nothing while the kid has no enabled allowance. */
 export function NextPaydayTile({ kid }: { kid: Kid }): ReactElement | null {
   const today = useToday();
-  const { data: allowance } = useDocument(allowancesCollection, kid.id);
+  const { data: allowance } = useAllowance(kid.id);
   const standing = useAllowanceStanding(kid);
   const openTab = useOpenTab();
   if (!allowance?.nextPayday) return null;

@@ -1,23 +1,17 @@
 import type { ReactElement } from 'react';
 import { formatPaydayDate } from '../../../domain/allowance/paydayText';
-import { buildRecentPaydaysQuery } from '../../../domain/allowance/queries';
 import type { Kid } from '../../../domain/family/kid';
-import { usePagedCollection } from '../../hooks/activity/usePagedCollection';
+import { usePaydayHistory } from '../../hooks/allowance/usePaydayHistory';
 import { useToday } from '../../hooks/useClock';
-import { Button } from '../Button';
+import { NextPageButton } from '../NextPageButton';
 import { Panel } from '../Panel';
 import { QueryView } from '../QueryView';
 import { Section } from '../Section';
 import { PaydayRow } from './PaydayRow';
 
-const PAGE_SIZE = 8;
-
 export function PaydayHistorySection({ kid }: { kid: Kid }): ReactElement | null {
   const today = useToday();
-  const { query, paging } = usePagedCollection(
-    (limit) => buildRecentPaydaysQuery(kid.id, limit),
-    PAGE_SIZE,
-  );
+  const { query, paging } = usePaydayHistory(kid.id);
   if (query.data?.length === 0) return null;
 
   return (
@@ -33,14 +27,7 @@ export function PaydayHistorySection({ kid }: { kid: Kid }): ReactElement | null
                 title={formatPaydayDate(payday, today)}
               />
             ))}
-            {paging.hasNextPage && (
-              <Button
-                label="Show earlier paydays"
-                variant="plain"
-                isPending={paging.isLoadingNextPage}
-                onPress={paging.loadNextPage}
-              />
-            )}
+            <NextPageButton label="Show earlier paydays" paging={paging} />
           </Panel>
         )}
       </QueryView>

@@ -5,9 +5,8 @@ import type { PaySchedule } from '../../../domain/allowance/schedule';
 import { listUpcomingPaydays } from '../../../domain/allowance/upcomingPaydays';
 import { type Day, formatDay } from '../../../domain/calendar/days';
 import { listGiftShares, sumGiftShares } from '../../../domain/savings/giving';
-import { buildGoalsQuery } from '../../../domain/vault/goal';
 import { useToday } from '../../hooks/useClock';
-import { useCollection } from '../../hooks/useCollection';
+import { useGoals } from '../../hooks/vault/useGoals';
 import { AppText } from '../AppText';
 import { Panel } from '../Panel';
 import { Section } from '../Section';
@@ -22,7 +21,7 @@ interface PaydayPreviewProps {
 
 export function PaydayPreview({ terms, fromDay }: PaydayPreviewProps): ReactElement {
   const today = useToday();
-  const { data: goals = [] } = useCollection(buildGoalsQuery(terms.kidId));
+  const { data: goals = [] } = useGoals(terms.kidId);
   return (
     <Section title="Next paydays">
       <Panel>

@@ -1,11 +1,7 @@
 import type { Payday } from '../../../domain/allowance/payday';
-import type { Tone } from '../../theme/tones';
-import type { IconName } from '../Icon';
+import type { StatusStyle } from '../StatusPill';
 
-export const PAYDAY_STATUSES: Record<
-  Payday['status'],
-  { label: string; icon: IconName; tone: Tone }
-> = {
+export const PAYDAY_STATUSES: Record<Payday['status'], StatusStyle> = {
   paid: { label: 'Paid', icon: 'event-available', tone: 'success' },
   waiting: { label: 'Waiting for funds', icon: 'hourglass-top', tone: 'warning' },
   skipped: { label: 'Skipped', icon: 'event-busy', tone: 'danger' },

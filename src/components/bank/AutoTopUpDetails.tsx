@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { describeAccount } from '../../../domain/bank/accountSelection';
 import { type AutoTopUp, getTopUpUsage } from '../../../domain/bank/autoTopUp';
-import { bankAccountsCollection } from '../../../domain/bank/bankAccount';
 import { MIN_LOAD_CENTS } from '../../../domain/bank/transfer';
 import type { Family } from '../../../domain/family/family';
 import { formatCompactCents } from '../../../domain/money/cents';
+import { useBankAccount } from '../../hooks/bank/useBankAccounts';
 import { useToday } from '../../hooks/useClock';
-import { useDocument } from '../../hooks/useDocument';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { ProgressBar } from '../ProgressBar';
@@ -20,7 +19,7 @@ interface AutoTopUpDetailsProps {
 
 export function AutoTopUpDetails({ family, autoTopUp }: AutoTopUpDetailsProps): ReactElement {
   const { bankAccountId, monthlyCapCents, lowBalanceRule } = autoTopUp;
-  const account = useDocument(bankAccountsCollection, bankAccountId).data;
+  const account = useBankAccount(bankAccountId).data;
   const { loadedCents } = getTopUpUsage(family, useToday());
   const isCapReached = monthlyCapCents - loadedCents < MIN_LOAD_CENTS;
   const usageTone = isCapReached ? 'warning' : 'brand';

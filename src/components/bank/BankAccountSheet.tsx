@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { describeAccount } from '../../../domain/bank/accountSelection';
 import type { BankAccount } from '../../../domain/bank/bankAccount';
-import { pendingTransfersQuery } from '../../../domain/bank/transfer';
-import { useCollection } from '../../hooks/useCollection';
+import { usePendingTransfers } from '../../hooks/bank/useTransfers';
 import { CommandButton } from '../CommandButton';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
@@ -17,7 +16,7 @@ interface BankAccountSheetProps {
 }
 
 export function BankAccountSheet({ account, onClose }: BankAccountSheetProps): ReactElement {
-  const pendingTransfers = useCollection(pendingTransfersQuery).data ?? [];
+  const pendingTransfers = usePendingTransfers().data ?? [];
   const hasPendingTransfer = pendingTransfers.some(
     ({ bankAccountId }) => bankAccountId === account.id,
   );

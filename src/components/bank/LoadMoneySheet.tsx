@@ -24,7 +24,7 @@ const schema = input.extend({ amountCents: createTypedAmountSchema(input.shape.a
 interface LoadMoneySheetProps {
   /** Defaults to `shortfallCents`, and then to the family's usual amount. */
   initialCents?: Cents;
-  /** What a refused command lacked. The sheet explains it above the form. */
+  /** The `shortfallCents` of a command's error. The sheet explains it above the form. */
   shortfallCents?: Cents;
   onSuccess?: () => void;
   onClose: () => void;

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { bankAccountsCollection } from '../../../domain/bank/bankAccount';
 import type { Transfer } from '../../../domain/bank/transfer';
 import { formatCents } from '../../../domain/money/cents';
-import { useDocument } from '../../hooks/useDocument';
+import { useBankAccount } from '../../hooks/bank/useBankAccounts';
 import type { ButtonProps } from '../Button';
 import { CommandButton } from '../CommandButton';
 
@@ -17,7 +16,7 @@ export function RetryLoadButton({
   fallback,
   ...buttonProps
 }: RetryLoadButtonProps): ReactNode {
-  const account = useDocument(bankAccountsCollection, load.bankAccountId).data;
+  const account = useBankAccount(load.bankAccountId).data;
   const amount = formatCents(load.amountCents);
 
   if (account?.status === 'removed' || account?.needsRelink) return fallback;

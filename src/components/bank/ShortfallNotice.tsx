@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { pendingLoadsQuery } from '../../../domain/bank/queries';
 import { type Cents, formatCents, sumCents } from '../../../domain/money/cents';
-import { useCollection } from '../../hooks/useCollection';
+import { usePendingLoads } from '../../hooks/bank/useTransfers';
 import { Notice } from '../Notice';
 
 /** Mentions pending loads, so that a parent does not cover one shortfall twice. */
 export function ShortfallNotice({ shortfallCents }: { shortfallCents: Cents }): ReactElement {
-  const pendingLoads = useCollection(pendingLoadsQuery).data ?? [];
+  const pendingLoads = usePendingLoads().data ?? [];
   const pendingCents = sumCents(pendingLoads.map(({ amountCents }) => amountCents));
   const nextStep =
     pendingCents >= shortfallCents

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { bankAccountsCollection } from '../../../domain/bank/bankAccount';
 import type { Transfer } from '../../../domain/bank/transfer';
 import {
   describeFailureEffect,
@@ -9,8 +8,8 @@ import {
 } from '../../../domain/bank/transferLabels';
 import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
 import { getDayInTimeZone, type Instant } from '../../../domain/calendar/timeZones';
+import { useBankAccount } from '../../hooks/bank/useBankAccounts';
 import { useTimeZone, useToday } from '../../hooks/useClock';
-import { useDocument } from '../../hooks/useDocument';
 import { DetailRow } from '../DetailRow';
 import { DetailSummary } from '../DetailSummary';
 import { Notice } from '../Notice';
@@ -21,7 +20,7 @@ import { TRANSFER_ICONS, TRANSFER_TONES } from './transferStyles';
 export function TransferSummary({ transfer }: { transfer: Transfer }): ReactElement {
   const today = useToday();
   const timeZone = useTimeZone();
-  const account = useDocument(bankAccountsCollection, transfer.bankAccountId).data;
+  const account = useBankAccount(transfer.bankAccountId).data;
   const { direction, status, failureReason } = transfer;
   const accountLabel = account ? `${account.nickname} ••••\u00A0${account.last4}` : 'Bank account';
   const statusLabel = getTransferStatusLabel(transfer);

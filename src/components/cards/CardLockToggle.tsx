@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Kid } from '../../../domain/family/kid';
-import { useCardLock } from '../../hooks/family/useCardLock';
+import { useCardLock } from '../../hooks/cards/useCardLock';
 import { ToggleRow } from '../ToggleRow';
 
 /** A parent's switch for the lock that covers both of a kid's cards. */

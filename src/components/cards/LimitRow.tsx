@@ -5,7 +5,7 @@ import { formatCompactCents } from '../../../domain/money/cents';
 import { useSession } from '../../context/SessionContext';
 import type { IconName } from '../Icon';
 import { ListRow } from '../ListRow';
-import { UsageBar } from './UsageBar';
+import { UsageBar } from '../UsageBar';
 
 const LIMIT_ICONS: Record<LimitUsage['field'], IconName> = {
   perTxnCents: 'shopping-bag',

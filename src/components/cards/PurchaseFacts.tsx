@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { cardsCollection } from '../../../domain/cards/card';
+import { formatDayAndTime } from '../../../domain/calendar/timeLabels';
 import { CATEGORY_LABELS, type Channel } from '../../../domain/cards/categories';
 import type { Purchase } from '../../../domain/cards/purchase';
 import type { Kid } from '../../../domain/family/kid';
-import { formatDayAndTime } from '../../hooks/timeLabels';
+import { useCard } from '../../hooks/cards/useCard';
 import { useToday } from '../../hooks/useClock';
-import { useDocument } from '../../hooks/useDocument';
 import { DetailRow } from '../DetailRow';
 import { Panel } from '../Panel';
 
@@ -22,7 +21,7 @@ interface PurchaseFactsProps {
 
 export function PurchaseFacts({ purchase, kid }: PurchaseFactsProps): ReactElement {
   const today = useToday();
-  const { data: card } = useDocument(cardsCollection, purchase.cardId);
+  const { data: card } = useCard(purchase.cardId);
   const last4 = card?.last4;
   return (
     <Panel>

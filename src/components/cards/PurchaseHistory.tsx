@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { describeEntry } from '../../../domain/activity/entryText';
 import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
 import type { Purchase } from '../../../domain/cards/purchase';
-import { buildPurchaseEntriesQuery } from '../../../domain/cards/queries';
 import type { LedgerEntry } from '../../../domain/ledger/entry';
 import { formatCents, formatSignedCents } from '../../../domain/money/cents';
-import { mapQuery } from '../../hooks/queryResult';
+import { usePurchaseEntries } from '../../hooks/cards/usePurchaseEntries';
 import { useToday } from '../../hooks/useClock';
-import { useCollection } from '../../hooks/useCollection';
 import { getEntryIcon } from '../activity/entryIcons';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
@@ -31,9 +29,7 @@ function PurchaseEntryRow({ entry }: { entry: LedgerEntry }): ReactElement {
 
 /** Every entry of the purchase that moved money, oldest first, with the spend balance after it. */
 export function PurchaseHistory({ purchase }: { purchase: Purchase }): ReactElement | null {
-  const query = mapQuery(useCollection(buildPurchaseEntriesQuery(purchase)), (entries) =>
-    entries.filter((entry) => entry.kind !== 'decline').reverse(),
-  );
+  const query = usePurchaseEntries(purchase);
   if (query.data?.length === 0) return null;
 
   return (

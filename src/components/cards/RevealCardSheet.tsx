@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { calculateAge } from '../../../domain/calendar/days';
+import { requiresParentPin } from '../../../domain/cards/reveal';
 import { commandContracts } from '../../../domain/commands';
-import { type Kid, TEEN_AGE } from '../../../domain/family/kid';
+import type { Kid } from '../../../domain/family/kid';
 import { useSession } from '../../context/SessionContext';
 import { type CardCredentials, REVEAL_SECONDS } from '../../hooks/cards/useCardReveal';
 import { useToday } from '../../hooks/useClock';
@@ -26,7 +26,7 @@ export function RevealCardSheet({
 }: RevealCardSheetProps): ReactElement {
   const { role } = useSession();
   const today = useToday();
-  const needsParentPin = role === 'kid' && calculateAge(kid.dob, today) < TEEN_AGE;
+  const needsParentPin = requiresParentPin(role, kid, today);
   const form = useCommandForm('revealCard', {
     schema: commandContracts.revealCard.input,
     defaultValues: { cardId, pin: '' },

@@ -1,19 +1,12 @@
 import type { Card, CardState } from '../../../domain/cards/card';
-import type { Tone } from '../../theme/tones';
-import type { IconName } from '../Icon';
-
-interface CardStatus {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-}
+import type { StatusStyle } from '../StatusPill';
 
 export const CARD_TYPE_LABELS: Record<Card['type'], string> = {
   virtual: 'Virtual card',
   physical: 'Physical card',
 };
 
-const CARD_STATUSES: Record<CardState | 'shipped', CardStatus> = {
+const CARD_STATUSES: Record<CardState | 'shipped', StatusStyle> = {
   ordered: { label: 'Ordered', icon: 'inventory-2', tone: 'warning' },
   shipped: { label: 'Shipped', icon: 'local-shipping', tone: 'warning' },
   active: { label: 'Active', icon: 'credit-card', tone: 'brand' },
@@ -21,6 +14,6 @@ const CARD_STATUSES: Record<CardState | 'shipped', CardStatus> = {
   cancelled: { label: 'Canceled', icon: 'credit-card-off', tone: 'muted' },
 };
 
-export function getCardStatus({ state, shippedAt }: Card): CardStatus {
+export function getCardStatus({ state, shippedAt }: Card): StatusStyle {
   return CARD_STATUSES[state === 'ordered' && shippedAt ? 'shipped' : state];
 }

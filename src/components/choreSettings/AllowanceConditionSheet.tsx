@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { describeRequirement } from '../../../domain/chores/allowanceCondition';
 import { commandContracts } from '../../../domain/commands';
-import type { Kid } from '../../../domain/family/kid';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { RadioField } from '../form/ChoiceFields';
 import { SubmitButton } from '../form/SubmitButton';
+import type { KidSheetProps } from '../KidSheetProps';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 
@@ -13,13 +13,7 @@ const OPTIONS = [
   ...[50, 75, 100].map((value) => ({ value, label: `For ${describeRequirement(value)}` })),
 ];
 
-export function AllowanceConditionSheet({
-  kid,
-  onClose,
-}: {
-  kid: Kid;
-  onClose: () => void;
-}): ReactElement {
+export function AllowanceConditionSheet({ kid, onClose }: KidSheetProps): ReactElement {
   const form = useCommandForm('setAllowanceCondition', {
     schema: commandContracts.setAllowanceCondition.input,
     defaultValues: {

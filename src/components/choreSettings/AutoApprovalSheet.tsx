@@ -3,12 +3,12 @@ import { autoApprovalFieldsSchema } from '../../../domain/chores/commands';
 import type { AutoApproval } from '../../../domain/chores/settings';
 import { formatDelay } from '../../../domain/chores/settingsText';
 import { commandContracts } from '../../../domain/commands';
-import type { Kid } from '../../../domain/family/kid';
 import { createTypedAmountSchema, formatAmountInput } from '../../../domain/input/amount';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { AmountField } from '../form/AmountField';
 import { ChoiceField } from '../form/ChoiceFields';
 import { SubmitButton } from '../form/SubmitButton';
+import type { KidSheetProps } from '../KidSheetProps';
 import { Sheet } from '../Sheet';
 
 const schema = commandContracts.setAutoApproval.input.extend({
@@ -20,13 +20,7 @@ const schema = commandContracts.setAutoApproval.input.extend({
 const SUGGESTED_AUTO_APPROVAL: AutoApproval = { delayHours: 24, maxRewardCents: 200 };
 const DELAY_OPTIONS = [1, 24, 72].map((value) => ({ value, label: formatDelay(value) }));
 
-export function AutoApprovalSheet({
-  kid,
-  onClose,
-}: {
-  kid: Kid;
-  onClose: () => void;
-}): ReactElement {
+export function AutoApprovalSheet({ kid, onClose }: KidSheetProps): ReactElement {
   const { delayHours, maxRewardCents } = kid.choreSettings.autoApproval ?? SUGGESTED_AUTO_APPROVAL;
   const form = useCommandForm('setAutoApproval', {
     schema,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
+import { formatDayAndTime } from '../../../domain/calendar/timeLabels';
 import type { Chore } from '../../../domain/chores/chore';
 import { describeRecurrence } from '../../../domain/chores/choreText';
 import type { Kid } from '../../../domain/family/kid';
 import { useSession } from '../../context/SessionContext';
-import { formatDayAndTime } from '../../hooks/timeLabels';
 import { useTimeZone, useToday } from '../../hooks/useClock';
 import { DetailRow } from '../DetailRow';
 import { Panel } from '../Panel';

@@ -1,40 +1,18 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import type { z } from 'zod';
-import { WEEKDAY_NAMES } from '../../../domain/calendar/dayLabels';
 import { type ChoreRepeat, choreRepeatSchema } from '../../../domain/chores/chore';
 import { REPEAT_LABELS } from '../../../domain/chores/choreText';
-import { type ChoreFields, choreFieldsSchema } from '../../../domain/chores/commands';
-import { createTypedAmountSchema, formatAmountInput } from '../../../domain/input/amount';
 import { useToday } from '../../hooks/useClock';
 import { AmountField } from '../form/AmountField';
 import { ChoiceField, MultiChoiceField } from '../form/ChoiceFields';
 import { DayField } from '../form/DayField';
 import { TextField } from '../form/TextField';
-
-export const choreFormSchema = choreFieldsSchema.extend({
-  rewardCents: createTypedAmountSchema(choreFieldsSchema.shape.rewardCents),
-});
-type ChoreFormValues = z.input<typeof choreFormSchema>;
-
-export function convertToFormValues({
-  title,
-  rewardCents,
-  dueDate,
-  repeat,
-  weekdays = [],
-}: ChoreFields): ChoreFormValues {
-  return { title, rewardCents: formatAmountInput(rewardCents), dueDate, repeat, weekdays };
-}
+import { WEEKDAY_OPTIONS } from '../form/weekdayOptions';
+import type { ChoreFormValues } from './choreForm';
 
 const REPEAT_OPTIONS = choreRepeatSchema.options.map((value) => ({
   value,
   label: REPEAT_LABELS[value],
-}));
-
-const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((name, index) => ({
-  value: index + 1,
-  label: name.slice(0, 3),
 }));
 
 const REPEAT_HINTS: Record<ChoreRepeat, string> = {

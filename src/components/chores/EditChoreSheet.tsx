@@ -5,7 +5,8 @@ import { commandContracts } from '../../../domain/commands';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { SubmitButton } from '../form/SubmitButton';
 import { Sheet } from '../Sheet';
-import { ChoreFormFields, choreFormSchema, convertToFormValues } from './ChoreFormFields';
+import { choreFormSchema, convertToFormValues } from './choreForm';
+import { ChoreFormFields } from './ChoreFormFields';
 
 const schema = commandContracts.updateChore.input.extend(choreFormSchema.shape);
 

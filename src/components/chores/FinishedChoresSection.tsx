@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Chore } from '../../../domain/chores/chore';
 import { useFinishedChores } from '../../hooks/chores/useFinishedChores';
-import { Button } from '../Button';
+import { NextPageButton } from '../NextPageButton';
 import { QueryView } from '../QueryView';
 import { ChoreSection } from './ChoreSection';
 
@@ -15,17 +15,7 @@ export function FinishedChoresSection({
   kidId,
   renderRow,
 }: FinishedChoresSectionProps): ReactElement {
-  const { query, hasNextPage, isLoadingNextPage, loadNextPage } = useFinishedChores(kidId);
-  const nextPageButton = hasNextPage && (
-    <Button
-      label="Show more"
-      variant="plain"
-      size="compact"
-      requiresConnection
-      isPending={isLoadingNextPage}
-      onPress={loadNextPage}
-    />
-  );
+  const { query, paging } = useFinishedChores(kidId);
   return (
     <QueryView query={query} loadingRowCount={1}>
       {(chores) => (
@@ -33,7 +23,7 @@ export function FinishedChoresSection({
           title="Past chores"
           items={chores}
           renderRow={renderRow}
-          footer={nextPageButton}
+          footer={<NextPageButton label="Show more" size="compact" paging={paging} />}
         />
       )}
     </QueryView>

@@ -9,7 +9,8 @@ import { useKids } from '../../hooks/useFamily';
 import { SubmitButton } from '../form/SubmitButton';
 import { Sheet } from '../Sheet';
 import { AssigneeField } from './AssigneeField';
-import { ChoreFormFields, choreFormSchema, convertToFormValues } from './ChoreFormFields';
+import { choreFormSchema, convertToFormValues } from './choreForm';
+import { ChoreFormFields } from './ChoreFormFields';
 import { SuggestionChips } from './SuggestionChips';
 
 const schema = commandContracts.assignChore.input.extend(choreFormSchema.shape);

@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { formatInlineDay } from '../../../domain/calendar/dayLabels';
 import {
-  buildDueChoresQuery,
   type ChoreTally,
   describeRequirement,
   formatTally,
   isConditionMet,
 } from '../../../domain/chores/allowanceCondition';
-import { getChoreOutcome } from '../../../domain/chores/outcome';
 import type { Kid } from '../../../domain/family/kid';
+import { useMissedChores } from '../../hooks/chores/useMissedChores';
 import { useToday } from '../../hooks/useClock';
-import { useCollection } from '../../hooks/useCollection';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { Section } from '../Section';
@@ -19,12 +17,7 @@ import { ChoreRow } from './ChoreRow';
 /** The tally that decided a payday, with the chores that were missed. */
 export function PaydayChoresSection({ kid, tally }: { kid: Kid; tally: ChoreTally }): ReactElement {
   const today = useToday();
-  const { data: chores = [] } = useCollection(
-    tally.missedCount > 0 ? buildDueChoresQuery(kid.id, tally) : null,
-  );
-  const missedChores = chores.filter(
-    (chore) => getChoreOutcome(chore, kid.choreSettings.awayPeriods, today) === 'missed',
-  );
+  const { data: missedChores = [] } = useMissedChores(kid, tally);
   const hasChores = tally.doneCount + tally.missedCount > 0;
   return (
     <Section title="Chores for this payday">

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import type { Chore } from '../../../domain/chores/chore';
 import { getDisplayStatus } from '../../../domain/chores/displayStatus';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCloseScreen } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import { CommandButton } from '../CommandButton';
 
 /** Renders only for a claimed, open chore. Releasing deletes the instance, so it leaves the screen. */
 export function ReleaseChoreButton({ chore }: { chore: Chore }): ReactElement | null {
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const today = useToday();
   if (!chore.isClaimed || getDisplayStatus(chore, today) !== 'open') return null;
   return (
@@ -17,7 +17,7 @@ export function ReleaseChoreButton({ chore }: { chore: Chore }): ReactElement | 
       label="Put it back up for grabs"
       variant="plain"
       successMessage={`“${chore.title}” is up for grabs again`}
-      onSuccess={() => navigation.isFocused() && navigation.goBack()}
+      onSuccess={closeScreen}
     />
   );
 }

@@ -5,7 +5,7 @@ import type { ChoreFields } from '../../../domain/chores/commands';
 import { getEditableFields } from '../../../domain/chores/editableFields';
 import { type ChoreSeries, isSameRecurrence } from '../../../domain/chores/series';
 import { useSeriesActions } from '../../hooks/chores/useSeriesActions';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCloseScreen } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import { Button } from '../Button';
 import { EditChoreSheet } from './EditChoreSheet';
@@ -20,28 +20,24 @@ export function SeriesButtons({
   chore: Chore;
   series: ChoreSeries;
 }): ReactElement {
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const today = useToday();
   const actions = useSeriesActions({ ...series, seriesId: series.id });
   const [isEditing, setIsEditing] = useState(false);
   const isOpen = chore.status === 'open';
   const isRepeating = series.repeat !== 'none';
 
-  function leaveScreen(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   function handleSaved(fields: ChoreFields): void {
     if (isOpen && (fields.dueDate !== chore.dueDate || !isSameRecurrence(fields, chore)))
-      leaveScreen();
+      closeScreen();
   }
 
   async function togglePaused(): Promise<void> {
-    if ((await actions.setPaused(!series.isPaused)) && isOpen) leaveScreen();
+    if ((await actions.setPaused(!series.isPaused)) && isOpen) closeScreen();
   }
 
   async function deleteSeries(): Promise<void> {
-    if (await actions.deleteSeries()) leaveScreen();
+    if (await actions.deleteSeries()) closeScreen();
   }
 
   return (

@@ -1,12 +1,5 @@
 import type { ChoreDisplayStatus } from '../../../domain/chores/displayStatus';
-import type { Tone } from '../../theme/tones';
-import type { IconName } from '../Icon';
-
-interface StatusStyle {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-}
+import type { StatusStyle } from '../StatusPill';
 
 export const CHORE_STATUS_STYLES: Record<ChoreDisplayStatus, StatusStyle> = {
   upcoming: { label: 'Coming up', icon: 'event', tone: 'muted' },

@@ -9,13 +9,12 @@ import {
   MAX_KID_COUNT,
   MIN_KID_AGE,
 } from '../../../domain/family/kid';
-import type { Address } from '../../../domain/input/address';
+import { type Address, EMPTY_ADDRESS } from '../../../domain/input/address';
 import { useToday } from '../../hooks/useClock';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { NewPinFields } from '../account/NewPinFields';
 import { AppText } from '../AppText';
-import { EMPTY_ADDRESS } from '../form/AddressFields';
 import { BirthDateField } from '../form/BirthDateField';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { commandContracts } from '../../../domain/commands';
+import { EMPTY_ADDRESS } from '../../../domain/input/address';
 import { useCommandForm } from '../../hooks/useCommandForm';
-import { EMPTY_ADDRESS } from '../form/AddressFields';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';
+import type { KidSheetProps } from '../KidSheetProps';
 import { Sheet } from '../Sheet';
 import { AvatarColorField } from './AvatarColorField';
-import type { KidSheetProps } from './KidSheetProps';
 import { ShippingAddressField } from './ShippingAddressField';
 
 export function EditKidSheet({ kid, onClose }: KidSheetProps): ReactElement {

@@ -1,24 +1,15 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import type { Kid } from '../../../domain/family/kid';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { RenewPairingSheet } from '../account/RenewPairingSheet';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
-import { Sheet } from '../Sheet';
 import { EditKidSheet } from './EditKidSheet';
+import { KidAccountSheet } from './KidAccountSheet';
 
 export function KidMenu({ kid }: { kid: Kid }): ReactElement {
-  const navigation = useAppNavigation();
-  const [activeSheet, setActiveSheet] = useState<'menu' | 'edit' | 'pairing' | null>(null);
+  const [activeSheet, setActiveSheet] = useState<'menu' | 'edit' | null>(null);
 
   function closeSheet(): void {
     setActiveSheet(null);
-  }
-
-  function openRemoveKid(): void {
-    closeSheet();
-    navigation.navigate('RemoveKid', { kidId: kid.id });
   }
 
   return (
@@ -30,32 +21,16 @@ export function KidMenu({ kid }: { kid: Kid }): ReactElement {
         onPress={() => setActiveSheet('menu')}
       />
       {activeSheet === 'menu' && (
-        <Sheet title={kid.firstName} onClose={closeSheet}>
-          <View>
-            <ListRow
-              icon="edit"
-              title="Edit details"
-              subtitle="Name, color and shipping address"
-              onPress={() => setActiveSheet('edit')}
-            />
-            <ListRow
-              icon="phonelink-lock"
-              title="New pairing code"
-              subtitle="For a new device or a forgotten PIN"
-              onPress={() => setActiveSheet('pairing')}
-            />
-            <ListRow
-              icon="person-remove"
-              tone="danger"
-              title={`Remove ${kid.firstName}`}
-              subtitle="Return their money and cancel their cards"
-              onPress={openRemoveKid}
-            />
-          </View>
-        </Sheet>
+        <KidAccountSheet kid={kid} onClose={closeSheet}>
+          <ListRow
+            icon="edit"
+            title="Edit details"
+            subtitle="Name, color and shipping address"
+            onPress={() => setActiveSheet('edit')}
+          />
+        </KidAccountSheet>
       )}
       {activeSheet === 'edit' && <EditKidSheet kid={kid} onClose={closeSheet} />}
-      {activeSheet === 'pairing' && <RenewPairingSheet kid={kid} onClose={closeSheet} />}
     </>
   );
 }

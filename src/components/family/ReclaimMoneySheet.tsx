@@ -5,9 +5,9 @@ import { formatCents } from '../../../domain/money/cents';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { AmountSubmitButton } from '../form/AmountSubmitButton';
 import { LargeAmountField } from '../form/LargeAmountField';
+import type { KidSheetProps } from '../KidSheetProps';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
-import type { KidSheetProps } from './KidSheetProps';
 
 const { input } = commandContracts.reclaimFromKid;
 const schema = input.extend({ amountCents: createTypedAmountSchema(input.shape.amountCents) });

@@ -7,8 +7,8 @@ import { useFamily } from '../../hooks/useFamily';
 import { LoadMoneyButton } from '../bank/LoadMoneyButton';
 import { AmountSubmitButton } from '../form/AmountSubmitButton';
 import { LargeAmountField } from '../form/LargeAmountField';
+import type { KidSheetProps } from '../KidSheetProps';
 import { Sheet } from '../Sheet';
-import type { KidSheetProps } from './KidSheetProps';
 
 const PRESET_CENTS = [200, 500, 1000, 2000];
 

@@ -5,8 +5,6 @@ import type { Address } from '../../../domain/input/address';
 import type { FieldProps } from './FieldFrame';
 import { TextField } from './TextField';
 
-export const EMPTY_ADDRESS: Address = { line1: '', line2: '', city: '', state: '', zip: '' };
-
 type FieldBinding<Values extends FieldValues, Output> = Pick<
   FieldProps<Values, Output>,
   'control' | 'name'

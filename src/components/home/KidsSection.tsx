@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents, formatCompactCents } from '../../../domain/money/cents';
-import { useCardLock } from '../../hooks/family/useCardLock';
+import { useCardLock } from '../../hooks/cards/useCardLock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';

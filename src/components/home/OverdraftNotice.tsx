@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { Transfer } from '../../../domain/bank/transfer';
 import type { Family, OverdraftCause } from '../../../domain/family/family';
 import { formatCents, sumCents } from '../../../domain/money/cents';
 import { LoadMoneyButton } from '../bank/LoadMoneyButton';
@@ -12,17 +11,10 @@ const CAUSE_MESSAGES: Record<OverdraftCause, string> = {
 const EFFECT_MESSAGE =
   "Payouts and transfers to your bank wait until it's covered. Your kids keep their money.";
 
-interface OverdraftNoticeProps {
-  family: Family;
-  pendingLoads: Transfer[];
-}
-
-export function OverdraftNotice({
-  family,
-  pendingLoads,
-}: OverdraftNoticeProps): ReactElement | null {
+export function OverdraftNotice({ family }: { family: Family }): ReactElement | null {
   if (family.overdraftCause === null) return null;
 
+  const { pendingLoads } = family.forecastInputs;
   const owedCents = -family.familyBalanceCents;
   const uncoveredCents = owedCents - sumCents(pendingLoads.map(({ amountCents }) => amountCents));
   const message = `${CAUSE_MESSAGES[family.overdraftCause]} ${EFFECT_MESSAGE}`;

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { activeBankAccountsQuery } from '../../../domain/bank/bankAccount';
 import type { Family } from '../../../domain/family/family';
+import { useSetupProgress } from '../../hooks/home/useSetupProgress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCollection } from '../../hooks/useCollection';
 import { LoadMoneySheet } from '../bank/LoadMoneySheet';
 import { ListRow, type RowLabelProps } from '../ListRow';
 import { Panel } from '../Panel';
@@ -24,22 +23,19 @@ function SetupStep({ isComplete, ...rowProps }: SetupStepProps): ReactElement {
 export function SetupSection({ family }: { family: Family }): ReactElement | null {
   const navigation = useAppNavigation();
   const [isLoadSheetOpen, setIsLoadSheetOpen] = useState(false);
-  const hasLoad = family.usualLoadCents !== null;
-  const hasKid = family.kidCount > 0;
-  const isSetupComplete = hasLoad && hasKid;
-  const accountsQuery = useCollection(isSetupComplete ? null : activeBankAccountsQuery);
-  if (isSetupComplete) return null;
+  const query = useSetupProgress(family);
+  if (!query) return null;
 
   return (
     <Section title="Get started">
-      <QueryView query={accountsQuery} loadingRowCount={3}>
-        {(accounts) => (
+      <QueryView query={query} loadingRowCount={3}>
+        {({ hasBankAccount, hasLoad, hasKid }) => (
           <Panel>
             <SetupStep
               icon="account-balance"
               title="Link your bank"
               subtitle="Connect your checking account"
-              isComplete={accounts.length > 0}
+              isComplete={hasBankAccount}
               onPress={() => navigation.navigate('LinkBank')}
             />
             <SetupStep

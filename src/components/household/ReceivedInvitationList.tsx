@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CommandResult } from '../../../domain/commands';
 import type { Invitation } from '../../../domain/household/invitation';
-import { useSignIn } from '../../hooks/useAuth';
+import { useSignIn } from '../../hooks/account/useSignIn';
 import { AppText } from '../AppText';
 import { GradientCard } from '../BalanceCard';
 import { CommandButton } from '../CommandButton';

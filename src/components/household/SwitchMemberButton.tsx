@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useSignOut } from '../../hooks/useAuth';
+import { useSignOut } from '../../hooks/account/useSignOut';
 import { IconButton } from '../IconButton';
 
 export function SwitchMemberButton(): ReactElement {

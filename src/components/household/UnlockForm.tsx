@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import type { Role } from '../../../domain/auth/session';
 import { commandContracts } from '../../../domain/commands';
 import type { MemberProfile, SharedDeviceCredential } from '../../../domain/household/sharedDevice';
-import { useSignIn } from '../../hooks/useAuth';
+import { useSignIn } from '../../hooks/account/useSignIn';
 import { useCommandForm } from '../../hooks/useCommandForm';
-import { useDismissKey } from '../../hooks/useDismissKey';
 import { AppText } from '../AppText';
 import { CodeField } from '../form/CodeField';
 import { SubmitButton } from '../form/SubmitButton';
@@ -30,7 +29,6 @@ export function UnlockForm({ credential, member, onBack }: UnlockFormProps): Rea
     onSuccess: useSignIn(),
     onError: (): void => form.resetField('pin'),
   });
-  useDismissKey(onBack);
 
   return (
     <Screen title="Enter your PIN" onBack={onBack}>

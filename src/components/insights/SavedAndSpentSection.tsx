@@ -7,24 +7,13 @@ import { formatCompactCents } from '../../../domain/money/cents';
 import { useAppearance } from '../../context/AppearanceContext';
 import { AppText } from '../AppText';
 import { BarChart, type BarGroup } from '../charts/BarChart';
-import { LegendSwatch } from '../charts/LegendSwatch';
+import { LegendItem } from '../charts/LegendItem';
 import { Panel } from '../Panel';
 import { Section } from '../Section';
 
 function formatPeriod({ firstDay, lastDay }: Period): string {
   if (firstDay === lastDay) return formatDay(firstDay);
   return `${formatDay(firstDay, 'MMM D')} to ${formatDay(lastDay, 'MMM D')}`;
-}
-
-function LegendItem({ label, color }: { label: string; color: string }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-2">
-      <LegendSwatch color={color} />
-      <AppText variant="caption" tone="foreground" weight="medium">
-        {label}
-      </AppText>
-    </View>
-  );
 }
 
 function SavedAndSpentChart({ report }: { report: InsightReport }): ReactElement {

@@ -18,7 +18,7 @@ interface ChoiceStyle {
 const CHOICE_STYLES = {
   neutral: { className: 'border-transparent bg-raised', icon: 'radio-button-unchecked', tone: 'muted' },
   correct: { className: 'border-success bg-success/[0.12]', icon: 'check-circle', tone: 'success', iconLabel: 'Right answer' },
-  wrong: { className: 'border-outline bg-raised', icon: 'radio-button-checked', tone: 'muted', iconLabel: 'Your answer' },
+  incorrect: { className: 'border-outline bg-raised', icon: 'radio-button-checked', tone: 'muted', iconLabel: 'Your answer' },
 } satisfies Record<string, ChoiceStyle>;
 
 interface LessonQuestionProps {
@@ -43,7 +43,7 @@ export function LessonQuestion({
 
   function getChoiceStyle(choice: string): ChoiceStyle {
     if (isAnswered && choice === correctChoice) return CHOICE_STYLES.correct;
-    return choice === selectedChoice ? CHOICE_STYLES.wrong : CHOICE_STYLES.neutral;
+    return choice === selectedChoice ? CHOICE_STYLES.incorrect : CHOICE_STYLES.neutral;
   }
 
   return (

@@ -5,8 +5,8 @@ import type { MilestoneProgress } from '../../../domain/milestones/progress';
 import { findLatestMilestone } from '../../../domain/milestones/tracks';
 import { useToday } from '../../hooks/useClock';
 import { AppText } from '../AppText';
+import { Confetti } from '../Confetti';
 import { Panel } from '../Panel';
-import { Confetti } from '../vault/Confetti';
 import { Medal } from './Medal';
 
 export function LatestMilestonePanel({

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCount } from '../../../domain/input/text';
-import {
-  type MilestoneProgress,
-  milestoneProgressCollection,
-} from '../../../domain/milestones/progress';
+import type { MilestoneProgress } from '../../../domain/milestones/progress';
+import { useMilestoneProgress } from '../../hooks/milestones/useMilestoneProgress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDocument } from '../../hooks/useDocument';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { Medal } from './Medal';
@@ -24,10 +21,7 @@ function summarizeProgress({ choreStreak, earnedDaysByMilestoneId }: MilestonePr
 /** Opens the kid's milestones. Renders nothing while they are off. */
 export function MilestonesShortcut({ kid }: { kid: Kid }): ReactElement | null {
   const navigation = useAppNavigation();
-  const { data: progress } = useDocument(
-    milestoneProgressCollection,
-    kid.milestonesEnabled ? kid.id : null,
-  );
+  const { data: progress } = useMilestoneProgress(kid);
   if (!progress) return null;
   return (
     <Panel>

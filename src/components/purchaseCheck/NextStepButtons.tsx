@@ -3,10 +3,10 @@ import type { PurchaseInput } from '../../../domain/cards/commands';
 import { isRequestForStep, type NextStep } from '../../../domain/cards/nextSteps';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCompactCents } from '../../../domain/money/cents';
+import { combineQueries } from '../../hooks/queryResult';
 import { useOpenRequests } from '../../hooks/requests/useOpenRequests';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useGoals } from '../../hooks/vault/useGoals';
-import { combineQueries } from '../../hooks/queryResult';
+import { useForecastedGoals } from '../../hooks/vault/useGoals';
 import { Button, type ButtonProps } from '../Button';
 import { QueryFallback } from '../QueryView';
 import { RequestMoneySheet } from '../requests/RequestMoneySheet';
@@ -34,7 +34,10 @@ export function NextStepButtons({
 }: NextStepButtonsProps): ReactElement {
   const navigation = useAppNavigation();
   const [activeStep, setActiveStep] = useState<NextStep | null>(null);
-  const query = combineQueries({ goals: useGoals(kid.id), requests: useOpenRequests(kid.id) });
+  const query = combineQueries({
+    goals: useForecastedGoals(kid.id),
+    requests: useOpenRequests(kid.id),
+  });
   if (!query.data) return <QueryFallback query={query} loadingRowCount={1} />;
 
   const { goals, requests } = query.data;

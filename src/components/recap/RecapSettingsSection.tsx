@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { recapSubscriptionsCollection } from '../../../domain/recap/subscription';
-import { useSession } from '../../context/SessionContext';
+import { useRecapSubscription } from '../../hooks/recap/useRecapSubscription';
 import { useCommandAction } from '../../hooks/useCommandAction';
-import { useDocument } from '../../hooks/useDocument';
 import { Panel } from '../Panel';
 import { QueryFallback } from '../QueryView';
 import { Section } from '../Section';
@@ -10,7 +8,7 @@ import { ToggleRow } from '../ToggleRow';
 
 /** The signed-in parent's own subscription. */
 export function RecapSettingsSection(): ReactElement {
-  const query = useDocument(recapSubscriptionsCollection, useSession().memberId);
+  const query = useRecapSubscription();
   const { run, isPending } = useCommandAction('setWeeklyRecap');
   const subscription = query.data;
   if (subscription === undefined) return <QueryFallback query={query} loadingRowCount={1} />;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { formatInlineDay } from '../../../domain/calendar/dayLabels';
+import { formatTime } from '../../../domain/calendar/timeLabels';
 import { getDayInTimeZone } from '../../../domain/calendar/timeZones';
 import type { Pass } from '../../../domain/cards/limits';
 import { describePassTerms } from '../../../domain/requests/requestText';
-import { formatTime } from '../../hooks/timeLabels';
 import { useTimeZone, useToday } from '../../hooks/useClock';
 import { ListRow } from '../ListRow';
 import { PASS_ICON } from './requestIcons';

@@ -6,7 +6,7 @@ import { type Cents, formatCompactCents } from '../../../domain/money/cents';
 import { type GoalProjection, MAX_PROJECTION_DAYS } from '../../../domain/savings/projection';
 import { useAppearance } from '../../context/AppearanceContext';
 import { AppText } from '../AppText';
-import { LegendSwatch } from '../charts/LegendSwatch';
+import { LegendItem } from '../charts/LegendItem';
 
 const PLOT_HEIGHT = 120;
 const MARKER_RADIUS = 6;
@@ -20,15 +20,6 @@ interface Vertex {
 
 function formatVertices(vertices: readonly Vertex[]): string {
   return vertices.map(({ x, y }) => `${x},${y}`).join(' ');
-}
-
-function LegendItem({ color, label }: { color: string; label: string }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <LegendSwatch color={color} />
-      <AppText variant="small">{label}</AppText>
-    </View>
-  );
 }
 
 interface ProjectionChartProps {

@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
-import type { Kid } from '../../../domain/family/kid';
 import { hasMonthlyPayout } from '../../../domain/savings/plan';
 import { useSavingsForm } from '../../hooks/savings/useSavingsForm';
 import { AmountField } from '../form/AmountField';
 import { ToggleField } from '../form/BooleanFields';
 import { PercentField } from '../form/PercentField';
 import { SubmitButton } from '../form/SubmitButton';
+import type { KidSheetProps } from '../KidSheetProps';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { MonthlyCostPanel } from './MonthlyCostPanel';
 
-interface SavingsSheetProps {
-  kid: Kid;
-  onClose: () => void;
-}
-
-export function SavingsSheet({ kid, onClose }: SavingsSheetProps): ReactElement {
+export function SavingsSheet({ kid, onClose }: KidSheetProps): ReactElement {
   const { form, draft } = useSavingsForm(kid, onClose);
   const { control } = form;
   return (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Device } from '../../../domain/auth/device';
 import { formatInlineDay } from '../../../domain/calendar/dayLabels';
+import { formatTime } from '../../../domain/calendar/timeLabels';
 import { getDayInTimeZone } from '../../../domain/calendar/timeZones';
 import { useSession } from '../../context/SessionContext';
-import { formatTime } from '../../hooks/timeLabels';
 import { useTimeZone, useToday } from '../../hooks/useClock';
 import { CommandButton } from '../CommandButton';
 import { ListRow } from '../ListRow';

@@ -1,26 +1,24 @@
 import { type ReactElement, useState } from 'react';
-import { describePairingStatus } from '../../../domain/auth/pairingStatus';
 import { MAX_KID_COUNT } from '../../../domain/family/kid';
-import { sharedDevicesQuery } from '../../../domain/household/sharedDevice';
+import { useKidAccounts } from '../../hooks/account/useKidAccounts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useNow } from '../../hooks/useClock';
-import { useCollection } from '../../hooks/useCollection';
-import { useKids } from '../../hooks/useFamily';
+import { KidAccountSheet } from '../family/KidAccountSheet';
 import { ListRow } from '../ListRow';
 import { MemberAvatar } from '../MemberAvatar';
 import { Panel } from '../Panel';
 import { QueryView } from '../QueryView';
 import { Section } from '../Section';
-import { KidAccountSheet } from './KidAccountSheet';
 
 export function KidAccountsSection(): ReactElement {
   const navigation = useAppNavigation();
-  const kidsQuery = useKids();
-  const { data: sharedDevices = [] } = useCollection(sharedDevicesQuery);
-  const sharedMemberIds = sharedDevices.flatMap((sharedDevice) => sharedDevice.memberIds);
-  const now = useNow();
+  const kidsQuery = useKidAccounts();
   const [selectedKidId, setSelectedKidId] = useState<string | null>(null);
   const selectedKid = kidsQuery.data?.find((kid) => kid.id === selectedKidId);
+
+  function openKidDetail(kidId: string): void {
+    setSelectedKidId(null);
+    navigation.navigate('KidDetail', { kidId });
+  }
 
   return (
     <Section title="Kids">
@@ -32,7 +30,7 @@ export function KidAccountsSection(): ReactElement {
                 key={kid.id}
                 leading={<MemberAvatar name={kid.firstName} color={kid.avatarColor} size={40} />}
                 title={kid.firstName}
-                subtitle={describePairingStatus(kid, now, sharedMemberIds.includes(kid.id))}
+                subtitle={kid.pairingStatus}
                 onPress={() => setSelectedKidId(kid.id)}
               />
             ))}
@@ -46,7 +44,16 @@ export function KidAccountsSection(): ReactElement {
           </Panel>
         )}
       </QueryView>
-      {selectedKid && <KidAccountSheet kid={selectedKid} onClose={() => setSelectedKidId(null)} />}
+      {selectedKid && (
+        <KidAccountSheet kid={selectedKid} onClose={() => setSelectedKidId(null)}>
+          <ListRow
+            icon="tune"
+            title="Money and rules"
+            subtitle="Balances, allowance and limits"
+            onPress={() => openKidDetail(selectedKid.id)}
+          />
+        </KidAccountSheet>
+      )}
     </Section>
   );
 }

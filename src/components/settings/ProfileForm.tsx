@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { commandContracts } from '../../../domain/commands';
-import type { Address } from '../../../domain/input/address';
+import { type Address, EMPTY_ADDRESS } from '../../../domain/input/address';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { AddressFields, EMPTY_ADDRESS } from '../form/AddressFields';
+import { AddressFields } from '../form/AddressFields';
 import { FieldMessage } from '../form/FieldFrame';
 import { SubmitButton } from '../form/SubmitButton';
 import { TextField } from '../form/TextField';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { formatCents, formatCompactCents } from '../../../domain/money/cents';
 import type { Budget } from '../../../domain/vault/budget';
 import { useWeeklySpending } from '../../hooks/vault/useWeeklySpending';
-import { UsageBar } from '../cards/UsageBar';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { QueryFallback } from '../QueryView';
+import { UsageBar } from '../UsageBar';
 
 interface BudgetPanelProps {
   budget: Budget;

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import type { Kid } from '../../../domain/family/kid';
-import { budgetsCollection } from '../../../domain/vault/budget';
-import { useDocument } from '../../hooks/useDocument';
+import { useBudget } from '../../hooks/vault/useBudget';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { QueryFallback } from '../QueryView';
@@ -12,7 +11,7 @@ import { BudgetSheet } from './BudgetSheet';
 /** The signed-in kid's own budget, which only they can edit. */
 export function BudgetSection({ kid }: { kid: Kid }): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
-  const query = useDocument(budgetsCollection, kid.id);
+  const query = useBudget(kid.id);
   const budget = query.data;
   return (
     <Section title="Weekly budget">

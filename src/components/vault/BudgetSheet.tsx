@@ -13,7 +13,7 @@ import { Button } from '../Button';
 import { LargeAmountField } from '../form/LargeAmountField';
 import { Sheet } from '../Sheet';
 
-const AMOUNT_PRESETS = [500, 1000, 1500, 2500];
+const PRESET_CENTS = [500, 1000, 1500, 2500];
 
 const budgetFormSchema = z.object({ weeklyCents: createTypedAmountSchema(createAmountSchema()) });
 
@@ -45,7 +45,7 @@ export function BudgetSheet({ kidId, budget, onClose }: BudgetSheetProps): React
         name="weeklyCents"
         label="Amount"
         hint="Your own plan. It never stops your card."
-        presets={AMOUNT_PRESETS}
+        presets={PRESET_CENTS}
       />
       <Button label="Save budget" requiresConnection isPending={isPending} onPress={saveBudget} />
       {budget && (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { formatCents } from '../../../domain/money/cents';
 import type { Goal } from '../../../domain/vault/goal';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCloseScreen } from '../../hooks/useAppNavigation';
 import { CommandButton } from '../CommandButton';
 
 export function DeleteGoalButton({ goal }: { goal: Goal }): ReactElement {
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <CommandButton
       command="deleteGoal"
@@ -22,7 +22,7 @@ export function DeleteGoalButton({ goal }: { goal: Goal }): ReactElement {
         isDestructive: true,
       }}
       successMessage="Goal deleted"
-      onSuccess={() => navigation.goBack()}
+      onSuccess={closeScreen}
     />
   );
 }

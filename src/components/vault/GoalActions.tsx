@@ -14,8 +14,8 @@ interface GoalActionsProps {
 }
 
 export function GoalActions({ kid, goal, goals }: GoalActionsProps): ReactElement {
-  const [openSheet, setOpenSheet] = useState<'save' | 'moveOut' | 'edit' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [activeSheet, setActiveSheet] = useState<'save' | 'moveOut' | 'edit' | null>(null);
+  const closeSheet = (): void => setActiveSheet(null);
   const hasSavings = goal.savedCents > 0;
 
   return (
@@ -25,7 +25,7 @@ export function GoalActions({ kid, goal, goals }: GoalActionsProps): ReactElemen
           label="Add money"
           icon="add"
           requiresConnection
-          onPress={() => setOpenSheet('save')}
+          onPress={() => setActiveSheet('save')}
         />
       )}
       <View className="flex-row gap-2.5">
@@ -35,7 +35,7 @@ export function GoalActions({ kid, goal, goals }: GoalActionsProps): ReactElemen
             variant={goal.done && !goal.isGift ? 'primary' : 'secondary'}
             className="flex-1"
             requiresConnection
-            onPress={() => setOpenSheet('moveOut')}
+            onPress={() => setActiveSheet('moveOut')}
           />
         )}
         <Button
@@ -43,10 +43,10 @@ export function GoalActions({ kid, goal, goals }: GoalActionsProps): ReactElemen
           variant="secondary"
           className="flex-1"
           requiresConnection
-          onPress={() => setOpenSheet('edit')}
+          onPress={() => setActiveSheet('edit')}
         />
       </View>
-      {openSheet === 'save' && (
+      {activeSheet === 'save' && (
         <SaveToGoalSheet
           kid={kid}
           goal={goal}
@@ -54,10 +54,10 @@ export function GoalActions({ kid, goal, goals }: GoalActionsProps): ReactElemen
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'moveOut' && (
+      {activeSheet === 'moveOut' && (
         <MoveOutSheet kid={kid} goals={goals} initialGoalId={goal.id} onClose={closeSheet} />
       )}
-      {openSheet === 'edit' && <GoalSheet kidId={kid.id} goal={goal} onClose={closeSheet} />}
+      {activeSheet === 'edit' && <GoalSheet kidId={kid.id} goal={goal} onClose={closeSheet} />}
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { formatCents } from '../../../domain/money/cents';
 import type { Goal } from '../../../domain/vault/goal';
 import { AppText } from '../AppText';
+import { Confetti } from '../Confetti';
 import { IconTile } from '../IconTile';
-import { Confetti } from './Confetti';
 import { GOAL_ICONS } from './goalIcons';
 
 export function GoalCelebration({ goal }: { goal: Goal }): ReactElement {

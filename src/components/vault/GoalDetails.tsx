@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Kid } from '../../../domain/family/kid';
-import { useGoals } from '../../hooks/vault/useGoals';
+import { useForecastedGoals } from '../../hooks/vault/useGoals';
 import { QueryFallback } from '../QueryView';
 import { GiftStatus } from '../savings/GiftStatus';
 import { WhatIfSection } from '../savings/WhatIfSection';
@@ -16,7 +16,7 @@ interface GoalDetailsProps {
 
 /** Loads all of the kid's goals, since one goal's forecast and moves depend on the others. */
 export function GoalDetails({ kid, goalId }: GoalDetailsProps): ReactElement {
-  const query = useGoals(kid.id);
+  const query = useForecastedGoals(kid.id);
   const goals = query.data ?? [];
   const goal = goals.find(({ id }) => id === goalId);
   if (!goal) return <QueryFallback query={query} />;

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { Kid } from '../../../domain/family/kid';
 import { getUnassignedCents, type Goal } from '../../../domain/vault/goal';
-import { useGoals } from '../../hooks/vault/useGoals';
+import { useForecastedGoals } from '../../hooks/vault/useGoals';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { QueryFallback } from '../QueryView';
@@ -20,7 +20,7 @@ export function GoalList({ kid, maxRowCount }: GoalListProps): ReactElement {
   const [selectedGoalId, setSelectedGoalId] = useState<string | null>(null);
   const [reachedGoal, setReachedGoal] = useState<Goal | null>(null);
   const [isAdding, setIsAdding] = useState(false);
-  const query = useGoals(kid.id);
+  const query = useForecastedGoals(kid.id);
   const goals = query.data;
   if (!goals) return <QueryFallback query={query} loadingRowCount={1} />;
 

@@ -2,11 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
-import { budgetsCollection } from '../../../domain/vault/budget';
-import { buildGoalsQuery } from '../../../domain/vault/goal';
 import { describeUnassignedMoney } from '../../../domain/vault/vaultText';
-import { useCollection } from '../../hooks/useCollection';
-import { useDocument } from '../../hooks/useDocument';
+import { useBudget } from '../../hooks/vault/useBudget';
+import { useGoals } from '../../hooks/vault/useGoals';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { KidSavingsSection } from '../savings/KidSavingsSection';
@@ -19,8 +17,8 @@ import { VaultMoveButtons } from './VaultMoveButtons';
 /** A parent's view of a kid's vault, goals and budget. */
 export function KidVaultSection({ kid }: { kid: Kid }): ReactElement {
   const [isAddingGoal, setIsAddingGoal] = useState(false);
-  const { data: goals = [] } = useCollection(buildGoalsQuery(kid.id));
-  const { data: budget } = useDocument(budgetsCollection, kid.id);
+  const { data: goals = [] } = useGoals(kid.id);
+  const { data: budget } = useBudget(kid.id);
   return (
     <>
       <Section title="Vault" action={{ label: 'New goal', onPress: () => setIsAddingGoal(true) }}>

@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
-import type { Kid } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { AmountSubmitButton } from '../form/AmountSubmitButton';
 import { LargeAmountField } from '../form/LargeAmountField';
+import type { KidSheetProps } from '../KidSheetProps';
 import { Sheet } from '../Sheet';
 import { listMovePresets, moveFormSchema } from './moveForm';
 import { ParentMoveNotice } from './ParentMoveNotice';
 
-interface MoveInSheetProps {
-  kid: Kid;
-  onClose: () => void;
-}
-
-export function MoveInSheet({ kid, onClose }: MoveInSheetProps): ReactElement {
+export function MoveInSheet({ kid, onClose }: KidSheetProps): ReactElement {
   const form = useCommandForm('moveVault', {
     schema: moveFormSchema,
     defaultValues: { kidId: kid.id, direction: 'in', amountCents: '' },

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
-import { buildGoalsQuery } from '../../../domain/vault/goal';
 import { describeUnassignedMoney } from '../../../domain/vault/vaultText';
 import { useNextPayout } from '../../hooks/savings/useSavings';
-import { useCollection } from '../../hooks/useCollection';
+import { useGoals } from '../../hooks/vault/useGoals';
 import { BalanceCard } from '../BalanceCard';
 import { BalanceNote } from '../BalanceCardParts';
 import { VaultMoveButtons } from './VaultMoveButtons';
 
 export function VaultBalanceCard({ kid }: { kid: Kid }): ReactElement {
-  const { data: goals = [] } = useCollection(buildGoalsQuery(kid.id));
+  const { data: goals = [] } = useGoals(kid.id);
   const note = describeUnassignedMoney(kid.vaultCents, goals);
   const earnedCents = useNextPayout(kid)?.totalCents ?? 0;
   return (

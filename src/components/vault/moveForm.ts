@@ -3,7 +3,7 @@ import { createTypedAmountSchema } from '../../../domain/input/amount';
 import type { Cents } from '../../../domain/money/cents';
 import type { ChoiceOption } from '../ChoiceChips';
 
-const PRESET_AMOUNTS = [100, 500, 1000];
+const PRESET_CENTS = [100, 500, 1000];
 
 const { input } = commandContracts.moveVault;
 
@@ -18,7 +18,7 @@ export function listMovePresets(
 ): (Cents | ChoiceOption<Cents>)[] {
   if (maxCents <= 0) return [];
   return [
-    ...PRESET_AMOUNTS.filter((cents) => cents < maxCents),
+    ...PRESET_CENTS.filter((cents) => cents < maxCents),
     { value: maxCents, label: maxLabel },
   ];
 }

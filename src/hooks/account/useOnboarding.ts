@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { onboardingFormSchema } from '../../../domain/auth/formSchemas';
+import { EMPTY_ADDRESS } from '../../../domain/input/address';
 import type { CommandError } from '../../services/commandError';
 import { getDeviceTimeZone } from '../../services/deviceInfo';
 import { useIsOwner } from '../household/useIsOwner';
@@ -52,7 +53,7 @@ export function useOnboarding(): Onboarding {
       legalName: '',
       dob: '',
       idLast4: '',
-      address: { line1: '', line2: '', city: '', state: '', zip: '' },
+      address: EMPTY_ADDRESS,
       pin: '',
       pinConfirmation: '',
       timeZone: getDeviceTimeZone(),

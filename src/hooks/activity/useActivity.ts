@@ -3,8 +3,8 @@ import { type ActivityScope, buildActivityQuery } from '../../../domain/activity
 import { buildPendingPurchasesQuery, pendingPurchasesQuery } from '../../../domain/cards/purchase';
 import { combineQueries, mapQuery } from '../queryResult';
 import { useCollection } from '../useCollection';
+import { type PagedResult, usePagedCollection } from '../usePagedCollection';
 import { useKidNames } from './useKidNames';
-import { type PagedResult, usePagedCollection } from './usePagedCollection';
 
 export interface NamedActivityItem extends ActivityItem {
   /** Set only in the whole family's activity. */

@@ -1,6 +1,6 @@
 import {
   type AlertKind,
-  alertRulesCollection,
+  alertRulesQuery,
   type AlertSettings,
   resolveAlertSettings,
 } from '../../../domain/alerts/alertRule';
@@ -10,7 +10,6 @@ import { useSession } from '../../context/SessionContext';
 import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
 import { useCollection } from '../useCollection';
 import { useDocument } from '../useDocument';
-import { useDocumentWriter } from '../useDocumentWriter';
 import { useCurrentParent } from '../useFamily';
 
 export type AlertSetting = AlertSettings[AlertKind];
@@ -26,7 +25,7 @@ export function useAlertSettings(): QueryResult<ParentAlertSettings> {
   const { memberId } = useSession();
   const documents = combineQueries({
     parent: useCurrentParent(),
-    rules: useCollection({ collection: alertRulesCollection }),
+    rules: useCollection(alertRulesQuery),
     preferences: useDocument(preferencesCollection, memberId),
   });
   return mapQuery(documents, ({ parent, rules, preferences }) => ({
@@ -34,12 +33,4 @@ export function useAlertSettings(): QueryResult<ParentAlertSettings> {
     settings: resolveAlertSettings(rules, memberId),
     preferences: preferences ?? preferencesCollection.schema.parse({ id: memberId }),
   }));
-}
-
-/** Returns a function that saves the parent's rule of `kind`, and resolves to whether it did. */
-export function useSaveAlertRule(kind: AlertKind): (setting: AlertSetting) => Promise<boolean> {
-  const { familyId, memberId: parentId } = useSession();
-  const { saveDocument } = useDocumentWriter(alertRulesCollection);
-  return ({ enabled, thresholdCents }) =>
-    saveDocument({ id: `${parentId}_${kind}`, familyId, parentId, kind, enabled, thresholdCents });
 }

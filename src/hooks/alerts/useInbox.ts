@@ -1,7 +1,7 @@
 import type { Notification } from '../../../domain/alerts/notification';
 import { buildInboxQuery } from '../../../domain/alerts/queries';
 import { useSession } from '../../context/SessionContext';
-import { type PagedResult, usePagedCollection } from '../activity/usePagedCollection';
+import { type PagedResult, usePagedCollection } from '../usePagedCollection';
 
 export function useInbox(): PagedResult<Notification> {
   const { memberId } = useSession();

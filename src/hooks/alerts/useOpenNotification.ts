@@ -1,14 +1,14 @@
 import { type Notification, notificationsCollection } from '../../../domain/alerts/notification';
-import { devicesCollection } from '../../../domain/auth/device';
+import { devicesQuery } from '../../../domain/auth/queries';
 import type { StoredDocument } from '../../../domain/data/collection';
 import { useSession } from '../../context/SessionContext';
 import { useShowToast } from '../../context/ShowToastContext';
-import { useOpenRecord } from '../activity/useOpenRecord';
 import type { QueryResult } from '../queryResult';
 import { useCollection } from '../useCollection';
 import { useDocumentWriter } from '../useDocumentWriter';
 import { useKids } from '../useFamily';
 import { useIsOffline } from '../useIsOffline';
+import { useOpenRecord } from '../useOpenRecord';
 
 function isMissingFrom({ data }: QueryResult<StoredDocument[]>, documentId: string): boolean {
   return data !== undefined && !data.some(({ id }) => id === documentId);
@@ -22,7 +22,7 @@ export function useOpenNotification(): (notification: Notification) => void {
   const openRecord = useOpenRecord();
   const showToast = useShowToast();
   const kids = useKids();
-  const devices = useCollection(role === 'parent' ? { collection: devicesCollection } : null);
+  const devices = useCollection(role === 'parent' ? devicesQuery : null);
 
   /** The other types have a detail screen, which reports a missing record itself. */
   function getMissingRecordMessage({ refType, refId }: Notification): string | null {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { listUsableAccounts } from '../../../domain/bank/accountSelection';
-import { activeBankAccountsQuery, type BankAccount } from '../../../domain/bank/bankAccount';
+import type { BankAccount } from '../../../domain/bank/bankAccount';
 import { mapQuery, type QueryResult } from '../queryResult';
-import { useCollection } from '../useCollection';
+import { useActiveBankAccounts } from './useBankAccounts';
 
 interface UsableAccounts {
   accountsQuery: QueryResult<BankAccount[]>;
@@ -11,7 +11,7 @@ interface UsableAccounts {
 }
 
 export function useUsableAccounts(): UsableAccounts {
-  const accountsQuery = mapQuery(useCollection(activeBankAccountsQuery), listUsableAccounts);
+  const accountsQuery = mapQuery(useActiveBankAccounts(), listUsableAccounts);
   const defaultAccountId = accountsQuery.data?.[0]?.id ?? '';
   return { accountsQuery, bankAccountIdSchema: z.string().default(defaultAccountId) };
 }

@@ -1,4 +1,3 @@
-import { allowancesCollection } from '../../../domain/allowance/allowance';
 import type { Day } from '../../../domain/calendar/days';
 import {
   buildDueChoresQuery,
@@ -8,9 +7,9 @@ import {
 } from '../../../domain/chores/allowanceCondition';
 import type { Kid } from '../../../domain/family/kid';
 import type { Cents } from '../../../domain/money/cents';
+import { useAllowance } from '../allowance/useAllowance';
 import { useToday } from '../useClock';
 import { useCollection } from '../useCollection';
-import { useDocument } from '../useDocument';
 
 interface AllowanceStanding {
   payday: Day;
@@ -22,7 +21,7 @@ interface AllowanceStanding {
 export function useAllowanceStanding(kid: Kid): AllowanceStanding | null {
   const today = useToday();
   const { allowanceCondition, awayPeriods } = kid.choreSettings;
-  const { data: allowance } = useDocument(allowancesCollection, allowanceCondition && kid.id);
+  const { data: allowance } = useAllowance(allowanceCondition && kid.id);
   const payday = allowance?.nextPayday;
   const terms =
     allowanceCondition && payday ? getTallyTerms(allowanceCondition, allowance, payday) : null;

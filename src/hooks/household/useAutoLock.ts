@@ -10,7 +10,7 @@ import {
 import { type Confirmation, useConfirm } from '../../context/ConfirmContext';
 import type { DeferSignOut } from '../../context/DeferSignOutContext';
 import { useServices } from '../../context/ServicesContext';
-import { useSignOut } from '../useAuth';
+import { useSignOut } from '../account/useSignOut';
 import { useNow } from '../useClock';
 
 const IDLE_WARNING: Confirmation = {

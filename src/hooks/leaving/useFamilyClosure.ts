@@ -1,9 +1,10 @@
 import { getActiveTopUp } from '../../../domain/bank/autoTopUp';
-import { pendingTransfersQuery, type Transfer } from '../../../domain/bank/transfer';
+import type { Transfer } from '../../../domain/bank/transfer';
 import { pendingPurchasesQuery, type Purchase } from '../../../domain/cards/purchase';
 import type { Kid } from '../../../domain/family/kid';
 import { listClosingBlockers } from '../../../domain/family/leaving';
 import type { Cents } from '../../../domain/money/cents';
+import { usePendingTransfers } from '../bank/useTransfers';
 import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
 import { useCollection } from '../useCollection';
 import { useFamily, useKids } from '../useFamily';
@@ -22,7 +23,7 @@ export function useFamilyClosure(): QueryResult<FamilyClosure> {
     family: useFamily(),
     kids: useKids(),
     pendingPurchases: useCollection(pendingPurchasesQuery),
-    pendingTransfers: useCollection(pendingTransfersQuery),
+    pendingTransfers: usePendingTransfers(),
   });
 
   return mapQuery(query, ({ family, kids, pendingPurchases, pendingTransfers }) => {

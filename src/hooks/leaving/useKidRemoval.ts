@@ -4,7 +4,7 @@ import type { Kid } from '../../../domain/family/kid';
 import { listKidRemovalBlockers } from '../../../domain/family/leaving';
 import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
 import { useCollection } from '../useCollection';
-import { useKid } from '../useFamily';
+import { useActiveKid } from '../useFamily';
 
 export interface KidRemoval {
   kid: Kid;
@@ -16,13 +16,13 @@ export interface KidRemoval {
 /** `data` is null when `kidId` is not an active kid. */
 export function useKidRemoval(kidId: string): QueryResult<KidRemoval | null> {
   const query = combineQueries({
-    kid: useKid(kidId),
+    kid: useActiveKid(kidId),
     pendingPurchases: useCollection(buildPendingPurchasesQuery(kidId)),
     submittedChores: useCollection(buildKidChoresQuery(kidId, ['submitted'])),
   });
 
   return mapQuery(query, ({ kid, pendingPurchases, submittedChores }) => {
-    if (kid?.status !== 'active') return null;
+    if (!kid) return null;
     const blockers = listKidRemovalBlockers({
       kid,
       pendingPurchaseCount: pendingPurchases.length,

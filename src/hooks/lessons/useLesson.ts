@@ -9,10 +9,10 @@ import type { LessonId, LessonProgress } from '../../../domain/lessons/progress'
 import { buildLessonEntriesQuery } from '../../../domain/lessons/queries';
 import type { LessonRecords } from '../../../domain/lessons/triggers';
 import { buildRepeatingMerchantsQuery } from '../../../domain/repeatingCharges/merchantHistory';
-import { buildGoalsQuery } from '../../../domain/vault/goal';
 import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
 import { useToday } from '../useClock';
 import { useCollection } from '../useCollection';
+import { useGoals } from '../vault/useGoals';
 import { useLessonProgress } from './useLessonProgress';
 
 const RECENT_ENTRY_LIMIT = 20;
@@ -25,7 +25,7 @@ function useLessonRecords(
   const query = combineQueries({
     progress: useLessonProgress(kid.id),
     entries: useCollection(entriesQuery),
-    goals: useCollection(buildGoalsQuery(kid.id)),
+    goals: useGoals(kid.id),
     pendingPurchases: useCollection(buildPendingPurchasesQuery(kid.id)),
     merchantHistories: useCollection(buildRepeatingMerchantsQuery(kid.id, today)),
   });

@@ -1,4 +1,3 @@
-import { allowancesCollection } from '../../../domain/allowance/allowance';
 import { addDays, getMonth } from '../../../domain/calendar/days';
 import type { Kid } from '../../../domain/family/kid';
 import type { Rollup } from '../../../domain/ledger/rollup';
@@ -13,10 +12,10 @@ import { hasMonthlyPayout } from '../../../domain/savings/plan';
 import type { ProjectionInput } from '../../../domain/savings/projection';
 import { buildRollupsSinceQuery } from '../../../domain/savings/queries';
 import type { Goal } from '../../../domain/vault/goal';
+import { useAllowance } from '../allowance/useAllowance';
 import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
 import { useToday } from '../useClock';
 import { useCollection } from '../useCollection';
-import { useDocument } from '../useDocument';
 
 function useRecentRollups(kidId: string | null): QueryResult<Rollup[]> {
   const firstMonth = getMonth(addDays(useToday(), -RECENT_DAY_COUNT));
@@ -33,7 +32,7 @@ export function useSavingsHabits({ id, vaultCents }: Kid): QueryResult<SavingsHa
   const today = useToday();
   const query = combineQueries({
     rollups: useRecentRollups(id),
-    allowance: useDocument(allowancesCollection, id),
+    allowance: useAllowance(id),
   });
   return mapQuery(query, (sources) => estimateSavingsHabits({ ...sources, vaultCents, today }));
 }
@@ -46,7 +45,7 @@ export function useProjectionInput(
   const today = useToday();
   const query = combineQueries({
     rollups: useRecentRollups(hasMonthlyPayout(kid.savings) ? kid.id : null),
-    allowance: useDocument(allowancesCollection, kid.id),
+    allowance: useAllowance(kid.id),
   });
   return mapQuery(query, ({ rollups, allowance }) => ({
     goal,

@@ -3,8 +3,7 @@ import { CloseFamilyScreen } from '../../screens/parent/CloseFamilyScreen';
 import { DevicesScreen } from '../../screens/parent/DevicesScreen';
 import { FamilyMembersScreen } from '../../screens/parent/FamilyMembersScreen';
 import { OnboardingScreen } from '../../screens/parent/OnboardingScreen';
-import { ProfileScreen } from '../../screens/parent/ProfileScreen';
-import { RemoveKidScreen } from '../../screens/parent/RemoveKidScreen';
+import { ParentProfileScreen } from '../../screens/parent/ParentProfileScreen';
 import { PrivacyNoticeScreen } from '../../screens/shared/PrivacyNoticeScreen';
 import { KidSignInScreen } from '../../screens/welcome/KidSignInScreen';
 import { LockScreen } from '../../screens/welcome/LockScreen';
@@ -24,7 +23,6 @@ export interface AccountParams {
   FamilyMembers: undefined;
   Devices: undefined;
   KidSettings: undefined;
-  RemoveKid: { kidId: string };
   CloseFamily: undefined;
 }
 
@@ -44,10 +42,9 @@ export const accountRoutes: RouteTable<AccountParams> = {
     path: 'privacy',
     audiences: ['signedOut', 'locked', 'onboarding', 'parent', 'kid'],
   },
-  Profile: { component: ProfileScreen, path: 'profile', audiences: ['parent'] },
+  Profile: { component: ParentProfileScreen, path: 'profile', audiences: ['parent'] },
   FamilyMembers: { component: FamilyMembersScreen, path: 'members', audiences: ['parent'] },
   Devices: { component: DevicesScreen, path: 'devices', audiences: ['parent'] },
   KidSettings: { component: KidSettingsScreen, path: 'settings', audiences: ['kid'] },
-  RemoveKid: { component: RemoveKidScreen, path: 'kids/:kidId/remove', audiences: ['parent'] },
   CloseFamily: { component: CloseFamilyScreen, path: 'close-family', audiences: ['parent'] },
 };

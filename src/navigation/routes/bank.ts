@@ -1,7 +1,5 @@
-import { AddKidScreen } from '../../screens/parent/AddKidScreen';
 import { AutoTopUpScreen } from '../../screens/parent/AutoTopUpScreen';
 import { ForecastScreen } from '../../screens/parent/ForecastScreen';
-import { KidDetailScreen } from '../../screens/parent/KidDetailScreen';
 import { LinkBankScreen } from '../../screens/parent/LinkBankScreen';
 import { TransferDetailScreen } from '../../screens/parent/TransferDetailScreen';
 import { TransfersScreen } from '../../screens/parent/TransfersScreen';
@@ -13,8 +11,6 @@ export interface BankParams {
   TransferDetail: { transferId: string };
   Forecast: undefined;
   AutoTopUp: undefined;
-  AddKid: undefined;
-  KidDetail: { kidId: string; tab?: 'overview' | 'chores' | 'allowance' | 'limits' | 'activity' };
 }
 
 export const bankRoutes: RouteTable<BankParams> = {
@@ -27,6 +23,4 @@ export const bankRoutes: RouteTable<BankParams> = {
   },
   Forecast: { component: ForecastScreen, path: 'forecast', audiences: ['parent'] },
   AutoTopUp: { component: AutoTopUpScreen, path: 'top-up', audiences: ['parent'] },
-  AddKid: { component: AddKidScreen, path: 'add-kid', audiences: ['parent'] },
-  KidDetail: { component: KidDetailScreen, path: 'kids/:kidId', audiences: ['parent'] },
 };

@@ -7,6 +7,7 @@ import { type ActivityParams, activityRoutes } from './activity';
 import { type BankParams, bankRoutes } from './bank';
 import { type CardsParams, cardsRoutes } from './cards';
 import { type ChoresParams, choresRoutes } from './chores';
+import { type KidsParams, kidsRoutes } from './kids';
 import { type LearningParams, learningRoutes } from './learning';
 import type { Audience, RouteTable } from './RouteTable';
 import { type SavingsParams, savingsRoutes } from './savings';
@@ -20,6 +21,7 @@ declare global {
         BankParams,
         CardsParams,
         ChoresParams,
+        KidsParams,
         LearningParams,
         SavingsParams {
       Tabs: NavigatorScreenParams<Record<TabName, undefined>> | undefined;
@@ -34,6 +36,7 @@ const ROUTES: RouteTable<StackParams> = {
   ...bankRoutes,
   ...cardsRoutes,
   ...choresRoutes,
+  ...kidsRoutes,
   ...learningRoutes,
   ...savingsRoutes,
 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { LatestActivitySection } from '../../components/activity/LatestActivitySection';
-import { KidBalanceCard } from '../../components/kidHome/KidBalanceCard';
 import { KidHomeHeader } from '../../components/kidHome/KidHomeHeader';
+import { OwnBalanceCard } from '../../components/kidHome/OwnBalanceCard';
 import { TodayChoresSection } from '../../components/kidHome/TodayChoresSection';
 import { LessonOfferSection } from '../../components/lessons/LessonOfferSection';
 import { MilestonesShortcut } from '../../components/milestones/MilestonesShortcut';
@@ -19,7 +19,7 @@ export function KidHomeScreen(): ReactElement {
       <QueryView query={query}>
         {(kid) => (
           <>
-            <KidBalanceCard kid={kid} />
+            <OwnBalanceCard kid={kid} />
             <TodayChoresSection kid={kid} />
             <MilestonesShortcut kid={kid} />
             <LessonOfferSection kid={kid} />

@@ -6,21 +6,16 @@ import { KidPicker } from '../../components/KidPicker';
 import { MilestonesSettingSection } from '../../components/milestones/MilestonesSettingSection';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { mapQuery } from '../../hooks/queryResult';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useKids } from '../../hooks/useFamily';
+import { useActiveKid, useKids } from '../../hooks/useFamily';
 
 export function ChoreSettingsScreen({
   route,
   navigation,
 }: ScreenProps<'ChoreSettings'>): ReactElement {
   const { kidId } = route.params;
-  const kidsQuery = useKids();
-  const kids = kidsQuery.data ?? [];
-  const query = mapQuery(
-    kidsQuery,
-    (loadedKids) => loadedKids.find(({ id }) => id === kidId) ?? null,
-  );
+  const kids = useKids().data ?? [];
+  const query = useActiveKid(kidId);
   return (
     <Screen
       title="Chore settings"

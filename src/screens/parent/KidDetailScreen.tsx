@@ -8,9 +8,8 @@ import { KidOverviewTab } from '../../components/family/KidOverviewTab';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
-import { mapQuery } from '../../hooks/queryResult';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useKid } from '../../hooks/useFamily';
+import { useActiveKid } from '../../hooks/useFamily';
 
 const TABS = [
   { value: 'overview', label: 'Overview', Content: KidOverviewTab },
@@ -21,9 +20,7 @@ const TABS = [
 ] as const;
 
 export function KidDetailScreen({ route, navigation }: ScreenProps<'KidDetail'>): ReactElement {
-  const query = mapQuery(useKid(route.params.kidId), (kid) =>
-    kid?.status === 'active' ? kid : null,
-  );
+  const query = useActiveKid(route.params.kidId);
   const activeTab = TABS.find(({ value }) => value === route.params.tab) ?? TABS[0];
   const tabs = (
     <SegmentedTabs

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { activeBankAccountsQuery } from '../../../domain/bank/bankAccount';
 import { BankAccountGuard } from '../../components/bank/BankAccountGuard';
 import { BankAccountList } from '../../components/bank/BankAccountList';
 import { LinkBankButton } from '../../components/bank/LinkBankButton';
@@ -8,12 +7,12 @@ import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { useActiveBankAccounts } from '../../hooks/bank/useBankAccounts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCollection } from '../../hooks/useCollection';
 
 export function LinkBankScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const accountsQuery = useCollection(activeBankAccountsQuery);
+  const accountsQuery = useActiveBankAccounts();
 
   return (
     <Screen title="Bank accounts">

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { pendingLoadsQuery } from '../../../domain/bank/queries';
 import { LatestActivitySection } from '../../components/activity/LatestActivitySection';
 import { FamilyBalanceCard } from '../../components/home/FamilyBalanceCard';
 import { FundingWarning } from '../../components/home/FundingWarning';
@@ -10,9 +9,9 @@ import { SetupSection } from '../../components/home/SetupSection';
 import { HomeHeader } from '../../components/HomeHeader';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { usePendingLoads } from '../../hooks/bank/useTransfers';
 import { combineQueries } from '../../hooks/queryResult';
 import { useOpenTab } from '../../hooks/useAppNavigation';
-import { useCollection } from '../../hooks/useCollection';
 import { useCurrentParent, useFamily, useKids } from '../../hooks/useFamily';
 
 // Home describes the next load, and says whether another follows.
@@ -26,8 +25,7 @@ export function ParentHomeScreen(): ReactElement {
     kids: useKids(),
   });
   // Outside `query`, so that cached balances still render offline.
-  const pendingLoads =
-    useCollection({ ...pendingLoadsQuery, limit: PENDING_LOAD_LIMIT }).data ?? [];
+  const pendingLoads = usePendingLoads(PENDING_LOAD_LIMIT).data ?? [];
 
   const header = query.data && (
     <HomeHeader
@@ -43,7 +41,7 @@ export function ParentHomeScreen(): ReactElement {
         {({ family, kids }) => (
           <>
             <FamilyBalanceCard family={family} pendingLoads={pendingLoads} />
-            <OverdraftNotice family={family} pendingLoads={pendingLoads} />
+            <OverdraftNotice family={family} />
             <FundingWarning family={family} />
             <SetupSection family={family} />
             <NeedsYouSection kids={kids} />

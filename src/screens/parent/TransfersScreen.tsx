@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { transferHistoryQuery } from '../../../domain/bank/queries';
 import { getDayInTimeZone } from '../../../domain/calendar/timeZones';
-import { DayList } from '../../components/activity/DayList';
 import { TransferButtons } from '../../components/bank/TransferButtons';
 import { TransferRow } from '../../components/bank/TransferRow';
+import { DayList } from '../../components/DayList';
 import { Placeholder } from '../../components/Placeholder';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { usePagedCollection } from '../../hooks/activity/usePagedCollection';
+import { useTransferHistory } from '../../hooks/bank/useTransfers';
 import { useTimeZone } from '../../hooks/useClock';
 
 export function TransfersScreen(): ReactElement {
-  const { query, paging } = usePagedCollection((limit) => ({ ...transferHistoryQuery, limit }));
+  const { query, paging } = useTransferHistory();
   const timeZone = useTimeZone();
 
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { choresCollection } from '../../../domain/chores/chore';
 import { isChoreSubmittable } from '../../../domain/chores/displayStatus';
 import { ChoreDetailPanel } from '../../components/chores/ChoreDetailPanel';
 import { ChoreSummary } from '../../components/chores/ChoreSummary';
@@ -11,18 +12,18 @@ import { SubmissionSection } from '../../components/chores/SubmissionSection';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../context/SessionContext';
-import { useChoreDetail } from '../../hooks/chores/useChoreDetail';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
+import { useKidRecord } from '../../hooks/useKidRecord';
 
 export function ChoreDetailScreen({ route }: ScreenProps<'ChoreDetail'>): ReactElement {
   const { role } = useSession();
   const today = useToday();
-  const query = useChoreDetail(route.params.choreId);
+  const query = useKidRecord(choresCollection, route.params.choreId);
   return (
     <Screen title="Chore">
       <QueryView query={query} missingTitle="This chore is gone">
-        {({ chore, kid }) => (
+        {({ record: chore, kid }) => (
           <>
             <ChoreSummary chore={chore} />
             {chore.rejectReason !== null && chore.status !== 'approved' && (

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { QueryFallback } from '../../components/QueryView';
+import { useSignOut } from '../../hooks/account/useSignOut';
 import type { QueryResult } from '../../hooks/queryResult';
-import { useSignOut } from '../../hooks/useAuth';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { LaunchScreen } from './LaunchScreen';
 

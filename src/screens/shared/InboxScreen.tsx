@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getDayInTimeZone } from '../../../domain/calendar/timeZones';
-import { DayList } from '../../components/activity/DayList';
 import { NotificationRow } from '../../components/alerts/NotificationRow';
 import { PushPermissionNotice } from '../../components/alerts/PushPermissionNotice';
 import { UnreadBar } from '../../components/alerts/UnreadBar';
+import { DayList } from '../../components/DayList';
 import { IconButton } from '../../components/IconButton';
 import { Placeholder } from '../../components/Placeholder';
 import { QueryView } from '../../components/QueryView';

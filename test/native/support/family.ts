@@ -80,8 +80,7 @@ export function writeChore(changes = {}) {
   });
 }
 
-/** Stores a verified parent with $42.50 and a bank account, and one kid with a card. */
-export function writeFamily() {
+export function writeFamilyRecord(changes = {}) {
   writeDocument(
     getFamilyPath(FAMILY_ID),
     buildRecord(familySchema, {
@@ -91,8 +90,14 @@ export function writeFamily() {
       parentIds: ['jordan'],
       kidCount: 1,
       familyBalanceCents: 4250,
+      ...changes,
     }),
   );
+}
+
+/** Stores a verified parent with $42.50 and a bank account, and one kid with a card. */
+export function writeFamily() {
+  writeFamilyRecord();
   writeRecord(parentsCollection, {
     id: 'jordan',
     email: 'jordan@rivera.example',

@@ -4,10 +4,11 @@ import { Screen } from '../../components/Screen';
 import { IdentitySection } from '../../components/settings/IdentitySection';
 import { ProfileForm } from '../../components/settings/ProfileForm';
 import { combineQueries } from '../../hooks/queryResult';
-import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useCloseScreen } from '../../hooks/useAppNavigation';
 import { useCurrentParent, useFamily } from '../../hooks/useFamily';
 
-export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
+export function ParentProfileScreen(): ReactElement {
+  const closeScreen = useCloseScreen();
   const query = combineQueries({ family: useFamily(), parent: useCurrentParent() });
   return (
     <Screen title="Profile">
@@ -15,11 +16,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         {({ family, parent }) => (
           <>
             <IdentitySection parent={parent} />
-            <ProfileForm
-              familyName={family.name}
-              address={parent.address}
-              onSaved={navigation.goBack}
-            />
+            <ProfileForm familyName={family.name} address={parent.address} onSaved={closeScreen} />
           </>
         )}
       </QueryView>

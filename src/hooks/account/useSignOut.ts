@@ -1,20 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useFirebase } from '../context/FirebaseContext';
-import { useSession } from '../context/SessionContext';
-import { useIsSharedDevice } from '../context/SharedDeviceContext';
-import { sendCommand } from '../services/sendCommand';
-import { endSession, startSession } from '../services/session';
-import { useIsOffline } from './useIsOffline';
+import { useFirebase } from '../../context/FirebaseContext';
+import { useSession } from '../../context/SessionContext';
+import { sendCommand } from '../../services/sendCommand';
+import { endSession } from '../../services/session';
+import { useIsOffline } from '../useIsOffline';
 
 const SIGN_OUT_TIMEOUT_MS = 4000;
-
-/** Returns the `onSuccess` handler for each command whose result is a token. */
-export function useSignIn(): (result: { token: string }) => Promise<void> {
-  const { auth } = useFirebase();
-  const isSharedDevice = useIsSharedDevice();
-  return ({ token }) => startSession(auth, token, isSharedDevice);
-}
 
 /** Signs out and wipes the member's device data, whether or not the server can be told. */
 export function useSignOut(): { signOut: () => Promise<void>; isPending: boolean } {

@@ -1,10 +1,6 @@
-import { formatInlineDay, formatRelativeDay } from '../../domain/calendar/dayLabels';
-import type { Day } from '../../domain/calendar/days';
-import {
-  createInstantFormatter,
-  getDayInTimeZone,
-  type Instant,
-} from '../../domain/calendar/timeZones';
+import { formatInlineDay, formatRelativeDay } from './dayLabels';
+import type { Day } from './days';
+import { createInstantFormatter, getDayInTimeZone, type Instant } from './timeZones';
 
 /** "3:05 PM" */
 export const formatTime = createInstantFormatter({ hour: 'numeric', minute: '2-digit' });

@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { useAppearance } from '../../context/AppearanceContext';
+import { useAppearance } from '../context/AppearanceContext';
 
 const PARTICLE_COUNT = 16;
 const INNER_RADIUS = 56;

@@ -1,4 +1,4 @@
-import type { Kid } from '../../../domain/family/kid';
+import type { Kid } from '../../domain/family/kid';
 
 export interface KidSheetProps {
   kid: Kid;

@@ -1,6 +1,6 @@
-import type { RecordReference } from '../../../domain/activity/entrySource';
-import type { RefType } from '../../../domain/alerts/notification';
-import { useAppNavigation, useOpenTab } from '../useAppNavigation';
+import type { RecordReference } from '../../domain/activity/entrySource';
+import type { RefType } from '../../domain/alerts/notification';
+import { useAppNavigation, useOpenTab } from './useAppNavigation';
 
 /** Returns a function that opens the screen of a notification's or an entry's record. */
 export function useOpenRecord(): (reference: RecordReference) => void {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { calculatePercentOf, type Cents } from '../../../domain/money/cents';
-import type { Tone } from '../../theme/tones';
-import { ProgressBar } from '../ProgressBar';
+import { calculatePercentOf, type Cents } from '../../domain/money/cents';
+import type { Tone } from '../theme/tones';
+import { ProgressBar } from './ProgressBar';
 
 const WARNING_PERCENT = 80;
 

@@ -1,14 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { type DayRow, listDayRows } from '../../../domain/activity/dayRows';
-import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
-import type { Day } from '../../../domain/calendar/days';
-import type { Paging } from '../../hooks/activity/usePagedCollection';
-import { useBottomClearance } from '../../hooks/useBottomClearance';
-import { useToday } from '../../hooks/useClock';
-import { Button } from '../Button';
-import { Section } from '../Section';
+import { type DayRow, listDayRows } from '../../domain/activity/dayRows';
+import { formatRelativeDay } from '../../domain/calendar/dayLabels';
+import type { Day } from '../../domain/calendar/days';
+import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useToday } from '../hooks/useClock';
+import type { Paging } from '../hooks/usePagedCollection';
+import { NextPageButton } from './NextPageButton';
+import { Section } from './Section';
 
 interface DayCellProps {
   row: DayRow<unknown>;
@@ -27,18 +27,6 @@ function DayCell({ row, today, children }: DayCellProps): ReactElement {
   );
   if (!row.isFirstOfDay) return panelPart;
   return <Section title={formatRelativeDay(row.day, today)}>{panelPart}</Section>;
-}
-
-function NextPageButton({ paging }: { paging: Paging }): ReactElement {
-  return (
-    <Button
-      label="Show older"
-      variant="plain"
-      requiresConnection
-      isPending={paging.isLoadingNextPage}
-      onPress={paging.loadNextPage}
-    />
-  );
 }
 
 interface DayListProps<Item> {
@@ -70,7 +58,7 @@ export function DayList<Item>(props: DayListProps<Item>): ReactElement {
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={paging?.hasNextPage ? null : placeholder}
-      ListFooterComponent={paging?.hasNextPage ? <NextPageButton paging={paging} /> : null}
+      ListFooterComponent={paging && <NextPageButton label="Show older" paging={paging} />}
       onEndReached={paging?.loadNextPage}
       // The default would insert a new first row above the viewport, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import type { StoredDocument } from '../../../domain/data/collection';
-import type { CollectionQuery } from '../../../domain/data/query';
-import type { QueryResult } from '../queryResult';
-import { useCollection } from '../useCollection';
+import type { StoredDocument } from '../../domain/data/collection';
+import type { CollectionQuery } from '../../domain/data/query';
+import type { QueryResult } from './queryResult';
+import { useCollection } from './useCollection';
 
 const DEFAULT_PAGE_SIZE = 30;
 
@@ -21,8 +21,9 @@ export interface PagedResult<Item> {
 export function usePagedCollection<Document extends StoredDocument>(
   buildQuery: (limit: number) => CollectionQuery<Document>,
   pageSize: number = DEFAULT_PAGE_SIZE,
+  firstPageSize: number = pageSize,
 ): PagedResult<Document> {
-  const [limit, setLimit] = useState(pageSize);
+  const [limit, setLimit] = useState(firstPageSize);
   const query = useCollection(buildQuery(limit));
   const isPageFull = query.data?.length === limit;
 

@@ -1,35 +1,32 @@
-import { type ReactElement, useState } from 'react';
-import type { Kid } from '../../../domain/family/kid';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { RenewPairingSheet } from '../account/RenewPairingSheet';
+import type { KidSheetProps } from '../KidSheetProps';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { Sheet } from '../Sheet';
 
-interface KidAccountSheetProps {
-  kid: Kid;
-  onClose: () => void;
+interface KidAccountSheetProps extends KidSheetProps {
+  /** The caller's own rows, shown first. */
+  children: ReactNode;
 }
 
-export function KidAccountSheet({ kid, onClose }: KidAccountSheetProps): ReactElement {
+/** A parent's menu for one kid, with pairing and removal. */
+export function KidAccountSheet({ kid, onClose, children }: KidAccountSheetProps): ReactElement {
   const navigation = useAppNavigation();
   const [isRenewingPairing, setIsRenewingPairing] = useState(false);
 
-  function openScreen(routeName: 'KidDetail' | 'RemoveKid'): void {
+  function openRemoveKid(): void {
     onClose();
-    navigation.navigate(routeName, { kidId: kid.id });
+    navigation.navigate('RemoveKid', { kidId: kid.id });
   }
 
   if (isRenewingPairing) return <RenewPairingSheet kid={kid} onClose={onClose} />;
+
   return (
     <Sheet title={kid.firstName} onClose={onClose}>
       <Panel>
-        <ListRow
-          icon="tune"
-          title="Money and rules"
-          subtitle="Balances, allowance and limits"
-          onPress={() => openScreen('KidDetail')}
-        />
+        {children}
         <ListRow
           icon="phonelink-lock"
           title="New pairing code and PIN"
@@ -41,7 +38,7 @@ export function KidAccountSheet({ kid, onClose }: KidAccountSheetProps): ReactEl
           tone="danger"
           title="Remove from family"
           subtitle="Their money comes back to you first"
-          onPress={() => openScreen('RemoveKid')}
+          onPress={openRemoveKid}
         />
       </Panel>
     </Sheet>

@@ -1,8 +1,8 @@
-import type { Notification } from '../../domain/alerts/notification';
-import { buildUnreadQuery } from '../../domain/alerts/queries';
-import { useSession } from '../context/SessionContext';
-import type { QueryResult } from './queryResult';
-import { useCollection } from './useCollection';
+import type { Notification } from '../../../domain/alerts/notification';
+import { buildUnreadQuery } from '../../../domain/alerts/queries';
+import { useSession } from '../../context/SessionContext';
+import type { QueryResult } from '../queryResult';
+import { useCollection } from '../useCollection';
 
 // Each unread notification is a document read whenever Home opens.
 const UNREAD_QUERY_LIMIT = 6;

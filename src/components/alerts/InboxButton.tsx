@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAppNavigation } from '../hooks/useAppNavigation';
-import { formatUnreadCount, useUnreadNotifications } from '../hooks/useUnreadNotifications';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import {
+  formatUnreadCount,
+  useUnreadNotifications,
+} from '../../hooks/alerts/useUnreadNotifications';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
 
 export function InboxButton(): ReactElement {
   const navigation = useAppNavigation();

@@ -7,7 +7,7 @@ import { BalanceCard } from '../BalanceCard';
 import { BalanceBadge, BalanceNote, BalanceTile } from '../BalanceCardParts';
 import { SpendableNote } from '../cards/SpendableNote';
 
-export function KidBalanceCard({ kid }: { kid: Kid }): ReactElement {
+export function OwnBalanceCard({ kid }: { kid: Kid }): ReactElement {
   const openTab = useOpenTab();
   return (
     <BalanceCard

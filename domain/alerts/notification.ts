@@ -3,7 +3,7 @@ import { instantSchema } from '../calendar/timeZones';
 import { defineCollection } from '../data/collection';
 
 /** The type of record that a notification opens. `refId` is that record's id. */
-export const refTypeSchema = z.enum([
+const refTypeSchema = z.enum([
   'autoTopUp',
   'card',
   'chore',

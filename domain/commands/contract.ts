@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 /** The input and result schemas of one command. A command without `result` returns nothing. */
-export interface CommandContract {
+interface CommandContract {
   input: z.ZodType;
   result?: z.ZodType;
 }

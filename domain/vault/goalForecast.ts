@@ -7,7 +7,7 @@ import { getRemainingGoalCents, type Goal } from './goal';
 /** Five years of weekly paydays. A goal that needs more has no useful date. */
 const MAX_FORECAST_PAYDAY_COUNT = 260;
 
-export interface GoalForecast {
+interface GoalForecast {
   paydayCount: number;
   expectedDay: Day;
 }

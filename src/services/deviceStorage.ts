@@ -29,7 +29,7 @@ function getMemberKeyPrefix(memberId: string): string {
 }
 
 /** A JSON value that belongs to one member, and is removed when that member signs out. */
-export function getMemberItem<Value>(memberId: string, name: string): StorageItem<Value> {
+function getMemberItem<Value>(memberId: string, name: string): StorageItem<Value> {
   return createStorageItem(getMemberKeyPrefix(memberId) + name);
 }
 

@@ -24,9 +24,3 @@ export async function deleteExportedFiles(): Promise<void> {
   const directory = getExportDirectory();
   if (directory.exists) directory.delete();
 }
-
-/** Resolves to "copied" in a browser that has no share sheet. */
-export async function shareText(text: string): Promise<'shared' | 'copied'> {
-  await Share.share({ message: text });
-  return 'shared';
-}

@@ -1,4 +1,3 @@
-import { copyText } from './clipboard';
 import type { SharedFile, SharedTextFile } from './SharedFile';
 
 const exportedObjectUrls: string[] = [];
@@ -18,16 +17,4 @@ export async function shareTextFile({ text, fileName, mimeType }: SharedTextFile
 
 export async function deleteExportedFiles(): Promise<void> {
   exportedObjectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
-}
-
-export async function shareText(text: string): Promise<'shared' | 'copied'> {
-  if (!navigator.share) {
-    await copyText(text);
-    return 'copied';
-  }
-  await navigator.share({ text }).catch((error: DOMException) => {
-    // Closing the share sheet rejects with AbortError.
-    if (error.name !== 'AbortError') throw error;
-  });
-  return 'shared';
 }

@@ -28,8 +28,8 @@ test('a parent turns on the recap by e-mail', async ({ openApp, stackClock }) =>
   const page = await openApp(parent, { path: '/alerts' });
 
   await page.getByRole('switch', { name: 'Weekly recap' }).click();
-  await page.getByRole('switch', { name: 'Email me the recap' }).click();
-  await expect(page.getByRole('switch', { name: 'Email me the recap' })).toBeChecked();
+  await page.getByRole('switch', { name: 'E-mail me the recap' }).click();
+  await expect(page.getByRole('switch', { name: 'E-mail me the recap' })).toBeChecked();
   await stackClock.setInstant(NEXT_MONDAY_NOON);
   await sandbox.post('/jobs', {});
 

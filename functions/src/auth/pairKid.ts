@@ -69,7 +69,7 @@ async function revokeGuessedPairing(
 ): Promise<void> {
   const kid = await invalidatePairing(transaction, pairing);
   notifyParentsUrgently(transaction, {
-    title: `${kid.firstName}'s pairing code was cancelled`,
+    title: `${kid.firstName}'s pairing code was canceled`,
     body: `The wrong PIN was entered ${MAX_CODE_ATTEMPT_COUNT} times. Make a new code to try again.`,
     refType: 'kid',
     refId: kid.id,

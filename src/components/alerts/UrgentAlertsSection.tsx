@@ -45,7 +45,7 @@ export function UrgentAlertsSection({
       <Panel>
         <ToggleRow
           icon="mail-outline"
-          title="By email"
+          title="By e-mail"
           subtitle={email}
           value={preferences.urgentByEmail}
           onChange={(urgentByEmail) => savePreferences({ urgentByEmail })}

@@ -27,7 +27,7 @@ export function RecapSettingsSection(): ReactElement {
         {subscription && (
           <ToggleRow
             icon="mail-outline"
-            title="Email me the recap"
+            title="E-mail me the recap"
             value={subscription.byEmail}
             isPending={isPending}
             onChange={(byEmail) => run({ enabled: true, byEmail })}

@@ -21,7 +21,7 @@ export const PRIVACY_SECTIONS: readonly { title: string; paragraphs: readonly st
     paragraphs: [
       `Only a verified parent can add a kid. For a kid under ${TEEN_AGE}, we ask for that parent's consent first and record when it was given.`,
       "First name, date of birth, avatar color and the card's mailing address. Then, as they use the app: chores and notes, away days, streaks and badges, allowance, savings boosts, limits, goals, budget, lesson progress, balances, alerts, requests to a parent and card purchases, including declined ones. We use recent purchases to find repeating charges.",
-      'Chore photos stay on the device that took them. We never upload them. We do not ask kids for an e-mail address, phone number, contacts or location.',
+      "Chore photos are stored on the device that took them. We never upload them, though an iPhone's own backup can include them. We do not ask kids for an e-mail address, phone number, contacts or location.",
     ],
   },
   {

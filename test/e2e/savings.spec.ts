@@ -57,9 +57,9 @@ test("a cleared purchase's change shows in the vault as a round-up", async ({ op
   await expect(page.getByRole('button', { name: 'Round-up' })).toContainText('+$0.60');
 });
 
-test('a kid gives a gift goal a share of the allowance', async ({ openApp }) => {
-  const { ava } = await createSavingFamily();
-  const page = await openApp(ava, { path: '/vault' });
+test('a parent gives a gift goal a share of the allowance', async ({ openApp }) => {
+  const { parent, kidId } = await createSavingFamily();
+  const page = await openApp(parent, { path: `/kids/${kidId}` });
 
   await page.getByRole('button', { name: 'Set a first goal' }).click();
   await page.getByLabel('What is it?').fill('Animal shelter');

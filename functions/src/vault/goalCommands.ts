@@ -10,7 +10,7 @@ import {
   MAX_GOALS_PER_KID,
 } from '../../../domain/vault/goal';
 import { defineCommand } from '../core/command';
-import { createStateError } from '../core/errors';
+import { CommandError, createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { generateId } from '../core/hashing';
 import { changeGoalSavings, listGoalDocuments, loadUnassignedCents, requireKidGoal } from './goals';
@@ -60,13 +60,16 @@ async function assertShareIsAvailable(
 export const saveGoal = defineCommand('saveGoal', {
   roles: ['parent', 'kid'],
   prefetch: ({ kidId }) => [buildGoalsQuery(kidId)],
-  async execute(transaction, input) {
+  async execute(transaction, input, { session }) {
     const { kidId, goalId, name, targetCents } = input;
     const goal = goalId
       ? await requireKidGoal(transaction, kidId, goalId)
       : await createGoal(transaction, input);
 
     const isGift = input.isGift ?? goal.isGift;
+    if (isGift && !goal.isGift && session.role === 'kid') {
+      throw new CommandError('permission-denied', 'Ask a parent to make this goal a gift');
+    }
     const allowancePercent = isGift ? (input.allowancePercent ?? goal.allowancePercent) : 0;
     if (allowancePercent > goal.allowancePercent)
       await assertShareIsAvailable(transaction, goal, allowancePercent);

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { commandContracts } from '../../../domain/commands';
 import { createTypedAmountSchema, formatAmountInput } from '../../../domain/input/amount';
 import type { Goal } from '../../../domain/vault/goal';
+import { useSession } from '../../context/SessionContext';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { AmountField } from '../form/AmountField';
 import { ToggleField } from '../form/BooleanFields';
@@ -25,6 +26,7 @@ interface GoalSheetProps {
 }
 
 export function GoalSheet({ kidId, goal, onClose }: GoalSheetProps): ReactElement {
+  const isParent = useSession().role === 'parent';
   const form = useCommandForm('saveGoal', {
     schema: goalFormSchema,
     defaultValues: {
@@ -53,14 +55,16 @@ export function GoalSheet({ kidId, goal, onClose }: GoalSheetProps): ReactElemen
         label={isGift ? 'How much to give?' : 'How much does it cost?'}
       />
       <GoalIconField control={form.control} name="icon" label="Pick a picture" />
-      <ToggleField
-        control={form.control}
-        name="isGift"
-        icon="favorite"
-        tone="saving"
-        label="A gift to a cause"
-        hint="When it is full, a parent passes the money on."
-      />
+      {isParent && (
+        <ToggleField
+          control={form.control}
+          name="isGift"
+          icon="favorite"
+          tone="saving"
+          label="A gift to a cause"
+          hint="When it is full, a parent passes the money on."
+        />
+      )}
       {isGift && (
         <PercentField
           control={form.control}

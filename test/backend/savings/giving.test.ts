@@ -4,8 +4,8 @@ const GIFT = { name: 'Animal shelter', targetCents: 500, isGift: true, allowance
 
 async function setUpGift({ savedCents = 0, ...fields } = {}) {
   const context = await setUpFamily({ familyCents: 1000, spendCents: savedCents });
-  const { kid } = context;
-  const { goalId } = await kid.run('saveGoal', { ...GIFT, kidId: kid.id, ...fields });
+  const { parent, kid } = context;
+  const { goalId } = await parent.run('saveGoal', { ...GIFT, kidId: kid.id, ...fields });
   const goalIds = { kidId: kid.id, goalId };
   if (savedCents > 0)
     await kid.run('moveVault', { ...goalIds, direction: 'in', amountCents: savedCents });
@@ -23,12 +23,18 @@ test("an allowance pays the gift's share into its goal, beside the vault's share
 });
 
 test('a share that exceeds what is left of the allowance is rejected', async () => {
-  const { family, kid } = await setUpGift();
+  const { family, parent, kid } = await setUpGift();
   await family.setAllowance(kid, { vaultPercent: 70 });
 
   await expect(
-    kid.run('saveGoal', { ...GIFT, kidId: kid.id, allowancePercent: 21 }),
+    parent.run('saveGoal', { ...GIFT, kidId: kid.id, allowancePercent: 21 }),
   ).rejects.toThrow('Only 20% of the allowance is left');
+});
+
+test('a kid cannot make a goal a gift', async () => {
+  const { kid } = await setUpFamily();
+
+  await expect(kid.run('saveGoal', { ...GIFT, kidId: kid.id })).rejects.toThrow('Ask a parent');
 });
 
 test('an edit that omits the gift fields keeps them', async () => {

@@ -12,6 +12,14 @@ test('a kid under 13 is not added without consent', async ({ openApp }) => {
   await expect(page.getByLabel('First name')).toHaveValue('Ava');
 });
 
+test('a typed birth date is echoed in words', async ({ openApp }) => {
+  const page = await openApp(await createVerifiedParent(), { path: '/add-kid' });
+
+  await page.getByLabel('Date of birth').fill('03-07-2015');
+
+  await expect(page.getByText('March 7, 2015')).toBeVisible();
+});
+
 test('one tap on Home locks a card', async ({ openApp }) => {
   const { familyId, parent, kids } = await createFamily({
     kids: [{ firstName: 'Ava', spendCents: 1000 }],

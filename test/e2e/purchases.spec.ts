@@ -22,6 +22,15 @@ test('a purchase lists its hold, tip and refund with the balance after each', as
   await expect(page.getByText(/Balance \$/)).toContainText(['$10.00', '$8.00', '$13.00']);
 });
 
+test('markup in a merchant name is shown as text', async ({ openApp }) => {
+  const { kids } = await createFamily({ kids: [{ firstName: 'Ava', spendCents: 2000 }] });
+  const { purchaseId } = await attemptPurchase(kids[0], 300, { merchant: '<b>x</b>' });
+
+  const page = await openApp(kids[0], { path: `/purchases/${purchaseId}` });
+
+  await expect(page.getByText('<b>x</b>', { exact: true }).filter({ visible: true })).toBeVisible();
+});
+
 test('a parent fixes a decline in two taps from Home', async ({ openApp }) => {
   const { parent, ava } = await createFamilyWithPurchase(2400);
   const page = await openApp(parent);

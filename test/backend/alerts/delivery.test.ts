@@ -33,6 +33,19 @@ test('an urgent alert goes only by push until the parent opts in', async () => {
   expect(countDeliveries(context.backend)).toEqual({ push: 1, mail: 0, sms: 0 });
 });
 
+test('markup and line breaks in a merchant name reach the mail as one line of text', async () => {
+  const context = await setUpFamily();
+  const { backend, family, kid } = context;
+  await enableUrgentChannels(context);
+  await backend.drainOutbox();
+
+  await family.authorizePurchase(kid, 300, { merchant: '<b>x</b>\r\nBcc: =1+1' });
+  await backend.drainOutbox();
+
+  const [latestMail] = backend.mail.listMessages();
+  expect(latestMail.text).toContain('<b>x</b> Bcc: =1+1');
+});
+
 test('a removed phone number gets no text', async () => {
   const context = await setUpFamily();
   await enableUrgentChannels(context);

@@ -42,7 +42,8 @@ const hashingKey = defineSecret('HASHING_KEY');
 /** Builds every Cloud Function. `providerSecrets` lists the secrets that the adapters read. */
 export function createBackend(providers: Providers, providerSecrets: Secret[] = []): Backend {
   const runtime = createRuntime(initializeApp(), providers, () => hashingKey.value());
-  const options = { secrets: [hashingKey, ...providerSecrets] };
+  // A page of job work peaks near the default of 256 MiB.
+  const options = { secrets: [hashingKey, ...providerSecrets], memory: '512MiB' as const };
   const backgroundOptions = { ...options, timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS };
 
   const jobs: Backend['jobs'] = {

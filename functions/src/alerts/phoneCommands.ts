@@ -1,21 +1,17 @@
 import { parentsCollection } from '../../../domain/family/parent';
 import { consumeVerificationCode, issueVerificationCode } from '../auth/verificationCodes';
 import { defineCommand } from '../core/command';
-import { consumeRateLimit, type RateLimit } from '../core/rateLimit';
 import { requireProvider } from '../core/runtime';
-
-const PHONE_CODES_PER_PARENT: RateLimit = {
-  name: 'phoneCodesPerParent',
-  maxAttemptCount: 10,
-  windowMinutes: 24 * 60,
-  message: 'Too many codes were requested. Try again tomorrow',
-};
 
 export const requestPhoneCode = defineCommand('requestPhoneCode', {
   roles: ['parent'],
+  rateLimit: {
+    maxAttemptCount: 10,
+    windowMinutes: 24 * 60,
+    message: 'Too many codes were requested. Try again tomorrow',
+  },
   providers: ['smsSender'],
-  async prepare({ runtime, session }, { phone }) {
-    await consumeRateLimit(runtime, PHONE_CODES_PER_PARENT, session.memberId);
+  async prepare({ runtime }, { phone }) {
     const code = await issueVerificationCode(runtime, { purpose: 'confirmPhone', address: phone });
     await requireProvider(runtime, 'smsSender').send({
       to: phone,

@@ -13,6 +13,11 @@ import { bankTokensCollection } from './bankTokens';
 
 export const startBankLink = defineCommandWithResponder('startBankLink', {
   roles: ['owner'],
+  rateLimit: {
+    maxAttemptCount: 30,
+    windowMinutes: 60,
+    message: 'Too many tries to link a bank. Try again in an hour',
+  },
   providers: ['bankLink'],
   isReadOnly: true,
   respond: ({ runtime, session }, { returnUrl }) =>

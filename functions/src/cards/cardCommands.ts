@@ -73,10 +73,15 @@ export const activateCard = defineCommand('activateCard', {
 
 export const replaceCard = defineCommand('replaceCard', {
   roles: ['parent'],
+  rateLimit: {
+    maxAttemptCount: 20,
+    windowMinutes: 24 * 60,
+    message: 'Too many cards were replaced. Lock the card, and try again tomorrow',
+  },
   providers: ['cardIssuer'],
   async execute(transaction, { cardId }) {
     const card = await transaction.require(cardsCollection, cardId);
-    if (card.state === 'cancelled') throw createStateError('This card was already cancelled');
+    if (card.state === 'cancelled') throw createStateError('This card was already canceled');
 
     const kid = await transaction.require(kidsCollection, card.kidId);
     changeCardState(transaction, cardId, 'cancelled');

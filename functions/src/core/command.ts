@@ -8,6 +8,7 @@ import type { ProviderName } from '../providers/Providers';
 import type { FamilyReader } from './commit';
 import type { FamilyTransaction } from './FamilyTransaction';
 import type { PrefetchTarget } from './prefetch';
+import type { RateLimit } from './rateLimit';
 import type { Runtime } from './runtime';
 
 /** `parent` admits every parent, `owner` only the one who owns the account, `coParent` only the other. */
@@ -27,6 +28,8 @@ interface CommandHandler<Input, Prepared, Committed> {
   allowsUnverified?: boolean;
   /** The command is rejected, before any write, when one of these is not configured. */
   providers?: readonly ProviderName[];
+  /** Limits each member's calls, for a command that is costly to us or to a provider. */
+  rateLimit?: Omit<RateLimit, 'name'>;
   /** Keeps no refId record, so a repeated call runs again. For commands that stage no writes. */
   isReadOnly?: boolean;
   /** Documents and queries to read with the family. The kid `input.kidId` is always included. */

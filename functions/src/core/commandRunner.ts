@@ -14,7 +14,7 @@ import { computeKeyedHash, deriveId } from './hashing';
 import { idempotencyRecordsCollection, REPLAY_MISMATCHES_PER_RECORD, runOnce } from './idempotency';
 import { parseInput } from './parseInput';
 import type { PrefetchTarget } from './prefetch';
-import { limitFailures } from './rateLimit';
+import { consumeRateLimit, limitFailures } from './rateLimit';
 import { requireProvider, type Runtime } from './runtime';
 
 /** The parts of a callable request that the runner reads. The SDK has verified `auth`. */
@@ -92,7 +92,7 @@ function commitCommand(
 
 async function prepareAndCommitCommand(runtime: Runtime, invocation: Invocation): Promise<unknown> {
   const { session, command, input, refId, recordId } = invocation;
-  if (!command.prepare) return commitCommand(runtime, invocation);
+  if (!command.prepare && !command.rateLimit) return commitCommand(runtime, invocation);
 
   const prefetch = listPrefetchTargets(invocation);
   const reader = await readFamily(runtime, session.familyId, prefetch, session);
@@ -109,7 +109,10 @@ async function prepareAndCommitCommand(runtime: Runtime, invocation: Invocation)
 
   await assertTargetKidActive(reader, invocation);
   assertCommandRate(reader, session.memberId);
-  const prepared = await command.prepare({ runtime, session, refId, reader }, input);
+  if (command.rateLimit) {
+    await consumeRateLimit(runtime, { ...command.rateLimit, name: command.name }, session.memberId);
+  }
+  const prepared = await command.prepare?.({ runtime, session, refId, reader }, input);
   return commitCommand(runtime, invocation, prepared);
 }
 

@@ -1,7 +1,7 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Session } from '../../../domain/auth/session';
 import { getCollectionPath, getFamilyPath } from '../../../domain/data/collection';
-import { familySchema } from '../../../domain/family/family';
+import { FAMILY_SCHEMA_VERSION, familySchema } from '../../../domain/family/family';
 import { createNotFoundError } from './errors';
 import { FamilyTransaction, type TransactionOrigin } from './FamilyTransaction';
 import { runInlineEntries } from './outbox';
@@ -40,6 +40,10 @@ async function beginTransaction(
 
   const lastUpdateTime = familySnapshot.updateTime;
   const family = familySchema.parse(familySnapshot.data());
+  if (family.schemaVersion > FAMILY_SCHEMA_VERSION) {
+    // Parsing drops unknown fields, so an older deployment would erase them on its next write.
+    throw new Error(`Family ${familyId} has unsupported schemaVersion ${family.schemaVersion}`);
+  }
   const transaction = new FamilyTransaction(firestore, family, { refId, session }, getNow(runtime));
   transaction.cacheDocuments(keys, documentSnapshots);
   queries.forEach((query, index) => {

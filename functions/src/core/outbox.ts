@@ -6,6 +6,7 @@ import { defineCollection } from '../../../domain/data/collection';
 import { deleteTopLevelDocument, updateAtomically } from './atomicUpdate';
 import { generateId } from './hashing';
 import { paginateQuery } from './pagination';
+import { redactError } from './redactError';
 import { getNow, type Runtime } from './runtime';
 
 /** A side effect that must not be lost. It runs at least once, so `run` must be idempotent. */
@@ -78,7 +79,7 @@ async function runClaimedEntry(runtime: Runtime, entry: OutboxEntry): Promise<vo
     }
     await deleteTopLevelDocument(runtime, outboxCollection, id);
   } catch (error) {
-    logger.error('Outbox task failed', error, { id, taskName, attemptCount });
+    logger.error('Outbox task failed', redactError(error), { id, taskName, attemptCount });
   }
 }
 

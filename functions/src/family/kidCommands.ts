@@ -37,6 +37,11 @@ function assertKidCanJoin(
 
 export const addKid = defineCommandWithResponder('addKid', {
   roles: ['parent'],
+  rateLimit: {
+    maxAttemptCount: 40,
+    windowMinutes: 24 * 60,
+    message: 'Too many tries to add a kid. Try again tomorrow',
+  },
   providers: ['cardIssuer'],
   prepare: ({ runtime }, { pin }) => hashPin(runtime, pin),
   async execute(transaction, input, { session, prepared: pinHash }) {

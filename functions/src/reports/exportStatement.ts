@@ -16,6 +16,11 @@ function formatFileNamePart(kid: Kid): string {
 
 export const exportStatement = defineCommandWithResponder('exportStatement', {
   roles: ['parent'],
+  rateLimit: {
+    maxAttemptCount: 120,
+    windowMinutes: 60,
+    message: 'Too many statements were shared. Try again in an hour',
+  },
   isReadOnly: true,
   async respond({ reader }, scope) {
     const { kidId, month } = scope;

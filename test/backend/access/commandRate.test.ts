@@ -73,3 +73,11 @@ test('counting a command writes no document of its own', async () => {
   const collectionNames = attemptedPaths.map((path) => path.split('/').at(-2));
   expect(collectionNames.sort()).toEqual(['families', 'idempotencyRecords', 'parents']);
 });
+
+test("a command's own rate limit rejects the call after the last allowed one", async () => {
+  const { parent } = await setUpFamily();
+  const startBankLink = () => parent.run('startBankLink', { returnUrl: 'pennyburrow://banks' });
+  for (let callCount = 0; callCount < 30; callCount += 1) await startBankLink();
+
+  await expect(startBankLink()).rejects.toMatchObject({ code: 'resource-exhausted' });
+});

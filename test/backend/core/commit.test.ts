@@ -92,3 +92,13 @@ test('a commit that keeps conflicting is aborted at its timeout', async () => {
 
   await expect(commit).rejects.toMatchObject({ code: 'aborted' });
 });
+
+test('a family stored in a newer format is left untouched', async () => {
+  const { family, parent, kid } = await setUpFamily({ familyCents: 1000 });
+  await family.reference.update({ schemaVersion: 999 });
+
+  const payment = parent.run('sendToKid', { kidId: kid.id, amountCents: 100 });
+
+  await expect(payment).rejects.toThrow('unsupported schemaVersion 999');
+  expect(await family.getFamilyBalance()).toBe(1000);
+});

@@ -41,3 +41,15 @@ test('a command that needs a missing provider is rejected before any write', asy
   await expect(load).rejects.toMatchObject({ code: 'unavailable' });
   expect(await family.getFamilyDocument()).toMatchObject({ version });
 });
+
+test("a failed task's log omits the request that the provider's error carries", async () => {
+  const { backend, family, parent } = await setUpFamily();
+  const error = Object.assign(new Error('Timeout'), { request: { accessToken: 'secret-token' } });
+  jest.spyOn(backend.bank, 'createTransfer').mockRejectedValueOnce(error);
+
+  await parent.run('createLoad', { bankAccountId: family.bankAccountId, amountCents: 5000 });
+
+  const log = JSON.stringify(takeLoggedErrors());
+  expect(log).toContain('Timeout');
+  expect(log).not.toContain('secret-token');
+});

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { initializeAuth } from 'firebase/auth';
-import { fillField, launchApp, pressButton } from './support/app';
-import { KID_SESSION, PARENT_SESSION } from './support/family';
+import { changeSession, fillField, launchApp, pressButton } from './support/app';
+import { KID_SESSION, PARENT_SESSION, writeParent } from './support/family';
 import { createCustomToken } from './support/firebase/auth';
 import { stubCommand } from './support/firebase/functions';
 
@@ -22,6 +22,19 @@ test('a parent signs in with an e-mailed code', async () => {
   expect(verifyEmailCode).toHaveBeenCalledWith(
     expect.objectContaining({ email: 'jordan@rivera.example', code: '123456' }),
   );
+});
+
+test('an owner closes the account from onboarding, without a PIN', async () => {
+  stubCommand('listInvitations', () => ({ invitations: [], blockerMessage: null }));
+  const closeFamily = stubCommand('closeFamily');
+  await launchApp(null);
+  writeParent({ kycStatus: null });
+  await changeSession(PARENT_SESSION);
+
+  await pressButton('Close my account');
+  await pressButton('Close account');
+
+  expect(closeFamily).toHaveBeenCalledTimes(1);
 });
 
 test('a kid pairs with a code and a PIN', async () => {

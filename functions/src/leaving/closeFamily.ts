@@ -43,8 +43,12 @@ async function assertFamilyCanClose(transaction: FamilyTransaction, kids: Kid[])
 
 /** Keeps the owner's e-mail address and the default account's token, both with an expiry. */
 async function retainContactDetails(transaction: FamilyTransaction): Promise<void> {
+  const { ownerParentId } = transaction.family;
+  const { email, kycStatus } = await transaction.require(parentsCollection, ownerParentId);
+  // Without an identity there was never a card or a transfer, so no late money can arrive.
+  if (kycStatus === null) return;
+
   const deleteAt = addHours(transaction.now, CLOSURE_RETENTION_DAYS * 24);
-  const { email } = await transaction.require(parentsCollection, transaction.family.ownerParentId);
   const bankAccounts = await transaction.query(activeBankAccountsQuery);
   const usableAccounts = bankAccounts.filter((account) => !account.needsRelink);
   const retainedAccount =

@@ -6,6 +6,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { SubmitButton } from '../form/SubmitButton';
 import { LeaveFamilyButton } from '../household/LeaveFamilyButton';
+import { CloseUnusedAccountButton } from '../leaving/CloseUnusedAccountButton';
 import { ProgressBar } from '../ProgressBar';
 import { Screen } from '../Screen';
 import { FormIntro, type FormIntroProps } from './FormIntro';
@@ -74,7 +75,11 @@ export function OnboardingWizard({ email }: { email: string }): ReactElement {
           <View className="flex-row flex-wrap justify-center">
             <PrivacyNoticeButton />
             <SignOutButton variant="plain" size="compact" hasUnsavedInput={form.isDirty} />
-            {!isOwner && <LeaveFamilyButton variant="plain" size="compact" />}
+            {isOwner ? (
+              <CloseUnusedAccountButton variant="plain" size="compact" />
+            ) : (
+              <LeaveFamilyButton variant="plain" size="compact" />
+            )}
           </View>
         </View>
       )}

@@ -80,6 +80,16 @@ test('an owner who never submitted an identity closes without a PIN', async () =
   expect(await family.getFamilyDocument()).toMatchObject({ status: 'closed' });
 });
 
+test('closing keeps no e-mail address of an owner who never submitted an identity', async () => {
+  const backend = createTestBackend();
+  const parent = await backend.signInParent(PARENT_EMAIL);
+
+  await parent.run('closeFamily');
+
+  const documents = await listDocumentsRecursively(backend.runtime.firestore);
+  expect(JSON.stringify(documents)).not.toContain(PARENT_EMAIL);
+});
+
 test('closing erases personal data from the whole database', async () => {
   const { backend } = await setUpClosedFamily();
 

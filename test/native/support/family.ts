@@ -52,6 +52,17 @@ function writeRecord(collection, fields) {
   writeDocument(path, buildRecord(collection.schema, fields));
 }
 
+export function writeParent(changes = {}) {
+  writeRecord(parentsCollection, {
+    id: 'jordan',
+    email: 'jordan@rivera.example',
+    legalName: 'Jordan Rivera',
+    kycStatus: 'verified',
+    isOwner: true,
+    ...changes,
+  });
+}
+
 export function writeKid(changes = {}) {
   writeRecord(kidsCollection, {
     id: 'ava',
@@ -98,13 +109,7 @@ export function writeFamilyRecord(changes = {}) {
 /** Stores a verified parent with $42.50 and a bank account, and one kid with a card. */
 export function writeFamily() {
   writeFamilyRecord();
-  writeRecord(parentsCollection, {
-    id: 'jordan',
-    email: 'jordan@rivera.example',
-    legalName: 'Jordan Rivera',
-    kycStatus: 'verified',
-    isOwner: true,
-  });
+  writeParent();
   writeRecord(bankAccountsCollection, {
     id: 'checking',
     nickname: 'Everyday Checking',

@@ -39,3 +39,9 @@ export function formatInlineDay(day: Day, today: Day): string {
   const label = LABELS_BY_DAY_OFFSET[countDaysBetween(today, day)];
   return label?.toLowerCase() ?? formatRelativeDay(day, today);
 }
+
+/** Like `formatInlineDay`, but only the weekday's name within the coming week: "due Monday". */
+export function formatUpcomingDay(day: Day, today: Day): string {
+  const dayOffset = countDaysBetween(today, day);
+  return dayOffset > 1 && dayOffset < 7 ? formatDay(day, 'dddd') : formatInlineDay(day, today);
+}

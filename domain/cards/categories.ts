@@ -16,7 +16,7 @@ export const categorySchema = z.enum(
     'adult',
     'other',
   ],
-  'Pick a kind of shop',
+  'Pick a kind of store',
 );
 export type Category = z.infer<typeof categorySchema>;
 

@@ -20,7 +20,7 @@ export function describeDecline({ reason, excessCents, block }: Decline): string
     case 'card_inactive':
       return 'That card is not active';
     case 'blocked_category':
-      return `The card is blocked for ${block ? BLOCK_NAMES[block] : 'this kind of shop'}`;
+      return `The card is blocked for ${block ? BLOCK_NAMES[block] : 'this kind of store'}`;
     case 'blocked_merchant':
       return 'The card is blocked at this store';
     case 'insufficient_balance':

@@ -15,6 +15,8 @@ describe('describeChoreForKid', () => {
   test.each([
     ['Earn $0.50 · due today', {}],
     ['Earn $0.50 · starts tomorrow', { firstDay: TOMORROW, dueDate: TOMORROW, lastDay: TOMORROW }],
+    ['Earn $0.50 · due Sunday', { dueDate: '2027-01-17', lastDay: '2027-01-17' }],
+    ['Earn $0.50 · due Mon, Jan 18', { dueDate: '2027-01-18', lastDay: '2027-01-18' }],
     ['Try again by tomorrow', { status: 'rejected', lastDay: TOMORROW }],
     ['Waiting for a parent', { status: 'submitted' }],
     ['You earned $0.50', { status: 'approved' }],

@@ -1,4 +1,4 @@
-import { formatInlineDay, WEEKDAY_NAMES } from '../calendar/dayLabels';
+import { formatInlineDay, formatUpcomingDay, WEEKDAY_NAMES } from '../calendar/dayLabels';
 import type { Day } from '../calendar/days';
 import { formatCents } from '../money/cents';
 import type { Chore, ChoreRepeat } from './chore';
@@ -30,10 +30,10 @@ export function describeRecurrence({
 /** A row's subtitle for a kid. */
 export function describeChoreForKid(chore: Chore, today: Day): string {
   const reward = formatCents(chore.rewardCents);
-  const deadline = formatInlineDay(chore.lastDay, today);
+  const deadline = formatUpcomingDay(chore.lastDay, today);
   const dueDateSuffix = chore.dueDate < today ? ` · ${formatInlineDay(chore.dueDate, today)}` : '';
   const descriptions: Record<ChoreDisplayStatus, string> = {
-    upcoming: `Earn ${reward} · starts ${formatInlineDay(chore.firstDay, today)}`,
+    upcoming: `Earn ${reward} · starts ${formatUpcomingDay(chore.firstDay, today)}`,
     open: `Earn ${reward} · due ${deadline}`,
     rejected: `Try again by ${deadline}`,
     submitted: 'Waiting for a parent',

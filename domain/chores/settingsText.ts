@@ -5,7 +5,7 @@ import type { AwayPeriod, AwayRepeat } from './awayPeriods';
 export const AWAY_REPEAT_LABELS: Record<AwayRepeat, string> = {
   none: 'Once',
   weekly: 'Every week',
-  biweekly: 'Every other week',
+  biweekly: 'Every 2 weeks',
 };
 
 /** "Fri, Jan 15 – Sun, Jan 17" */

@@ -59,12 +59,13 @@ function ChipGroup({
   );
   if (!isScrollable) return group;
   return (
-    <View>
+    // Extends into the screen's side margins, where a partly visible chip shows that the row scrolls.
+    <View className="-mx-3 xs:-mx-5">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow"
+        contentContainerClassName="grow px-3 xs:px-5"
       >
         {group}
       </ScrollView>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import type { TextTone, Tone } from '../theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +31,10 @@ export function RowLabel({ title, subtitle, icon, tone, leading }: RowLabelProps
   );
 }
 
+const LEADING_WIDTH = 52;
+/** With less room than this for its text, a row wraps `trailing` onto a line of its own. */
+const MIN_TEXT_WIDTH = 100;
+
 interface ListRowProps extends RowLabelProps {
   /** A short value at the end of the row, usually an amount. */
   value?: string;
@@ -45,6 +49,8 @@ interface ListRowProps extends RowLabelProps {
 
 export function ListRow(props: ListRowProps): ReactElement {
   const { value, valueTone, trailing, footer, onPress } = props;
+  const { fontScale } = useWindowDimensions();
+  const contentStyle = { flexBasis: LEADING_WIDTH + MIN_TEXT_WIDTH * fontScale };
   const hasChevron = onPress && !value && !trailing;
   const content = (
     <>
@@ -60,22 +66,23 @@ export function ListRow(props: ListRowProps): ReactElement {
 
   return (
     <View>
-      <View className="flex-row items-center gap-2.5">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">
         {onPress ? (
           <Pressable
             role="button"
             aria-label={props.accessibilityLabel}
             onPress={() => onPress()}
-            className={`flex-1 active:opacity-60 ${ROW_CLASSES}`}
+            className={`shrink grow active:opacity-60 ${ROW_CLASSES}`}
+            style={contentStyle}
           >
             {content}
           </Pressable>
         ) : (
-          <View accessible className={`flex-1 ${ROW_CLASSES}`}>
+          <View accessible className={`shrink grow ${ROW_CLASSES}`} style={contentStyle}>
             {content}
           </View>
         )}
-        {trailing ? <View className="flex-row items-center gap-2">{trailing}</View> : null}
+        {trailing ? <View className="flex-row items-center gap-2 py-1.5">{trailing}</View> : null}
       </View>
       {footer ? <View className="gap-2 pb-2.5">{footer}</View> : null}
     </View>

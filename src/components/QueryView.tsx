@@ -41,7 +41,7 @@ export function QueryFallback({ query, loadingRowCount }: QueryFallbackProps): R
 
 interface QueryViewProps<Data> extends QueryFallbackProps {
   query: QueryResult<Data>;
-  /** The title shown when the query's data is null, such as "This chore is gone". */
+  /** The title shown when the query's data is null, such as "We can't find this chore". */
   missingTitle?: string;
   children: (data: NonNullable<Data>) => ReactNode;
 }

@@ -6,6 +6,8 @@ import { TAB_ROLE } from './tabRole';
 
 // Below this window width per tab, the labels need smaller text.
 const MIN_REGULAR_TAB_WIDTH = 76;
+// Above this, many tabs scroll anyway, so tight padding would only run their labels together.
+const MAX_FITTING_FONT_SCALE = 1.2;
 
 interface SegmentedTabsProps<Value> {
   /** Names the group for screen readers. */
@@ -22,8 +24,10 @@ export function SegmentedTabs<Value>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
-  const isDense = useWindowDimensions().width / options.length < MIN_REGULAR_TAB_WIDTH;
-  const paddingClass = options.length > 3 ? 'px-[3px]' : 'px-3';
+  const { width, fontScale } = useWindowDimensions();
+  const isDense = width / options.length < MIN_REGULAR_TAB_WIDTH;
+  const paddingClass =
+    options.length > 3 && fontScale <= MAX_FITTING_FONT_SCALE ? 'px-[3px]' : 'px-3';
 
   return (
     <View className="overflow-hidden rounded-2xl bg-raised">

@@ -2,24 +2,30 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useContext } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { TAB_ROLE } from '../components/tabRole';
+import { useAppearance } from '../context/AppearanceContext';
 import { FLOATING_SHADOW } from '../theme/colors';
 import type { TabDefinition } from './tabs';
 
 const MIN_BOTTOM_MARGIN = 14;
 
-const styles = StyleSheet.create({ touchThrough: { pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  touchThrough: { pointerEvents: 'box-none' },
+  fade: { position: 'absolute', top: -12, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+});
 
 interface TabPillProps extends BottomTabBarProps {
   tabs: readonly TabDefinition[];
 }
 
 export function TabPill({ tabs, state, navigation, insets }: TabPillProps): ReactElement | null {
+  const { colors } = useAppearance();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   if (isKeyboardVisible) return null;
@@ -30,6 +36,12 @@ export function TabPill({ tabs, state, navigation, insets }: TabPillProps): Reac
       style={[styles.touchThrough, { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }]}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      {/* Fades the scrolled content out, so that it does not show around and below the pill. */}
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={styles.fade}
+      />
       <View
         role="tablist"
         className="w-full max-w-[480px] flex-row rounded-full border border-border bg-surface px-2"

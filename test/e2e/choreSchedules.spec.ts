@@ -28,7 +28,7 @@ test("a claimed chore leaves the sibling's list", async ({ openApp }) => {
   const { parent, kids } = await createFamily({ kids: TWO_KIDS });
   const parentPage = await openApp(parent, { path: '/chores' });
   await parentPage.getByRole('button', { name: 'New chore' }).click();
-  await parentPage.getByRole('checkbox', { name: 'First to claim' }).click();
+  await parentPage.getByRole('checkbox', { name: 'Up for grabs' }).click();
   await parentPage.getByLabel('Title').fill('Rake leaves');
   await parentPage.getByLabel('Reward').fill('3');
   await parentPage.getByRole('button', { name: 'Put it up for grabs' }).click();

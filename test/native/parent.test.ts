@@ -96,14 +96,14 @@ describe('past chores', () => {
     await openPastChores(5);
 
     expect(screen.getAllByText('Old chore')).toHaveLength(5);
-    expect(screen.queryByRole('button', { name: 'Show more' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Show older' })).toBeNull();
   });
 
   it('shows the sixth chore on the next page', async () => {
     await openPastChores(6);
     expect(screen.getAllByText('Old chore')).toHaveLength(5);
 
-    await pressButton('Show more');
+    await pressButton('Show older');
 
     await waitFor(() => expect(screen.getAllByText('Old chore')).toHaveLength(6));
   });

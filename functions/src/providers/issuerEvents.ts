@@ -17,7 +17,7 @@ const purchaseFields = {
   merchant: z
     .string()
     .max(200)
-    .overwrite((merchant) => normalizeLine(merchant) || 'Unknown shop'),
+    .overwrite((merchant) => normalizeLine(merchant) || 'Unknown store'),
   /** The four-digit merchant category code. */
   mcc: z.string().max(8),
   channel: channelSchema,

@@ -75,7 +75,7 @@ export function StatementView({ scope }: { scope: StatementScope }): ReactElemen
             <Placeholder
               icon="receipt-long"
               title="No money moved"
-              message="Pick another month to see its entries."
+              message="Pick another month to see its activity."
             />
           }
         />

@@ -41,7 +41,7 @@ export function PhoneCodeForm({
         <CommandButton
           command="requestPhoneCode"
           input={{ phone }}
-          label="Send again"
+          label="Resend code"
           variant="plain"
           size="compact"
           successMessage="We sent a new code"

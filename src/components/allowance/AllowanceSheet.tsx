@@ -79,7 +79,7 @@ export function AllowanceSheet({ kid, allowance, onClose }: AllowanceSheetProps)
         control={control}
         name="enabled"
         label="Pay automatically"
-        hint="Paydays aren't made up for while this is off."
+        hint="While this is off, paydays are skipped and not paid later."
       />
       {draft?.enabled && <PaydayPreview terms={draft} fromDay={earliestDay} />}
       <SubmitButton form={form} label="Save allowance" />

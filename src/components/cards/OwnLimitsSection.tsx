@@ -25,10 +25,8 @@ export function OwnLimitsSection({ kid }: { kid: Kid }): ReactElement {
             <ListRow
               icon="block"
               tone="danger"
-              title="It won't work for"
-              subtitle={spendingState.limits.blockedCategories
-                .map((block) => BLOCK_NAMES[block])
-                .join(', ')}
+              title="Where it won't work"
+              subtitle={`Blocked for ${spendingState.limits.blockedCategories.map((block) => BLOCK_NAMES[block]).join(', ')}`}
             />
             {spendingState.limits.blockedMerchants.length > 0 && (
               <ListRow

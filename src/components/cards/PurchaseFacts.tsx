@@ -9,7 +9,7 @@ import { DetailRow } from '../DetailRow';
 import { Panel } from '../Panel';
 
 const CHANNEL_LABELS: Record<Channel, string> = {
-  in_person: 'In person',
+  in_person: 'In a store',
   online: 'Online',
   atm: 'At an ATM',
 };
@@ -27,7 +27,7 @@ export function PurchaseFacts({ purchase, kid }: PurchaseFactsProps): ReactEleme
     <Panel>
       <DetailRow label="When" value={formatDayAndTime(purchase.createdAt, today, kid.timeZone)} />
       <DetailRow label="Where" value={CHANNEL_LABELS[purchase.channel]} />
-      <DetailRow label="Category" value={CATEGORY_LABELS[purchase.category]} />
+      <DetailRow label="Kind of store" value={CATEGORY_LABELS[purchase.category]} />
       <DetailRow label="Card" value={last4 ? `${kid.firstName} •••• ${last4}` : kid.firstName} />
     </Panel>
   );

@@ -80,6 +80,8 @@ export function BarChart({ groups, selectedLabel, onSelect }: BarChartProps): Re
               variant="small"
               tone={isSelected ? 'brand' : 'muted'}
               weight={isSelected ? 'bold' : 'regular'}
+              // The labels share a fixed width, and would run together in larger text.
+              maxFontSizeMultiplier={1.2}
               className="text-center"
             >
               {label}

@@ -1,6 +1,6 @@
 import { arc, pie, type PieArcDatum } from 'd3-shape';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { type Cents, formatCents, formatCompactCents, sumCents } from '../../../domain/money/cents';
 import { AppText } from '../AppText';
@@ -13,6 +13,8 @@ interface DonutSlice {
   color: string;
 }
 
+/** With less room than this, the legend wraps below the chart. */
+const MIN_LEGEND_WIDTH = 170;
 const RADIUS = 62;
 const DIAMETER = RADIUS * 2;
 const RING_WIDTH = 18;
@@ -42,6 +44,7 @@ function LegendRow({ label, amountCents, color }: DonutSlice): ReactElement {
 /** A ring around the total, with a legend that gives each amount in text. */
 export function DonutChart({ slices }: { slices: readonly DonutSlice[] }): ReactElement {
   const arcs = layOutSlices(slices.filter((slice) => slice.amountCents > 0));
+  const { fontScale } = useWindowDimensions();
   const total = formatCompactCents(sumCents(slices.map((slice) => slice.amountCents)));
 
   return (
@@ -66,7 +69,11 @@ export function DonutChart({ slices }: { slices: readonly DonutSlice[] }): React
           </AppText>
         </View>
       </View>
-      <View role="list" className="grow basis-[170px] gap-1.5">
+      <View
+        role="list"
+        className="shrink grow gap-1.5"
+        style={{ flexBasis: MIN_LEGEND_WIDTH * fontScale }}
+      >
         {slices.map((slice) => (
           <LegendRow key={slice.label} {...slice} />
         ))}

@@ -6,8 +6,8 @@ import { FieldFrame } from '../form/FieldFrame';
 import { createKidOptions } from '../KidPicker';
 
 const LABEL = 'Who does it';
-const CLAIMABLE_OPTION: ChoiceOption<null> = { value: null, label: 'First to claim' };
-const CLAIMABLE_HINT = 'If it goes unclaimed, it counts against nobody.';
+const CLAIMABLE_OPTION: ChoiceOption<null> = { value: null, label: 'Up for grabs' };
+const CLAIMABLE_HINT = 'The first kid to claim it does it. Unclaimed, it counts against nobody.';
 
 /** Edits `kidIds`, where null makes the chore claimable. Render it inside a `FormProvider`. */
 export function AssigneeField({ kids }: { kids: readonly Kid[] }): ReactElement {

@@ -22,9 +22,10 @@ export function ChoreDetailPanel({ chore, kid }: { chore: Chore; kid: Kid }): Re
       {today < chore.firstDay && (
         <DetailRow label="Starts" value={formatRelativeDay(chore.firstDay, today)} />
       )}
-      <DetailRow label="Due" value={formatRelativeDay(chore.dueDate, today)} />
-      {chore.status === 'rejected' && (
+      {chore.status === 'rejected' ? (
         <DetailRow label="Try again by" value={formatRelativeDay(chore.lastDay, today)} />
+      ) : (
+        <DetailRow label="Due" value={formatRelativeDay(chore.dueDate, today)} />
       )}
       <DetailRow label="How often" value={describeRecurrence(chore)} />
       {chore.submittedAt !== null && (

@@ -16,6 +16,7 @@ export function KidChoresTab({ kid }: { kid: Kid }): ReactElement {
           label="New chore"
           icon="add"
           variant="secondary"
+          size="compact"
           className="grow"
           requiresConnection
           onPress={() => setIsCreating(true)}

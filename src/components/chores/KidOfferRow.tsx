@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatInlineDay } from '../../../domain/calendar/dayLabels';
+import { formatUpcomingDay } from '../../../domain/calendar/dayLabels';
 import type { ChoreOffer } from '../../../domain/chores/offers';
 import { formatCents } from '../../../domain/money/cents';
 import { useToday } from '../../hooks/useClock';
@@ -14,7 +14,7 @@ export function KidOfferRow({ offer, kidId }: { offer: ChoreOffer; kidId: string
     <ListRow
       icon={inferChoreIcon(title)}
       title={title}
-      subtitle={`Earn ${formatCents(rewardCents)} · due ${formatInlineDay(dueDate, today)}`}
+      subtitle={`Earn ${formatCents(rewardCents)} · due ${formatUpcomingDay(dueDate, today)}`}
       trailing={
         <CommandButton
           command="claimChore"

@@ -10,6 +10,8 @@ interface AmountSubmitButtonProps<Values extends FieldValues, Output> {
   /** The amount field. */
   name: FieldPath<Values>;
   verb: string;
+  /** The label while there is no valid amount. The default is `verb`. */
+  emptyLabel?: string;
   disabledReason?: string | null;
 }
 
@@ -18,9 +20,10 @@ export function AmountSubmitButton<Values extends FieldValues, Output>({
   form,
   name,
   verb,
+  emptyLabel = verb,
   disabledReason,
 }: AmountSubmitButtonProps<Values, Output>): ReactElement {
   const amount = parseAmount(useWatch({ control: form.control, name }));
-  const label = amount.ok ? `${verb} ${formatCents(amount.value)}` : verb;
+  const label = amount.ok ? `${verb} ${formatCents(amount.value)}` : emptyLabel;
   return <SubmitButton form={form} label={label} disabledReason={disabledReason} />;
 }

@@ -23,7 +23,7 @@ export function StatTiles({ totals }: { totals: PeriodTotals }): ReactElement {
   return (
     <View className="flex-row gap-3">
       {completionPercent === null ? (
-        <StatTile value="None" label="Chores finished" />
+        <StatTile value="0" label="Chores done" />
       ) : (
         <StatTile
           value={`${completionPercent}%`}

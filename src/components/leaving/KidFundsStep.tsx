@@ -40,10 +40,10 @@ export function KidFundsStep({ kids }: { kids: Kid[] }): ReactElement {
   const kidsWithFunds = kids.filter((kid) => getTotalCents(kid) > 0);
   return (
     <ChecklistStep
-      title="Return spend and vault money"
+      title="Return spending and vault money"
       explanation="It moves to the family balance right away."
       isComplete={kidsWithFunds.length === 0}
-      completedTitle="Spend and vault are empty"
+      completedTitle="No spending or vault money is left"
     >
       {kidsWithFunds.map((kid) => (
         <KidFundsRow key={kid.id} kid={kid} />

@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useState } from 'react';
 import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import {
   type Confirmation,
   ConfirmContext,
@@ -15,12 +16,13 @@ interface ConfirmDialogProps {
 
 function ConfirmDialog({ confirmation, onAnswer }: ConfirmDialogProps): ReactElement {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
+  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={() => onAnswer(false)}
     >

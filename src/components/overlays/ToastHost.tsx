@@ -22,10 +22,12 @@ function ToastCard({ message, kind }: ToastMessage): ReactElement {
   const { icon, backgroundClass } = TOAST_STYLES[kind];
   return (
     <View
-      className="pointer-events-none absolute inset-x-4 items-center"
+      className="pointer-events-none absolute inset-x-0 flex-row"
       style={{ top: insets.top + 12 }}
     >
-      <Animated.View entering={FadeInUp.duration(180)}>
+      {/* Centers the toast, but never lets it cover the Back button. */}
+      <View className="min-w-16 flex-1 xs:min-w-[72px]" />
+      <Animated.View entering={FadeInUp.duration(180)} style={{ flexShrink: 1 }}>
         <View
           role="alert"
           className={`max-w-[480px] flex-row items-center gap-2.5 rounded-[20px] px-4 py-3.5 ${backgroundClass}`}
@@ -37,6 +39,7 @@ function ToastCard({ message, kind }: ToastMessage): ReactElement {
           </AppText>
         </View>
       </Animated.View>
+      <View className="min-w-3 flex-1" />
     </View>
   );
 }

@@ -54,7 +54,7 @@ export function PurchaseCheckFields({ form, spendCents }: PurchaseCheckFieldsPro
       <ChoiceField
         control={control}
         name="category"
-        label="What kind of shop?"
+        label="What kind of store?"
         options={CATEGORY_OPTIONS}
       />
       <ChoiceField control={control} name="channel" label="Where?" options={CHANNEL_OPTIONS} />

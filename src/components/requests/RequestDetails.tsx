@@ -11,6 +11,7 @@ import {
   describePassTerms,
   describeWaivedRestrictions,
 } from '../../../domain/requests/requestText';
+import { useSession } from '../../context/SessionContext';
 import { useSpendingState } from '../../hooks/cards/useSpendingState';
 import type { Tone } from '../../theme/tones';
 import { DetailRow } from '../DetailRow';
@@ -36,6 +37,7 @@ const STATUS_PILLS: Record<RequestDisplayStatus, { label: string; tone: Tone }> 
 };
 
 export function RequestDetails({ request, kid }: RequestProps): ReactElement {
+  const { role } = useSession();
   const query = useSpendingState(kid);
   if (!query.data) return <QueryFallback query={query} />;
 
@@ -64,9 +66,12 @@ export function RequestDetails({ request, kid }: RequestProps): ReactElement {
         </Panel>
       )}
       <Panel>
-        <DetailRow label={`${kid.firstName} asked`} value={formatRelativeDay(request.day, today)} />
+        <DetailRow
+          label={`${role === 'kid' ? 'You' : kid.firstName} asked`}
+          value={formatRelativeDay(request.day, today)}
+        />
         {note ? <DetailRow label="Note" value={note} /> : null}
-        {category && <DetailRow label="Kind of shop" value={CATEGORY_LABELS[category]} />}
+        {category && <DetailRow label="Kind of store" value={CATEGORY_LABELS[category]} />}
         {passTerms && (
           <DetailRow label="Why a pass" value={describeWaivedRestrictions(passTerms)} />
         )}

@@ -47,7 +47,7 @@ export function RequestMoneySheet({
         presets={PRESET_CENTS}
       />
       <TextField control={form.control} name="note" label="What is it for? (optional)" />
-      <AmountSubmitButton form={form} name="amountCents" verb="Ask for" />
+      <AmountSubmitButton form={form} name="amountCents" verb="Ask for" emptyLabel="Ask a parent" />
     </Sheet>
   );
 }

@@ -32,8 +32,8 @@ function describeOutcome({ day, earnedCents }: ProjectionPoint, today: Day): str
 
 function describeAssumptions({ allowance, plan }: ProjectionInput): string {
   const sentences = [
-    allowance?.enabled && 'On top of what the allowance saves.',
-    hasMonthlyPayout(plan) && 'Counts all boosts toward this goal.',
+    allowance?.enabled && 'This is extra, on top of saved allowance.',
+    hasMonthlyPayout(plan) && 'We count every boost toward this goal.',
   ];
   return sentences.filter(Boolean).join(' ');
 }

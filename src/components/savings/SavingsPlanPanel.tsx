@@ -44,7 +44,7 @@ export function SavingsPlanPanel({ kid }: { kid: Kid }): ReactElement {
       )}
       {payout && (
         <AppText variant="caption" className="px-1 pb-2.5 pt-1">
-          Earnings arrive {formatDay(payout.day, 'MMM D')}. Moving money out lowers them.
+          Boosts are paid {formatDay(payout.day, 'MMM D')}. Moving money out makes them smaller.
         </AppText>
       )}
     </Panel>

@@ -37,7 +37,7 @@ export function KidAccountsSection(): ReactElement {
             {kids.length < MAX_KID_COUNT && (
               <ListRow
                 icon="person-add"
-                title="Add a kid"
+                title="Add kid"
                 onPress={() => navigation.navigate('AddKid')}
               />
             )}

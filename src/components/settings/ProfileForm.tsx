@@ -34,7 +34,7 @@ export function ProfileForm({ familyName, address, onSaved }: ProfileFormProps):
       />
       <Section title="Home address">
         <AddressFields control={form.control} name="address" />
-        <FieldMessage hint="Each kid has their own mailing address for cards. This doesn't change it." />
+        <FieldMessage hint="Each kid has their own shipping address for cards. This doesn't change it." />
       </Section>
       <SubmitButton form={form} label="Save" />
     </>

@@ -15,7 +15,7 @@ import { GOAL_ICONS } from './goalIcons';
 function describeFunding({ allowancePercent, forecast }: ForecastedGoal): string {
   if (allowancePercent > 0) return `${allowancePercent}% of each allowance goes to this gift.`;
   return forecast
-    ? "That's if you put your saved allowance into your goals, oldest goal first."
+    ? "That's if saved allowance goes to the oldest goal first."
     : 'A ready date shows here when enough allowance goes to the vault.';
 }
 

@@ -21,9 +21,9 @@ export function KidHomeScreen(): ReactElement {
           <>
             <OwnBalanceCard kid={kid} />
             <TodayChoresSection kid={kid} />
+            <GoalsSummarySection kid={kid} />
             <MilestonesShortcut kid={kid} />
             <LessonOfferSection kid={kid} />
-            <GoalsSummarySection kid={kid} />
             <LatestActivitySection kidId={kid.id} />
           </>
         )}

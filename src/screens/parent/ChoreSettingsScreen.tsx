@@ -29,7 +29,7 @@ export function ChoreSettingsScreen({
         )
       }
     >
-      <QueryView query={query} missingTitle="This kid has been removed">
+      <QueryView query={query} missingTitle="This kid is no longer in your family">
         {(kid) => (
           <>
             <AwayDaysSection kid={kid} kids={kids} />

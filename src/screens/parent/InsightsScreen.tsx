@@ -24,7 +24,12 @@ function NoKidsPlaceholder(): ReactElement {
       title="No insights yet"
       message="Add a kid to see how they earn, save and spend."
     >
-      <Button label="Add kid" requiresConnection onPress={() => navigation.navigate('AddKid')} />
+      <Button
+        label="Add kid"
+        icon="person-add"
+        requiresConnection
+        onPress={() => navigation.navigate('AddKid')}
+      />
     </Placeholder>
   );
 }

@@ -26,8 +26,8 @@ export function LinkBankScreen(): ReactElement {
               <Panel>
                 <ListRow
                   icon="history"
-                  title="Transfer history"
-                  subtitle="Everything to and from your bank"
+                  title="Transfers"
+                  subtitle="To and from your bank"
                   onPress={() => navigation.navigate('Transfers')}
                 />
               </Panel>

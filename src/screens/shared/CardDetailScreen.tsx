@@ -11,7 +11,7 @@ export function CardDetailScreen({ route }: ScreenProps<'CardDetail'>): ReactEle
   const query = useKidRecord(cardsCollection, route.params.cardId);
   return (
     <Screen title={query.data ? CARD_TYPE_LABELS[query.data.record.type] : 'Card'}>
-      <QueryView query={query} missingTitle="This card is gone">
+      <QueryView query={query} missingTitle="We can't find this card">
         {({ record: card, kid }) => <CardDetails card={card} kid={kid} />}
       </QueryView>
     </Screen>

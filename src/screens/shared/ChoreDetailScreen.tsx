@@ -22,7 +22,7 @@ export function ChoreDetailScreen({ route }: ScreenProps<'ChoreDetail'>): ReactE
   const query = useKidRecord(choresCollection, route.params.choreId);
   return (
     <Screen title="Chore">
-      <QueryView query={query} missingTitle="This chore is gone">
+      <QueryView query={query} missingTitle="We can't find this chore">
         {({ record: chore, kid }) => (
           <>
             <ChoreSummary chore={chore} />

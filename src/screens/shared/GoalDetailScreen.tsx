@@ -11,7 +11,7 @@ export function GoalDetailScreen({ route }: ScreenProps<'GoalDetail'>): ReactEle
   const query = useKidRecord(goalsCollection, goalId);
   return (
     <Screen title="Goal">
-      <QueryView query={query} missingTitle="This goal is gone">
+      <QueryView query={query} missingTitle="We can't find this goal">
         {({ kid }) => <GoalDetails kid={kid} goalId={goalId} />}
       </QueryView>
     </Screen>

@@ -19,7 +19,7 @@ export function LessonScreen({ route: { params } }: ScreenProps<'Lesson'>): Reac
         <Placeholder
           icon="search-off"
           tone="muted"
-          title="We couldn't find that lesson"
+          title="We can't find this lesson"
           message="Go back and pick another one."
         />
       )}

@@ -11,7 +11,7 @@ export function PaydayDetailScreen({ route }: ScreenProps<'PaydayDetail'>): Reac
   const query = useKidRecord(paydaysCollection, route.params.paydayId);
   return (
     <Screen title="Payday">
-      <QueryView query={query} missingTitle="This payday is gone">
+      <QueryView query={query} missingTitle="We can't find this payday">
         {({ record: payday, kid }) => (
           <>
             <PaydayDetails payday={payday} kid={kid} />

@@ -17,7 +17,7 @@ export function PurchaseDetailScreen({ route }: ScreenProps<'PurchaseDetail'>): 
   const query = useKidRecord(purchasesCollection, route.params.purchaseId);
   return (
     <Screen title="Purchase">
-      <QueryView query={query} missingTitle="This purchase is gone">
+      <QueryView query={query} missingTitle="We can't find this purchase">
         {({ record: purchase, kid }) => (
           <>
             <PurchaseSummary purchase={purchase} />

@@ -9,7 +9,7 @@ export function RepeatingChargesScreen({ route }: ScreenProps<'RepeatingCharges'
   const query = useKid(route.params.kidId);
   return (
     <Screen title="Repeating charges">
-      <QueryView query={query} missingTitle="This kid is gone">
+      <QueryView query={query} missingTitle="This kid is no longer in your family">
         {(kid) => <RepeatingChargeList kid={kid} />}
       </QueryView>
     </Screen>

@@ -10,7 +10,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
   const query = useKidRecord(requestsCollection, route.params.requestId);
   return (
     <Screen title="Request">
-      <QueryView query={query} missingTitle="This request is gone">
+      <QueryView query={query} missingTitle="We can't find this request">
         {({ record: request, kid }) => <RequestDetails request={request} kid={kid} />}
       </QueryView>
     </Screen>

@@ -11,6 +11,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
+  projects: [
+    { name: 'flows', testIgnore: 'screens/**' },
+    // Last, because the demo family that it seeds would slow every later run of the jobs.
+    { name: 'screens', testMatch: 'screens/*.spec.ts', timeout: 600_000 },
+  ],
   use: {
     baseURL: urls.app,
     viewport: { width: 390, height: 844 },

@@ -41,8 +41,12 @@ export async function signUpParent(email = generateEmail()) {
   return { ...(await signInWithToken(token)), email };
 }
 
-async function completeIdentityCheck(parent: SignedInMember, legalName: string, timeZone: string) {
-  await parent.sendCommand('submitIdentity', {
+export function submitIdentity(
+  parent: SignedInMember,
+  legalName = 'Jordan Rivera',
+  timeZone = DEFAULT_TIME_ZONE,
+) {
+  return parent.sendCommand('submitIdentity', {
     legalName,
     dob: '1986-04-12',
     address: ADDRESS,
@@ -50,6 +54,10 @@ async function completeIdentityCheck(parent: SignedInMember, legalName: string, 
     timeZone,
     pin: PARENT_PIN,
   });
+}
+
+async function completeIdentityCheck(parent: SignedInMember, legalName: string, timeZone: string) {
+  await submitIdentity(parent, legalName, timeZone);
   await sandbox.post('/identity', { familyId: parent.familyId, result: 'verified' });
 }
 

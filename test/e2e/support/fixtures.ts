@@ -8,7 +8,7 @@ import {
 import { addHours } from '../../../domain/calendar/timeZones';
 import { sandbox, urls } from './testStack';
 
-interface Fixtures {
+export interface Fixtures {
   /** Fails the test at its end if any page logged an error that `allowPattern` did not cover. */
   consoleErrors: {
     allowPattern(pattern: RegExp): void;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../../../domain/data/collection';
+import type { FamilyReader } from '../core/commit';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 
 /** Server-only, because rules cannot hide a field. The document id is the member's id. */
@@ -12,6 +13,11 @@ export const memberSecretsCollection = defineCollection(
     pairingCodeHash: z.string().nullable(),
   }),
 );
+
+export async function loadPinHash(reader: FamilyReader, memberId: string): Promise<string> {
+  const { pinHash } = await reader.require(memberSecretsCollection, memberId);
+  return pinHash;
+}
 
 /** Also invalidates any pairing code that was issued for the previous PIN. */
 export function storePinHash(

@@ -78,31 +78,50 @@ export function resetPinCounter(runtime: Runtime, key: PinCounterKey): Promise<v
   return deleteTopLevelDocument(runtime, pinCountersCollection, getCounterId(key));
 }
 
+/** Undoes one `recordPinAttempt`, and the lockout that it started, if any. */
+async function refundPinAttempt(runtime: Runtime, attempt: PinCounter): Promise<void> {
+  await updateAtomically(
+    runtime,
+    pinCountersCollection,
+    attempt.id,
+    (counter) =>
+      counter && {
+        ...counter,
+        missCount: Math.max(0, counter.missCount - 1),
+        lockedUntil: attempt.lockedUntil ? null : counter.lockedUntil,
+      },
+  );
+}
+
 interface PinCheck {
   counterKey: PinCounterKey;
-  /** A match with any of these succeeds. */
-  pinHashes: readonly string[];
+  pinHash: string;
+  /** Also accepted, but without resetting the counter, or their holder could brute-force `pinHash`. */
+  alternativePinHashes?: readonly string[];
   /** The input field that held the PIN. */
   field?: string;
   mismatchMessage?: string;
   onMismatch?(counter: PinCounter): Promise<void>;
 }
 
-/** Throws when `pin` matches none of `pinHashes`, and during a lockout of `counterKey`. */
+/** Throws when `pin` matches no hash, and during a lockout of `counterKey`. */
 export async function verifyPin(
   runtime: Runtime,
   pin: string,
   {
     counterKey,
-    pinHashes,
+    pinHash,
+    alternativePinHashes = [],
     field = 'pin',
     mismatchMessage = WRONG_PIN_MESSAGE,
     onMismatch,
   }: PinCheck,
 ): Promise<void> {
   const counter = await recordPinAttempt(runtime, counterKey);
-  for (const pinHash of pinHashes) {
-    if (await matchesPinHash(runtime, pin, pinHash)) return resetPinCounter(runtime, counterKey);
+  if (await matchesPinHash(runtime, pin, pinHash)) return resetPinCounter(runtime, counterKey);
+  for (const alternativeHash of alternativePinHashes) {
+    if (await matchesPinHash(runtime, pin, alternativeHash))
+      return refundPinAttempt(runtime, counter);
   }
 
   await onMismatch?.(counter);

@@ -1,17 +1,9 @@
 import { kidsCollection } from '../../../domain/family/kid';
 import { notifyParentsUrgently } from '../alerts/notify';
 import type { CommandContext } from '../core/command';
-import { commitFamilyChange, type FamilyReader } from '../core/commit';
-import { memberSecretsCollection } from './memberSecrets';
+import { commitFamilyChange } from '../core/commit';
+import { loadPinHash } from './memberSecrets';
 import { verifyPin } from './pinAttempts';
-
-async function loadPinHashes(
-  reader: FamilyReader,
-  memberIds: readonly string[],
-): Promise<string[]> {
-  const secrets = await Promise.all(memberIds.map((id) => reader.get(memberSecretsCollection, id)));
-  return secrets.flatMap((secret) => secret?.pinHash ?? []);
-}
 
 /** Throws unless `pin` is the caller's own. `field` names the input that held it. */
 export async function verifyOwnPin(
@@ -21,7 +13,7 @@ export async function verifyOwnPin(
 ): Promise<void> {
   await verifyPin(runtime, pin, {
     counterKey: { memberId, target: 'own' },
-    pinHashes: await loadPinHashes(reader, [memberId]),
+    pinHash: await loadPinHash(reader, memberId),
     field,
   });
 }
@@ -48,9 +40,12 @@ export async function verifyParentPinOnKidDevice(
   pin: string,
 ): Promise<void> {
   const { runtime, reader, session } = context;
+  const { ownerParentId, parentIds } = reader.family;
+  const coParentIds = parentIds.filter((id) => id !== ownerParentId);
   await verifyPin(runtime, pin, {
     counterKey: { memberId: session.memberId, target: 'parent' },
-    pinHashes: await loadPinHashes(reader, reader.family.parentIds),
+    pinHash: await loadPinHash(reader, ownerParentId),
+    alternativePinHashes: await Promise.all(coParentIds.map((id) => loadPinHash(reader, id))),
     mismatchMessage: "That isn't a parent's PIN. Try again",
     async onMismatch({ missCount, lockedUntil }) {
       // Reporting only the first miss and each lockout bounds the notifications that guessing causes.

@@ -1,6 +1,6 @@
 import type { SharedDevice } from '../../../domain/household/sharedDevice';
 import { notifyParentsUrgently } from '../alerts/notify';
-import { memberSecretsCollection } from '../auth/memberSecrets';
+import { loadPinHash } from '../auth/memberSecrets';
 import { verifyPin } from '../auth/pinAttempts';
 import { commitFamilyChange, type FamilyReader } from '../core/commit';
 import { computeKeyedHash } from '../core/hashing';
@@ -38,14 +38,14 @@ export async function verifySharedDevicePin(
   attempt: PinAttempt,
 ): Promise<void> {
   const { sharedDevice, memberId, pin } = attempt;
-  const { pinHash } = await reader.require(memberSecretsCollection, memberId);
+  const pinHash = await loadPinHash(reader, memberId);
   await verifyPin(runtime, pin, {
     // The key includes `pinHash`, so setting a new PIN also ends a lockout.
     counterKey: {
       memberId,
       target: `sharedDevice_${computeKeyedHash(runtime, sharedDevice.id, pinHash)}`,
     },
-    pinHashes: [pinHash],
+    pinHash,
     async onMismatch({ missCount, lockedUntil }) {
       // Only a lockout is reported, because a single miss is usually the parent's own typo.
       if (lockedUntil && reader.family.parentIds.includes(memberId)) {

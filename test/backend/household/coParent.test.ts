@@ -94,6 +94,22 @@ describe('after verification', () => {
     expect(await revealCardWithPin(CO_PARENT_PIN)).toHaveProperty('cvv');
   });
 
+  test("the PIN does not reset the count of guesses at the owner's PIN on a kid's device", async () => {
+    await Promise.allSettled(['9081', '9082', '9083', '9084'].map(revealCardWithPin));
+
+    await revealCardWithPin(CO_PARENT_PIN);
+
+    await expect(revealCardWithPin('9085')).rejects.toThrow('Too many wrong PINs');
+  });
+
+  test("the PIN does not count as a miss on a kid's device", async () => {
+    await Promise.allSettled(['9081', '9082', '9083', '9084'].map(revealCardWithPin));
+
+    await revealCardWithPin(CO_PARENT_PIN);
+
+    await expect(revealCardWithPin(CO_PARENT_PIN)).resolves.toHaveProperty('cvv');
+  });
+
   test("alerts follow each parent's own rules", async () => {
     await family.setAlertRule('declined', { enabled: false });
 

@@ -47,7 +47,9 @@ export async function pressButton(name) {
 
 export async function openTab(name) {
   const role = Platform.OS === 'ios' ? 'button' : 'tab';
-  await user.press(await screen.findByRole(role, { name }));
+  const elements = await screen.findAllByRole(role, { name });
+  // On iOS another button can have the same name, but only a tab has a selected state.
+  await user.press(elements.find(({ props }) => props.accessibilityState.selected !== undefined));
 }
 
 export async function fillField(label, text) {

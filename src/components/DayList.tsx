@@ -58,7 +58,7 @@ export function DayList<Item>(props: DayListProps<Item>): ReactElement {
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={paging?.hasNextPage ? null : placeholder}
-      ListFooterComponent={paging && <NextPageButton label="Show older" paging={paging} />}
+      ListFooterComponent={paging && <NextPageButton paging={paging} />}
       onEndReached={paging?.loadNextPage}
       // The default would insert a new first row above the viewport, out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -7,7 +7,7 @@ import {
   truncateToMinute,
 } from '../../domain/calendar/timeZones';
 import { useServices } from '../context/ServicesContext';
-import { selectCachedBalances } from '../store/balancesSlice';
+import { selectFamilyFields } from '../store/balancesSlice';
 import { useAppSelector } from '../store/store';
 
 /** The current time, to the minute. */
@@ -18,10 +18,7 @@ export function useNow(): Instant {
 
 /** The family's time zone. It reads the balance cache, so it is cheap enough for list rows. */
 export function useTimeZone(): string {
-  return useAppSelector((state) => {
-    const balances = selectCachedBalances(state);
-    return (balances?.family ?? balances?.kids[0])?.timeZone ?? DEFAULT_TIME_ZONE;
-  });
+  return useAppSelector((state) => selectFamilyFields(state)?.timeZone ?? DEFAULT_TIME_ZONE);
 }
 
 /** The current day in the family's time zone. */

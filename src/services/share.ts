@@ -1,6 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
 import type { SharedFile, SharedTextFile } from './SharedFile';
 
 function getExportDirectory(): Directory {

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Family } from '../../domain/family/family';
 import type { CachedBalances } from '../services/deviceStorage';
 
 const initialState: { cached: CachedBalances | null } = { cached: null };
@@ -11,8 +12,13 @@ export const balancesSlice = createSlice({
       state.cached = action.payload;
     },
   },
-  selectors: { selectCachedBalances: (state) => state.cached },
+  selectors: {
+    selectCachedBalances: (state) => state.cached,
+    /** A kid cannot read the family, so their own record has a copy of these fields. */
+    selectFamilyFields: ({ cached }): Pick<Family, 'timeZone' | 'parentNamesById'> | undefined =>
+      cached?.family ?? cached?.kids[0],
+  },
 });
 
 export const { cacheBalances } = balancesSlice.actions;
-export const { selectCachedBalances } = balancesSlice.selectors;
+export const { selectCachedBalances, selectFamilyFields } = balancesSlice.selectors;

@@ -27,7 +27,7 @@ export function PaydayHistorySection({ kid }: { kid: Kid }): ReactElement | null
                 title={formatPaydayDate(payday, today)}
               />
             ))}
-            <NextPageButton label="Show older" paging={paging} />
+            <NextPageButton paging={paging} />
           </Panel>
         )}
       </QueryView>

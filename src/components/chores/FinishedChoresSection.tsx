@@ -23,7 +23,7 @@ export function FinishedChoresSection({
           title="Past chores"
           items={chores}
           renderRow={renderRow}
-          footer={<NextPageButton label="Show older" size="compact" paging={paging} />}
+          footer={<NextPageButton size="compact" paging={paging} />}
         />
       )}
     </QueryView>

@@ -101,7 +101,7 @@ export async function createSettledLoad(
 }
 
 /** Adds a kid with no paired device. `spendCents` is sent from the family balance. */
-export async function addKid(
+async function addKid(
   parent: SignedInMember,
   { firstName, age = 10, avatarColor = 'pink', spendCents = 0 }: KidOptions,
 ) {

@@ -72,14 +72,4 @@ export class World {
       this.traceLines.push(`  ${action.name} ${details.join(' | ')}`);
     }
   }
-
-  /** Deletes this scenario's project, because the emulator keeps every document in memory. */
-  async dispose() {
-    await this.backend.dispose();
-    const databasePath = `projects/${this.backend.projectId}/databases/(default)`;
-    await fetch(
-      `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/${databasePath}/documents`,
-      { method: 'DELETE' },
-    );
-  }
 }

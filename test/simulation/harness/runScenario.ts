@@ -47,6 +47,6 @@ export async function runScenario(seed) {
     const failure = `Scenario ${seed} failed. Its latest calls:\n${lines.join('\n')}`;
     return { countsByName: world.countsByName, failure };
   } finally {
-    await world.dispose();
+    await world.backend.dispose();
   }
 }

@@ -42,14 +42,21 @@ export function useParentChores(kidId: string | null): QueryResult<ParentChores>
       ...chores.offers,
       ...pausedSeries,
     ];
-    const suggestions = kids.flatMap((kid) => {
+    const suggestions: KidChoreSuggestion[] = [];
+    for (const kid of kids) {
       const assignedTitles = assignedChores
         .filter((chore) => chore.kidId === kid.id || chore.kidId === null)
         .map((chore) => chore.title);
-      return listChoreSuggestions([kid], today, assignedTitles)
+      // Siblings of a similar age would otherwise all get the same suggestion.
+      const suggestedTitles = suggestions.map(({ fields }) => fields.title);
+      const kidSuggestions = listChoreSuggestions([kid], today, [
+        ...assignedTitles,
+        ...suggestedTitles,
+      ])
         .slice(0, Math.ceil(MIN_SUGGESTION_COUNT / kids.length))
         .map((fields) => ({ kid, fields }));
-    });
+      suggestions.push(...kidSuggestions);
+    }
     return { ...chores, kids, pausedSeries, suggestions };
   });
 }

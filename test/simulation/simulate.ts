@@ -2,7 +2,6 @@
 // Scenarios use consecutive seeds from `--seed`, and each one that starts runs to its end.
 // A failed scenario is printed at once, and the run continues.
 import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdirSync, openSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';

@@ -104,7 +104,7 @@ export const FAMILY_COMMAND_TABLE = {
       goalId: '$goalId',
       name: 'Bike',
       targetCents: 5000,
-      isGift: true,
+      isGift: false,
       allowancePercent: 10,
     },
   ],

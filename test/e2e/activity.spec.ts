@@ -94,7 +94,7 @@ test('an entry shows who made it and the balance after it', async ({ openApp }) 
 
   await getButton(page, 'Moved to vault').click();
 
-  await expect(page.getByText(/^Done by\s*A parent$/)).toBeVisible();
+  await expect(page.getByText(/^Done by\s*Jordan$/)).toBeVisible();
   await expect(page.getByText(/^Spending money\s*\$25\.00$/)).toBeVisible();
 });
 

@@ -25,8 +25,8 @@ function createSecondGoal({ mia }: StepContext): Promise<unknown> {
   return mia.sendCommand('saveGoal', { ...goal, kidId: mia.memberId });
 }
 
-function createGiftGoal({ leo }: StepContext): Promise<unknown> {
-  return leo.sendCommand('saveGoal', {
+function createGiftGoal({ parent, leo }: StepContext): Promise<unknown> {
+  return parent.sendCommand('saveGoal', {
     kidId: leo.memberId,
     name: 'Animal shelter',
     icon: 'pet',

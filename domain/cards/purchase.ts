@@ -88,3 +88,8 @@ export function getPurchaseStatus(purchase: Omit<Purchase, 'status'>): Purchase[
   if (purchase.holdClosedBy === 'expiry') return 'expired';
   return purchase.authorizedCents + purchase.reversedCents > 0 ? 'reversed' : 'verified';
 }
+
+/** True while the kid is paying for `purchase`, by a hold or an unrefunded clearing. */
+export function isPurchaseCharged({ status }: Purchase): boolean {
+  return status === 'pending' || status === 'cleared';
+}

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { createFamily, expect, getToday, pairKid, sandbox, test } from './support';
 import { recordListenStream } from './support/listenStream';
 import { getBalance } from './support/parentFlows';

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { type Purchase, purchasesCollection } from '../../../domain/cards/purchase';
+import {
+  isPurchaseCharged,
+  type Purchase,
+  purchasesCollection,
+} from '../../../domain/cards/purchase';
 import { kidsCollection } from '../../../domain/family/kid';
 import { notifyParents, notifyParentsUrgently } from '../alerts/notify';
 import { defineCommand } from '../core/command';
@@ -25,7 +29,7 @@ export const disputePurchase = defineCommand('disputePurchase', {
     const purchase = await transaction.require(purchasesCollection, purchaseId);
     if (purchase.disputeStatus !== null)
       throw createStateError('This purchase was already reported');
-    if (purchase.status !== 'pending' && purchase.status !== 'cleared') {
+    if (!isPurchaseCharged(purchase)) {
       throw createStateError('Nothing is being charged for this purchase');
     }
 

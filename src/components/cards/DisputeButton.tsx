@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import type { Purchase } from '../../../domain/cards/purchase';
+import { isPurchaseCharged, type Purchase } from '../../../domain/cards/purchase';
 import { CommandButton } from '../CommandButton';
 
 /** Renders nothing unless the purchase is charged and has no dispute yet. */
 export function DisputeButton({ purchase }: { purchase: Purchase }): ReactElement | null {
-  const isCharged = purchase.status === 'pending' || purchase.status === 'cleared';
-  if (!isCharged || purchase.disputeStatus !== null) return null;
+  if (!isPurchaseCharged(purchase) || purchase.disputeStatus !== null) return null;
 
   return (
     <CommandButton

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useServices } from '../../context/ServicesContext';
 import { useIsSharedDevice } from '../../context/SharedDeviceContext';
 import { usePushRegistration } from '../../hooks/alerts/usePushRegistration';
 import { openPermissionSettings } from '../../services/permissions';
@@ -8,7 +9,8 @@ import { Notice } from '../Notice';
 export function PushPermissionNotice(): ReactElement | null {
   const { state, request } = usePushRegistration();
   const isSharedDevice = useIsSharedDevice();
-  if (isSharedDevice) return null;
+  const { pushSender } = useServices();
+  if (isSharedDevice || !pushSender) return null;
   if (state !== 'requestable' && state !== 'blocked') return null;
 
   const isBlocked = state === 'blocked';

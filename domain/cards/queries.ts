@@ -7,16 +7,16 @@ const DECLINE_WINDOW_DAYS = 7;
 const MAX_DECLINE_COUNT = 10;
 const MAX_ENTRY_COUNT = 30;
 
-/** Recent declines that no parent has fixed or dismissed. For parents only. */
+/** Recent declines that no parent has fixed or dismissed, newest first. For parents only. */
 export function buildUnresolvedDeclinesQuery(today: Day): CollectionQuery<Purchase> {
   return {
     collection: purchasesCollection,
     where: [
       ['needsAttention', '==', true],
       ['isSuperseded', '==', false],
-      ['day', '>=', addDays(today, -DECLINE_WINDOW_DAYS)],
+      ['createdAt', '>=', `${addDays(today, -DECLINE_WINDOW_DAYS)}T00:00:00.000Z`],
     ],
-    orderBy: ['day', 'desc'],
+    orderBy: ['createdAt', 'desc'],
     limit: MAX_DECLINE_COUNT,
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { addDays, type Day, daySchema } from '../calendar/days';
-import { instantSchema } from '../calendar/timeZones';
+import { getStartOfDay, instantSchema } from '../calendar/timeZones';
 import { categorySchema } from '../cards/categories';
 import { passTermsSchema } from '../cards/limits';
 import { defineCollection } from '../data/collection';
@@ -40,15 +40,15 @@ export function isRequestOpen(request: KidRequest, today: Day): boolean {
   return request.status === 'pending' && request.day >= getOldestOpenDay(today);
 }
 
-/** The open requests of all kids. For parents only. */
-export function buildOpenRequestsQuery(today: Day): CollectionQuery<KidRequest> {
+/** The open requests of all kids, newest first. For parents only. */
+export function buildOpenRequestsQuery(today: Day, timeZone: string): CollectionQuery<KidRequest> {
   return {
     collection: requestsCollection,
     where: [
       ['status', '==', 'pending'],
-      ['day', '>=', getOldestOpenDay(today)],
+      ['createdAt', '>=', getStartOfDay(getOldestOpenDay(today), timeZone)],
     ],
-    orderBy: ['day', 'desc'],
+    orderBy: ['createdAt', 'desc'],
   };
 }
 

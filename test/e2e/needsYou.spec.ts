@@ -1,4 +1,4 @@
-import { createFamily, expect, getToday, pairKid, sandbox, test } from './support';
+import { attemptPurchase, createFamily, expect, getToday, pairKid, sandbox, test } from './support';
 import { recordListenStream } from './support/listenStream';
 import { getBalance } from './support/parentFlows';
 
@@ -63,4 +63,15 @@ test('Home reads at most 40 documents with five kids and a backlog', async ({ op
 
   await expect.poll(countDocuments).toBeGreaterThan(KID_NAMES.length);
   expect(countDocuments()).toBeLessThanOrEqual(40);
+});
+
+test("Home shows the newest of a day's declines", async ({ openApp }) => {
+  const { parent, kids } = await createFamily();
+  for (const merchant of ['Corner Deli', 'Luna Pizza', 'Taco Stand', 'Boba Garden']) {
+    await attemptPurchase(kids[0], 500, { merchant });
+  }
+
+  const page = await openApp(parent);
+
+  await expect(page.getByText('Declined at Boba Garden')).toBeVisible();
 });

@@ -11,7 +11,7 @@ import { buildOpenRequestsQuery, type KidRequest } from '../../../domain/request
 import { reachedGiftsQuery } from '../../../domain/savings/queries';
 import type { Goal } from '../../../domain/vault/goal';
 import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
-import { useToday } from '../useClock';
+import { useTimeZone, useToday } from '../useClock';
 import { useCollection } from '../useCollection';
 
 interface PreviewSize {
@@ -57,9 +57,10 @@ function usePreview<Document extends StoredDocument>(
 /** The records that await a parent. Until `isExpanded`, it reads only a few of each kind. */
 export function useAttentionItems(isExpanded: boolean): QueryResult<AttentionItems> {
   const today = useToday();
+  const timeZone = useTimeZone();
   return combineQueries({
     chores: usePreview(submittedChoresQuery, isExpanded, CHORE_PREVIEW_SIZE),
-    requests: usePreview(buildOpenRequestsQuery(today), isExpanded),
+    requests: usePreview(buildOpenRequestsQuery(today, timeZone), isExpanded),
     declines: usePreview(buildUnresolvedDeclinesQuery(today), isExpanded),
     paydays: usePreview(waitingPaydaysQuery, isExpanded),
     failedLoads: usePreview(failedLoadsQuery, isExpanded),

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { type Payday, waitingPaydaysQuery } from '../../../domain/allowance/payday';
 import { failedLoadsQuery } from '../../../domain/bank/queries';
 import type { Transfer } from '../../../domain/bank/transfer';
@@ -58,9 +59,11 @@ function usePreview<Document extends StoredDocument>(
 export function useAttentionItems(isExpanded: boolean): QueryResult<AttentionItems> {
   const today = useToday();
   const timeZone = useTimeZone();
+  // Finding the day's first instant takes several Intl calls, too many for every render.
+  const requestsQuery = useMemo(() => buildOpenRequestsQuery(today, timeZone), [today, timeZone]);
   return combineQueries({
     chores: usePreview(submittedChoresQuery, isExpanded, CHORE_PREVIEW_SIZE),
-    requests: usePreview(buildOpenRequestsQuery(today, timeZone), isExpanded),
+    requests: usePreview(requestsQuery, isExpanded),
     declines: usePreview(buildUnresolvedDeclinesQuery(today), isExpanded),
     paydays: usePreview(waitingPaydaysQuery, isExpanded),
     failedLoads: usePreview(failedLoadsQuery, isExpanded),

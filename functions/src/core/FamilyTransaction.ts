@@ -1,4 +1,4 @@
-import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { Session } from '../../../domain/auth/session';
 import { addDays, type Day } from '../../../domain/calendar/days';
 import { getDayInTimeZone, getStartOfDay, type Instant } from '../../../domain/calendar/timeZones';
@@ -8,7 +8,7 @@ import { type RollupIncrement, rollupsCollection } from '../../../domain/ledger/
 import { createNotFoundError } from './errors';
 import { createOutboxEntry, outboxCollection, type OutboxEntry, type Task } from './outbox';
 import { RollupBuffer } from './RollupBuffer';
-import { UnitOfWork } from './UnitOfWork';
+import { UnitOfWork, type Write } from './UnitOfWork';
 
 export interface TransactionOrigin {
   /** The command's refId, the provider's event id or the job's name. Copied to ledger entries. */
@@ -17,15 +17,11 @@ export interface TransactionOrigin {
   session?: Session;
 }
 
-type ExternalWrite = (batch: WriteBatch, firestore: Firestore) => void;
-
 /** One attempt at an atomic change to a family. It has no access to providers, by design. */
 export class FamilyTransaction extends UnitOfWork {
   readonly outboxEntries: OutboxEntry[] = [];
-  /** The fields that `updateFamily` has set. */
-  readonly familyChanges: Partial<Family> = {};
   private readonly rollupBuffer = new RollupBuffer();
-  private readonly externalWrites: ExternalWrite[] = [];
+  private readonly externalWrites: Write[] = [];
   private stagedFamily: Family;
 
   constructor(
@@ -72,7 +68,6 @@ export class FamilyTransaction extends UnitOfWork {
 
   updateFamily(changes: Partial<Family>): void {
     this.stagedFamily = { ...this.stagedFamily, ...changes };
-    Object.assign(this.familyChanges, changes);
   }
 
   incrementRollup(increment: RollupIncrement): void {
@@ -85,29 +80,21 @@ export class FamilyTransaction extends UnitOfWork {
   }
 
   /** Adds a write outside this family to the batch. Only its own precondition guards that document. */
-  stageExternalWrite(write: ExternalWrite): void {
+  stageExternalWrite(write: Write): void {
     this.externalWrites.push(write);
   }
 
-  override hasChanges(): boolean {
-    return (
-      super.hasChanges() ||
-      this.family !== this.initialFamily ||
-      this.outboxEntries.length > 0 ||
-      this.externalWrites.length > 0
-    );
-  }
-
-  override writeChanges(batch: WriteBatch): void {
-    super.writeChanges(batch);
+  /** Lists every write but the family document's own. */
+  override listWrites(): Write[] {
+    const writes = [...super.listWrites(), ...this.externalWrites];
     for (const merge of this.rollupBuffer.listMerges()) {
-      batch.set(this.firestore.doc(this.getPath(rollupsCollection, merge.id)), merge, {
-        merge: true,
-      });
+      const reference = this.firestore.doc(this.getPath(rollupsCollection, merge.id));
+      writes.push((batch) => batch.set(reference, merge, { merge: true }));
     }
-    for (const write of this.externalWrites) write(batch, this.firestore);
     for (const entry of this.outboxEntries) {
-      batch.create(this.firestore.collection(outboxCollection.name).doc(entry.id), entry);
+      const reference = this.firestore.collection(outboxCollection.name).doc(entry.id);
+      writes.push((batch) => batch.create(reference, entry));
     }
+    return writes;
   }
 }

@@ -1,4 +1,5 @@
 import type {
+  DocumentData,
   DocumentSnapshot,
   Firestore,
   QuerySnapshot,
@@ -10,15 +11,19 @@ import {
   type StoredDocument,
 } from '../../../domain/data/collection';
 import type { CollectionQuery } from '../../../domain/data/query';
-import { toFirestoreData } from './firestoreData';
+import { diffFields, toFirestoreData } from './firestoreData';
 import { type DocumentKey, partitionTargets, type PrefetchTarget } from './prefetch';
 import { evaluateQuery, fetchQuerySnapshot, getQueryKey, type UntypedQuery } from './queries';
 
 interface CollectionCache<Document> {
   /** Null marks a document that is missing or staged for deletion. */
   documentsById: Map<string, Document | null>;
+  /** The unparsed data of each existing document that was read. */
+  storedDataById: Map<string, DocumentData>;
   changedIds: Set<string>;
 }
+
+export type Write = (batch: WriteBatch, firestore: Firestore) => void;
 
 /** Caches one family's reads and stages its writes. Reads and queries see the staged writes. */
 export class UnitOfWork {
@@ -104,19 +109,26 @@ export class UnitOfWork {
     return [...changedIds].filter((id) => documentsById.get(id) === null);
   }
 
-  hasChanges(): boolean {
-    return [...this.cachesByCollectionName.values()].some((cache) => cache.changedIds.size > 0);
-  }
-
-  writeChanges(batch: WriteBatch): void {
-    for (const [name, { documentsById, changedIds }] of this.cachesByCollectionName) {
-      for (const id of changedIds) {
+  /** A document that was read is written only in the fields that differ, if any. */
+  listWrites(): Write[] {
+    const writes: Write[] = [];
+    for (const [name, cache] of this.cachesByCollectionName) {
+      for (const id of cache.changedIds) {
         const reference = this.firestore.doc(this.getPath({ name }, id));
-        const document = documentsById.get(id);
-        if (document) batch.set(reference, toFirestoreData(document));
-        else batch.delete(reference);
+        const document = cache.documentsById.get(id);
+        const storedData = cache.storedDataById.get(id);
+        if (!document) {
+          writes.push((batch) => batch.delete(reference));
+        } else if (!storedData) {
+          writes.push((batch) => batch.set(reference, toFirestoreData(document)));
+        } else {
+          const changes = diffFields(storedData, toFirestoreData(document));
+          if (Object.keys(changes).length > 0)
+            writes.push((batch) => batch.update(reference, changes));
+        }
       }
     }
+    return writes;
   }
 
   protected getPath(collection: { name: string }, id: string): string {
@@ -133,17 +145,17 @@ export class UnitOfWork {
   }
 
   private async loadQuery(query: UntypedQuery): Promise<void> {
-    if (this.cachedQueryKeys.has(getQueryKey(query))) return;
+    const coveringQueries = [query, { collection: query.collection }];
+    if (coveringQueries.some((other) => this.cachedQueryKeys.has(getQueryKey(other)))) return;
     this.cacheQuery(query, await fetchQuerySnapshot(this.firestore, this.familyId, query));
   }
 
   private cacheSnapshot(collection: Collection<StoredDocument>, snapshot: DocumentSnapshot): void {
-    const { documentsById } = this.getCache(collection);
+    const { documentsById, storedDataById } = this.getCache(collection);
     if (documentsById.has(snapshot.id)) return;
-    documentsById.set(
-      snapshot.id,
-      snapshot.exists ? collection.schema.parse(snapshot.data()) : null,
-    );
+    const storedData = snapshot.data();
+    documentsById.set(snapshot.id, storedData ? collection.schema.parse(storedData) : null);
+    if (storedData) storedDataById.set(snapshot.id, storedData);
   }
 
   private getCache<Document extends StoredDocument>(
@@ -151,7 +163,7 @@ export class UnitOfWork {
   ): CollectionCache<Document> {
     let cache = this.cachesByCollectionName.get(collection.name);
     if (!cache) {
-      cache = { documentsById: new Map(), changedIds: new Set() };
+      cache = { documentsById: new Map(), storedDataById: new Map(), changedIds: new Set() };
       this.cachesByCollectionName.set(collection.name, cache);
     }
     // Safe because a collection's name determines its document type.

@@ -4,6 +4,7 @@ import { getCollectionPath, getFamilyPath } from '../../../domain/data/collectio
 import { FAMILY_SCHEMA_VERSION, familySchema } from '../../../domain/family/family';
 import { createNotFoundError } from './errors';
 import { FamilyTransaction, type TransactionOrigin } from './FamilyTransaction';
+import { diffFields } from './firestoreData';
 import { runInlineEntries } from './outbox';
 import { partitionTargets, type PrefetchTarget } from './prefetch';
 import { fetchQuerySnapshot } from './queries';
@@ -79,6 +80,25 @@ async function assertFamilyUnchanged(
   if (!updateTime?.isEqual(lastUpdateTime)) throw new ConflictError();
 }
 
+async function writeTransaction(
+  { firestore }: Runtime,
+  transaction: FamilyTransaction,
+  lastUpdateTime: Timestamp,
+): Promise<void> {
+  const { family, initialFamily } = transaction;
+  const writes = transaction.listWrites();
+  if (writes.length === 0 && family === initialFamily) return;
+
+  const batch = firestore.batch();
+  batch.update(
+    firestore.doc(getFamilyPath(family.id)),
+    diffFields(initialFamily, { ...family, version: family.version + 1 }),
+    { lastUpdateTime },
+  );
+  for (const write of writes) write(batch, firestore);
+  await awaitConditionalWrite(batch.commit());
+}
+
 /**
  * Runs `change` and writes what it staged as one batch, on condition that no other commit has
  * touched the family since it was read. On conflict `change` runs again, so it must have no side
@@ -96,18 +116,7 @@ export async function commitFamilyChange<Result>(
       throw error;
     });
     await runCommitHooks(runtime, transaction);
-
-    if (transaction.hasChanges()) {
-      const { family } = transaction;
-      const batch = runtime.firestore.batch();
-      batch.update(
-        runtime.firestore.doc(getFamilyPath(family.id)),
-        { ...transaction.familyChanges, version: family.version + 1 },
-        { lastUpdateTime },
-      );
-      transaction.writeChanges(batch);
-      await awaitConditionalWrite(batch.commit());
-    }
+    await writeTransaction(runtime, transaction, lastUpdateTime);
     return { result, outboxEntries: transaction.outboxEntries };
   }, options.timeoutMs);
 

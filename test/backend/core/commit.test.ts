@@ -1,3 +1,4 @@
+import { devicesCollection } from '../../../domain/auth/device';
 import { commitFamilyChange } from '../../../functions/src/core/commit';
 import { postEntry } from '../../../functions/src/core/ledger';
 import { activeKidsQuery, kidsCollection } from '../../../domain/family/kid';
@@ -101,4 +102,36 @@ test('a family stored in a newer format is left untouched', async () => {
 
   await expect(payment).rejects.toThrow('unsupported schemaVersion 999');
   expect(await family.getFamilyBalance()).toBe(1000);
+});
+
+test('a commit that restages the stored values writes nothing', async () => {
+  const { backend, family, kid } = await setUpFamily();
+  const { version } = await family.getFamilyDocument();
+
+  await commitFamilyChange(
+    backend.runtime,
+    { familyId: family.id, refId: 'test' },
+    async (transaction) => {
+      transaction.set(kidsCollection, { ...(await transaction.require(kidsCollection, kid.id)) });
+    },
+  );
+
+  expect(await family.getFamilyDocument()).toMatchObject({ version });
+});
+
+test('a field that the staged document omits is deleted', async () => {
+  const { backend, family, parent } = await setUpFamily();
+  const { deviceId } = parent.claims;
+  await parent.run('shareDevice', { name: 'Tablet', memberIds: [parent.id] });
+
+  await commitFamilyChange(
+    backend.runtime,
+    { familyId: family.id, refId: 'test' },
+    async (transaction) => {
+      await transaction.require(devicesCollection, deviceId);
+      transaction.update(devicesCollection, deviceId, { sharedDeviceId: undefined });
+    },
+  );
+
+  expect(await family.getDocument('devices', deviceId)).not.toHaveProperty('sharedDeviceId');
 });

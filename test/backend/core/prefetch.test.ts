@@ -43,3 +43,12 @@ test('documents prefetched inside a commit are read in one request', async () =>
 
   expect(requestCount).toBe(1);
 });
+
+test('a collection that was read whole answers its filtered queries', async () => {
+  const { backend, family, kid } = await setUpFamily();
+  const reader = await readFamily(backend.runtime, family.id, [{ collection: kidsCollection }]);
+  const querySpy = jest.spyOn(Query.prototype, 'get');
+
+  expect(await reader.query(activeKidsQuery)).toMatchObject([{ id: kid.id }]);
+  expect(querySpy).not.toHaveBeenCalled();
+});

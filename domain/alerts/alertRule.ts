@@ -3,7 +3,7 @@ import { defineCollection } from '../data/collection';
 import type { CollectionQuery } from '../data/query';
 import { centsSchema } from '../money/cents';
 
-const alertKindSchema = z.enum([
+export const alertKindSchema = z.enum([
   'purchase',
   'over_amount',
   'declined',
@@ -12,7 +12,7 @@ const alertKindSchema = z.enum([
 ]);
 export type AlertKind = z.infer<typeof alertKindSchema>;
 
-/** One parent's override of a default. Its id is `${parentId}_${kind}`. */
+/** One parent's override of a default. Its id comes from `getAlertRuleId`. */
 const alertRuleSchema = z.object({
   id: z.string(),
   familyId: z.string(),
@@ -26,6 +26,10 @@ export type AlertRule = z.infer<typeof alertRuleSchema>;
 export const alertRulesCollection = defineCollection('alertRules', alertRuleSchema);
 
 export const alertRulesQuery: CollectionQuery<AlertRule> = { collection: alertRulesCollection };
+
+export function getAlertRuleId(parentId: string, kind: AlertKind): string {
+  return `${parentId}_${kind}`;
+}
 
 export type AlertSettings = Record<AlertKind, Pick<AlertRule, 'enabled' | 'thresholdCents'>>;
 
@@ -51,6 +55,14 @@ export type AlertEvent =
   | { type: 'declined' }
   | { type: 'chore_submitted' }
   | { type: 'balance_change'; beforeCents: number; afterCents: number };
+
+/** The settings that `matchesAlertSettings` consults for each type of event. */
+export const ALERT_KINDS_BY_EVENT_TYPE: Record<AlertEvent['type'], readonly AlertKind[]> = {
+  purchase: ['purchase', 'over_amount'],
+  declined: ['declined'],
+  chore_submitted: ['chore_submitted'],
+  balance_change: ['low_balance'],
+};
 
 function getEnabledThreshold(setting: AlertSettings[AlertKind]): number | null {
   return setting.enabled ? setting.thresholdCents : null;

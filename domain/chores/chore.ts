@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daySchema } from '../calendar/days';
+import { type Day, daySchema } from '../calendar/days';
 import { instantSchema } from '../calendar/timeZones';
 import { defineCollection } from '../data/collection';
 import type { CollectionQuery } from '../data/query';
@@ -48,6 +48,12 @@ export const choresCollection = defineCollection('chores', choreSchema);
 
 export function getChoreId(seriesId: string, dueDate: string): string {
   return `${seriesId}_${dueDate}`;
+}
+
+/** The inverse of `getChoreId`. Null when `choreId` does not have that form. */
+export function parseChoreId(choreId: string): { seriesId: string; dueDate: Day } | null {
+  const [, seriesId, dueDate] = /^(.+)_(\d{4}-\d{2}-\d{2})$/.exec(choreId) ?? [];
+  return seriesId && dueDate ? { seriesId, dueDate } : null;
 }
 
 export function buildKidChoresQuery(

@@ -20,6 +20,8 @@ export const familySchema = z.object({
   parentIds: z.array(z.string()),
   /** The first name of each of `parentIds`, so that Activity names them without another read. */
   parentNamesById: z.record(z.string(), z.string()),
+  /** How many parents have ever joined, the owner included. */
+  parentSequence: z.int().default(1),
   timeZone: z.string(),
   kidCount: z.int(),
   familyBalanceCents: centsSchema,

@@ -1,7 +1,8 @@
 import { notificationsCollection } from '../../../domain/alerts/notification';
 import { formatCents } from '../../../domain/money/cents';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
-import { listSubscribedParentIds, notifyMember } from './notify';
+import { notifyMember } from './notify';
+import { listSubscribedParentIds } from './subscriptions';
 
 /** One event makes one row, so the warning is appended to any row that this commit has staged. */
 function warnParent(transaction: FamilyTransaction, parentId: string): void {

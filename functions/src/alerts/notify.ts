@@ -1,13 +1,9 @@
-import {
-  type AlertEvent,
-  alertRulesQuery,
-  matchesAlertSettings,
-  resolveAlertSettings,
-} from '../../../domain/alerts/alertRule';
+import type { AlertEvent } from '../../../domain/alerts/alertRule';
 import { type Notification, notificationsCollection } from '../../../domain/alerts/notification';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { generateId } from '../core/hashing';
 import { sendPushTask, sendUrgentMailTask, sendUrgentSmsTask } from './deliveryTasks';
+import { listSubscribedParentIds } from './subscriptions';
 
 export type NotificationContent = Pick<Notification, 'title' | 'body' | 'refType' | 'refId'>;
 
@@ -45,16 +41,6 @@ export function notifyParentsUrgently(
     transaction.enqueue(sendUrgentMailTask, payload);
     transaction.enqueue(sendUrgentSmsTask, payload);
   }
-}
-
-export async function listSubscribedParentIds(
-  transaction: FamilyTransaction,
-  event: AlertEvent,
-): Promise<string[]> {
-  const rules = await transaction.query(alertRulesQuery);
-  return transaction.family.parentIds.filter((parentId) =>
-    matchesAlertSettings(event, resolveAlertSettings(rules, parentId)),
-  );
 }
 
 /** Notifies, once, each parent who has at least one alert rule that matches `event`. */

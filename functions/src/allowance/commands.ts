@@ -1,10 +1,12 @@
-import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { allowancesCollection } from '../../../domain/allowance/allowance';
 import { getPaydayId, paydaysCollection } from '../../../domain/allowance/payday';
 import { PAYDAY_KIND_NAMES } from '../../../domain/allowance/paydayText';
 import { addDays } from '../../../domain/calendar/days';
+import { kidsCollection } from '../../../domain/family/kid';
+import { listAlertRuleDocuments } from '../alerts/subscriptions';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
+import { predictKidId } from '../core/recordIds';
 import { processDuePaydays, scheduleNextPayday } from './allowances';
 import { settlePayday } from './settlement';
 
@@ -35,7 +37,11 @@ export const setAllowance = defineCommand('setAllowance', {
 
 export const payPayday = defineCommand('payPayday', {
   roles: ['parent'],
-  prefetch: ({ paydayId }) => [[paydaysCollection, paydayId], alertRulesQuery],
+  prefetch: ({ paydayId }, { familyId }) => [
+    [paydaysCollection, paydayId],
+    [kidsCollection, predictKidId(paydayId)],
+    ...listAlertRuleDocuments(familyId, 'balance_change'),
+  ],
   async execute(transaction, { paydayId }) {
     const payday = await transaction.require(paydaysCollection, paydayId);
     if (payday.status === 'paid')

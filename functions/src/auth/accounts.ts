@@ -10,6 +10,7 @@ import { type Family, FAMILY_SCHEMA_VERSION } from '../../../domain/family/famil
 import { type Parent, parentsCollection } from '../../../domain/family/parent';
 import { EMPTY_FORECAST_INPUTS } from '../../../domain/forecast/inputs';
 import { deriveId, generateId } from '../core/hashing';
+import { getParentId } from '../core/recordIds';
 import { awaitConditionalWrite, retryOnConflict } from '../core/retryOnConflict';
 import { getNow, type Runtime } from '../core/runtime';
 
@@ -33,6 +34,7 @@ function buildFamily({ familyId, parentId }: Account, now: Instant): Family {
     ownerParentId: parentId,
     parentIds: [parentId],
     parentNamesById: {},
+    parentSequence: 1,
     timeZone: DEFAULT_TIME_ZONE,
     kidCount: 0,
     familyBalanceCents: 0,
@@ -72,18 +74,14 @@ export function findOrCreateAccount(
     const snapshot = await accountReference.get();
     if (snapshot.exists) return { account: accountSchema.parse(snapshot.data()), isNew: false };
 
-    const account = { id: accountReference.id, familyId: generateId(), parentId: generateId() };
-    const owner = buildParent({
-      id: account.parentId,
-      familyId: account.familyId,
-      email,
-      isOwner: true,
-    });
-    const parentsPath = getCollectionPath(account.familyId, parentsCollection);
+    const familyId = generateId();
+    const account = { id: accountReference.id, familyId, parentId: getParentId(familyId, 1) };
+    const owner = buildParent({ id: account.parentId, familyId, email, isOwner: true });
+    const parentsPath = getCollectionPath(familyId, parentsCollection);
     const batch = firestore
       .batch()
       .create(accountReference, account)
-      .create(firestore.doc(getFamilyPath(account.familyId)), buildFamily(account, getNow(runtime)))
+      .create(firestore.doc(getFamilyPath(familyId)), buildFamily(account, getNow(runtime)))
       .create(firestore.collection(parentsPath).doc(owner.id), owner);
     await awaitConditionalWrite(batch.commit());
     return { account, isNew: true };

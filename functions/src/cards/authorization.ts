@@ -1,5 +1,4 @@
 import * as logger from 'firebase-functions/logger';
-import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { cardsCollection } from '../../../domain/cards/card';
 import { decidePurchase } from '../../../domain/cards/decision';
 import { limitsCollection } from '../../../domain/cards/limits';
@@ -10,6 +9,7 @@ import {
   purchasesCollection,
 } from '../../../domain/cards/purchase';
 import { kidsCollection } from '../../../domain/family/kid';
+import { listAlertRuleDocuments } from '../alerts/subscriptions';
 import { commitFamilyChange, type CommitOptions } from '../core/commit';
 import { runInFamilyQueue } from '../core/familyQueue';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
@@ -85,7 +85,8 @@ function commitDecision(
       [cardsCollection, request.cardId],
       [kidsCollection, request.kidId],
       [limitsCollection, request.kidId],
-      alertRulesQuery,
+      ...listAlertRuleDocuments(request.familyId, 'purchase'),
+      ...listAlertRuleDocuments(request.familyId, 'declined'),
     ],
   };
   return runInFamilyQueue(runtime, request.familyId, () => {

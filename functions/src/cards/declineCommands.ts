@@ -1,9 +1,9 @@
-import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { type DeclineFix, getDeclineFix } from '../../../domain/cards/declineFix';
 import { applyCategoryBlock, type Limits, limitsCollection } from '../../../domain/cards/limits';
 import { purchasesCollection } from '../../../domain/cards/purchase';
 import { kidsCollection } from '../../../domain/family/kid';
 import { notifyMember } from '../alerts/notify';
+import { listAlertRuleDocuments } from '../alerts/subscriptions';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
@@ -61,7 +61,7 @@ export const fixDecline = defineCommand('fixDecline', {
       [kidsCollection, purchase.kidId],
       [limitsCollection, purchase.kidId],
       buildMerchantDeclinesQuery(purchase),
-      alertRulesQuery,
+      ...listAlertRuleDocuments(transaction.familyId, 'balance_change'),
     ]);
     const state = await loadSpendingState(transaction, purchase.kidId);
     const fix = getDeclineFix(purchase.decline, state);

@@ -4,6 +4,7 @@ import { choreSeriesCollection } from '../../../domain/chores/series';
 import { kidsCollection } from '../../../domain/family/kid';
 import { defineCommand } from '../core/command';
 import { createNotFoundError, createStateError } from '../core/errors';
+import { listSeriesDocuments } from './choreDocuments';
 import { createInstance, deleteInstance } from './instances';
 import { assertOpenChoreLimit, listAssignmentTargets } from './seriesCreation';
 import { assertChoreStatus, assertChoreSubmittable, assertKidNotAway } from './statusChecks';
@@ -39,7 +40,7 @@ export const claimChore = defineCommand('claimChore', {
 
 export const releaseChore = defineCommand('releaseChore', {
   roles: ['kid', 'parent'],
-  prefetch: ({ choreId }) => [[choresCollection, choreId]],
+  prefetch: ({ choreId }) => [[choresCollection, choreId], ...listSeriesDocuments(choreId)],
   async execute(transaction, { choreId }) {
     const chore = await transaction.require(choresCollection, choreId);
     if (!chore.isClaimed) throw createStateError('Only a claimed chore can be given back');

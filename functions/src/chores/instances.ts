@@ -7,7 +7,6 @@ import {
   getPeriodStart,
 } from '../../../domain/chores/series';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
-import type { DocumentKey } from '../core/prefetch';
 
 export function createInstance(
   transaction: FamilyTransaction,
@@ -49,22 +48,6 @@ export async function ensureInstance(
   if (!existingChore) createInstance(transaction, series, series.kidId, dueDate);
 }
 
-function getEarliestSuccessorDay(chore: Chore, today: Day): Day {
-  return getLaterDay(addDays(chore.dueDate, 1), today);
-}
-
-/** Lists what `finishChore` reads, assuming that the series still has the schedule of `chore`. */
-export function listSuccessorDocuments(chore: Chore, today: Day): DocumentKey[] {
-  const { seriesId } = chore;
-  const schedule = { ...chore, firstDueDate: chore.dueDate };
-  const nextDueDate = findDueDateFrom(schedule, getEarliestSuccessorDay(chore, today));
-  if (!nextDueDate) return [];
-  return [
-    [choreSeriesCollection, seriesId],
-    [choresCollection, getChoreId(seriesId, nextDueDate)],
-  ];
-}
-
 /** Gives `chore` its final status, counts it toward the completion rate and creates its successor. */
 export async function finishChore(
   transaction: FamilyTransaction,
@@ -90,7 +73,7 @@ export async function finishChore(
 
   const series = await transaction.get(choreSeriesCollection, chore.seriesId);
   if (!series || series.isPaused) return;
-  const nextDueDate = findDueDateFrom(series, getEarliestSuccessorDay(chore, today));
+  const nextDueDate = findDueDateFrom(series, getLaterDay(addDays(chore.dueDate, 1), today));
   if (nextDueDate) await ensureInstance(transaction, series, nextDueDate);
 }
 

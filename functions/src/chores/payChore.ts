@@ -1,28 +1,18 @@
-import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { allowancesCollection } from '../../../domain/allowance/allowance';
-import type { Day } from '../../../domain/calendar/days';
 import type { Chore } from '../../../domain/chores/chore';
 import { kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyMember } from '../alerts/notify';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
-import type { PrefetchTarget } from '../core/prefetch';
 import { describeEarningsSplit, payEarnings } from '../vault/earnings';
-import { finishChore, listSuccessorDocuments } from './instances';
-
-/** Lists what `payChore` reads, including the rules for the low-balance alert that may follow. */
-export function listPayoutTargets(chore: Chore, today: Day): PrefetchTarget[] {
-  return [
-    [kidsCollection, chore.kidId],
-    [allowancesCollection, chore.kidId],
-    ...listSuccessorDocuments(chore, today),
-    alertRulesQuery,
-  ];
-}
+import { finishChore } from './instances';
 
 export async function payChore(transaction: FamilyTransaction, chore: Chore): Promise<void> {
   const { id, kidId, title, rewardCents: amountCents } = chore;
-  await transaction.prefetch(listPayoutTargets(chore, transaction.today));
+  await transaction.prefetch([
+    [kidsCollection, kidId],
+    [allowancesCollection, kidId],
+  ]);
   const allowance = await transaction.get(allowancesCollection, kidId);
   const vaultPercent = allowance?.vaultPercent ?? 0;
 

@@ -1,19 +1,23 @@
-import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { addDays, getLaterDay } from '../../../domain/calendar/days';
 import { getAutoApprovalInstant } from '../../../domain/chores/autoApproval';
 import { choresCollection } from '../../../domain/chores/chore';
 import { kidsCollection } from '../../../domain/family/kid';
 import { formatCents, sumCents } from '../../../domain/money/cents';
 import { notifyMember, notifySubscribedParents } from '../alerts/notify';
+import { listAlertRuleDocuments } from '../alerts/subscriptions';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import { assertFamilyCanPay } from '../core/ledger';
-import { listPayoutTargets, payChore } from './payChore';
+import { listChoreDocuments, listPayoutDocuments } from './choreDocuments';
+import { payChore } from './payChore';
 import { assertChoreStatus, assertChoreSubmittable, assertKidNotAway } from './statusChecks';
 
 export const submitChore = defineCommand('submitChore', {
   roles: ['kid', 'parent'],
-  prefetch: ({ choreId }) => [[choresCollection, choreId], alertRulesQuery],
+  prefetch: ({ choreId }, { familyId }) => [
+    ...listChoreDocuments(choreId),
+    ...listAlertRuleDocuments(familyId, 'chore_submitted'),
+  ],
   async execute(transaction, { choreId, note, photoUrl }, { session }) {
     const chore = await transaction.require(choresCollection, choreId);
     assertChoreSubmittable(chore, transaction.today);
@@ -46,7 +50,7 @@ export const submitChore = defineCommand('submitChore', {
 
 export const completeChore = defineCommand('completeChore', {
   roles: ['parent'],
-  prefetch: ({ choreId }) => [[choresCollection, choreId]],
+  prefetch: ({ choreId }, { familyId }) => listPayoutDocuments(familyId, [choreId]),
   async execute(transaction, { choreId }) {
     const chore = await transaction.require(choresCollection, choreId);
     assertChoreSubmittable(chore, transaction.today);
@@ -56,7 +60,7 @@ export const completeChore = defineCommand('completeChore', {
 
 export const approveChore = defineCommand('approveChore', {
   roles: ['parent'],
-  prefetch: ({ choreId }) => [[choresCollection, choreId]],
+  prefetch: ({ choreId }, { familyId }) => listPayoutDocuments(familyId, [choreId]),
   async execute(transaction, { choreId }) {
     const chore = await transaction.require(choresCollection, choreId);
     assertChoreStatus(chore, ['submitted']);
@@ -66,7 +70,7 @@ export const approveChore = defineCommand('approveChore', {
 
 export const approveChores = defineCommand('approveChores', {
   roles: ['parent'],
-  prefetch: ({ choreIds }) => choreIds.map((choreId) => [choresCollection, choreId]),
+  prefetch: ({ choreIds }, { familyId }) => listPayoutDocuments(familyId, choreIds),
   async execute(transaction, { choreIds }) {
     const chores = await Promise.all(
       [...new Set(choreIds)].map((id) => transaction.require(choresCollection, id)),
@@ -75,9 +79,6 @@ export const approveChores = defineCommand('approveChores', {
     if (submittedChores.length === 0) throw createStateError('These chores were already answered');
 
     assertFamilyCanPay(transaction, sumCents(submittedChores.map((chore) => chore.rewardCents)));
-    await transaction.prefetch(
-      submittedChores.flatMap((chore) => listPayoutTargets(chore, transaction.today)),
-    );
     for (const chore of submittedChores) await payChore(transaction, chore);
   },
 });

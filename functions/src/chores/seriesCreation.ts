@@ -21,6 +21,7 @@ import { createFieldError, createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { generateId } from '../core/hashing';
 import type { PrefetchTarget } from '../core/prefetch';
+import { generateKidRecordId } from '../core/recordIds';
 import { createInstance } from './instances';
 import { advanceSeries } from './series';
 
@@ -59,7 +60,7 @@ function createSeries(
   fields: ChoreFields,
 ): ChoreSeries {
   return transaction.set(choreSeriesCollection, {
-    id: generateId(),
+    id: kidId === null ? generateId() : generateKidRecordId(kidId),
     kidId,
     title: fields.title,
     rewardCents: fields.rewardCents,

@@ -43,6 +43,17 @@ export class UnitOfWork {
     return this.getCache(collection).documentsById.get(id) ?? null;
   }
 
+  /** Reads `ids` in one round trip, and omits those that do not exist. */
+  async getAll<Document extends StoredDocument>(
+    collection: Collection<Document>,
+    ids: readonly string[],
+  ): Promise<Document[]> {
+    const uniqueIds = [...new Set(ids)];
+    await this.loadDocuments(uniqueIds.map((id) => [collection, id]));
+    const { documentsById } = this.getCache(collection);
+    return uniqueIds.flatMap((id) => documentsById.get(id) ?? []);
+  }
+
   async query<Document extends StoredDocument>(
     query: CollectionQuery<Document>,
   ): Promise<Document[]> {

@@ -1,12 +1,12 @@
-import { alertRulesQuery } from '../../../domain/alerts/alertRule';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyMember } from '../alerts/notify';
+import { listAlertRuleDocuments } from '../alerts/subscriptions';
 import { defineCommand } from '../core/command';
 import { postEntry } from '../core/ledger';
 
 export const sendToKid = defineCommand('sendToKid', {
   roles: ['parent'],
-  prefetch: () => [alertRulesQuery],
+  prefetch: (_input, { familyId }) => listAlertRuleDocuments(familyId, 'balance_change'),
   async execute(transaction, { kidId, amountCents }) {
     const entry = await postEntry(transaction, { kind: 'to_kid', kidId, amountCents });
     notifyMember(transaction, kidId, {

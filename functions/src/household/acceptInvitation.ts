@@ -2,6 +2,7 @@ import { devicesCollection } from '../../../domain/auth/device';
 import type { Session } from '../../../domain/auth/session';
 import { getFamilyPath } from '../../../domain/data/collection';
 import { parentsCollection } from '../../../domain/family/parent';
+import { invitationsCollection } from '../../../domain/household/invitation';
 import { notifyParentsUrgently } from '../alerts/notify';
 import { buildParent, getAccountReference } from '../auth/accounts';
 import { createDeviceToken, registerDevice } from '../auth/devices';
@@ -9,7 +10,7 @@ import { defineCommandWithResponder } from '../core/command';
 import { commitFamilyChange, readFamily } from '../core/commit';
 import { createSignedOutError, createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
-import { generateId } from '../core/hashing';
+import { getParentId } from '../core/recordIds';
 import type { Runtime } from '../core/runtime';
 import { CLOSED_FAMILY_FIELDS, eraseUnusedFamilyTask } from '../leaving/eraseFamily';
 import {
@@ -47,11 +48,14 @@ export const acceptInvitation = defineCommandWithResponder('acceptInvitation', {
     const { runtime, reader, session, refId } = context;
     const { familyId, email } = await requireOpenInvitation(context, invitationId);
     const { name } = await reader.require(devicesCollection, session.deviceId);
-    const parentId = generateId();
 
-    const device = await commitFamilyChange(runtime, { familyId, refId }, async (transaction) => {
+    const options = { familyId, refId, prefetch: [[invitationsCollection, invitationId] as const] };
+    const device = await commitFamilyChange(runtime, options, async (transaction) => {
       await consumeInvitation(transaction, invitationId);
       await closeUnusedFamily(runtime, transaction, session);
+      const parentSequence = transaction.family.parentSequence + 1;
+      const parentId = getParentId(familyId, parentSequence);
+      transaction.updateFamily({ parentSequence });
       transaction.stageExternalWrite((batch) =>
         batch.update(getAccountReference(runtime.firestore, email), { familyId, parentId }),
       );

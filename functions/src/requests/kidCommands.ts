@@ -18,8 +18,8 @@ import { listLimitsDocuments, loadSpendingState } from '../cards/spendingState';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
-import { generateId } from '../core/hashing';
 import type { PrefetchTarget } from '../core/prefetch';
+import { generateKidRecordId } from '../core/recordIds';
 import { listRequestDocuments, requireOpenRequest } from './openRequests';
 
 type RequestFields = Pick<KidRequest, 'kidId' | 'amountCents' | 'passTerms' | 'category' | 'note'>;
@@ -59,7 +59,7 @@ async function createRequest(
   const kid = await transaction.require(kidsCollection, fields.kidId);
   const request = transaction.set(requestsCollection, {
     ...fields,
-    id: generateId(),
+    id: generateKidRecordId(kid.id),
     status: 'pending',
     reply: '',
     day: transaction.today,

@@ -1,16 +1,24 @@
-import { alertRulesQuery } from '../../../domain/alerts/alertRule';
+import { limitsCollection } from '../../../domain/cards/limits';
 import { PASS_LIFETIME_HOURS } from '../../../domain/cards/pass';
+import { kidsCollection } from '../../../domain/family/kid';
 import { requestsCollection } from '../../../domain/requests/request';
 import { describePassTerms, describeRequestSubject } from '../../../domain/requests/requestText';
 import { notifyMember } from '../alerts/notify';
+import { listAlertRuleDocuments } from '../alerts/subscriptions';
 import { grantPass } from '../cards/passes';
 import { defineCommand } from '../core/command';
 import { postEntry } from '../core/ledger';
+import { predictKidId } from '../core/recordIds';
 import { listRequestDocuments, requireOpenRequest } from './openRequests';
 
 export const approveRequest = defineCommand('approveRequest', {
   roles: ['parent'],
-  prefetch: (input) => [...listRequestDocuments(input), alertRulesQuery],
+  prefetch: ({ requestId }, { familyId }) => [
+    [requestsCollection, requestId],
+    [kidsCollection, predictKidId(requestId)],
+    [limitsCollection, predictKidId(requestId)],
+    ...listAlertRuleDocuments(familyId, 'balance_change'),
+  ],
   async execute(transaction, { requestId }) {
     const request = await requireOpenRequest(transaction, requestId);
     const { kidId, amountCents, passTerms } = request;

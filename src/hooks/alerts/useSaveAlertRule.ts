@@ -1,4 +1,8 @@
-import { type AlertKind, alertRulesCollection } from '../../../domain/alerts/alertRule';
+import {
+  type AlertKind,
+  alertRulesCollection,
+  getAlertRuleId,
+} from '../../../domain/alerts/alertRule';
 import { useSession } from '../../context/SessionContext';
 import { useDocumentWriter } from '../useDocumentWriter';
 import type { AlertSetting } from './useAlertSettings';
@@ -8,5 +12,12 @@ export function useSaveAlertRule(kind: AlertKind): (setting: AlertSetting) => Pr
   const { familyId, memberId: parentId } = useSession();
   const { saveDocument } = useDocumentWriter(alertRulesCollection);
   return ({ enabled, thresholdCents }) =>
-    saveDocument({ id: `${parentId}_${kind}`, familyId, parentId, kind, enabled, thresholdCents });
+    saveDocument({
+      id: getAlertRuleId(parentId, kind),
+      familyId,
+      parentId,
+      kind,
+      enabled,
+      thresholdCents,
+    });
 }

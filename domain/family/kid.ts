@@ -43,6 +43,8 @@ const kidSchema = z.object({
   savings: savingsPlanSchema,
   /** The start of `savings.nextPayday` in the family's time zone. */
   nextSavingsRunAt: instantSchema.nullable(),
+  /** False until a gift goal first takes a share of the allowance. Until then, paydays read no goals. */
+  mayHaveGiftShares: z.boolean().default(true),
   /** Running totals of recent card spending, holds included, keyed by day. */
   spentCentsByDay: z.record(z.string(), centsSchema),
   /** One lock covers all of the kid's cards. */

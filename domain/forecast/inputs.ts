@@ -35,6 +35,7 @@ const amountRecordSchema = z.object({ id: z.string(), amountCents: centsSchema }
 /**
  * A projection of every record that the forecast depends on. Each commit keeps it current on the
  * family document, so neither Home nor the server reads anything else to compute the forecast.
+ * The payday jobs also find a family's due allowances and waiting paydays here, without a query.
  */
 export const forecastInputsSchema = z.object({
   allowances: z.array(allowanceInputSchema),

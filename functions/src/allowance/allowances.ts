@@ -34,7 +34,10 @@ function advanceAllowance(transaction: FamilyTransaction, allowance: Allowance):
 }
 
 export async function processDuePaydays(transaction: FamilyTransaction): Promise<void> {
-  const allowances = await transaction.query({ collection: allowancesCollection });
+  const dueAllowanceIds = transaction.family.forecastInputs.allowances
+    .filter(({ nextPayday }) => nextPayday <= transaction.today)
+    .map(({ id }) => id);
+  const allowances = await transaction.getAll(allowancesCollection, dueAllowanceIds);
   const duePaydays = allowances.flatMap((allowance) => advanceAllowance(transaction, allowance));
   await recordAndPayPaydays(transaction, duePaydays);
 }

@@ -1,6 +1,7 @@
 import { allowancesCollection } from '../../../domain/allowance/allowance';
 import { getPaydayId, paydaysCollection } from '../../../domain/allowance/payday';
 import { PAYDAY_KIND_NAMES } from '../../../domain/allowance/paydayText';
+import { findPaydayFrom } from '../../../domain/allowance/schedule';
 import { addDays } from '../../../domain/calendar/days';
 import { kidsCollection } from '../../../domain/family/kid';
 import { listAlertRuleDocuments } from '../alerts/subscriptions';
@@ -30,8 +31,10 @@ export const setAllowance = defineCommand('setAllowance', {
     });
     if (!allowance.enabled) return;
 
-    const todaysPayday = await transaction.get(paydaysCollection, getPaydayId(kidId, today));
-    scheduleNextPayday(transaction, allowance, todaysPayday ? addDays(today, 1) : today);
+    const isPaydayToday = findPaydayFrom(allowance, today) === today;
+    const isTodayRecorded =
+      isPaydayToday && (await transaction.get(paydaysCollection, getPaydayId(kidId, today)));
+    scheduleNextPayday(transaction, allowance, isTodayRecorded ? addDays(today, 1) : today);
   },
 });
 

@@ -5,6 +5,7 @@ import { formatDay } from '../../../domain/calendar/days';
 import { kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyParentsUrgently } from '../alerts/notify';
+import { listAlertRuleDocuments } from '../alerts/subscriptions';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { defineJob } from '../core/jobs';
 import { processDuePaydays } from './allowances';
@@ -14,6 +15,10 @@ export const payAllowancesJob = defineJob({
   name: 'payAllowances',
   collection: allowancesCollection,
   dueField: 'nextRunAt',
+  prefetch: (kidId, familyId) => [
+    [kidsCollection, kidId],
+    ...listAlertRuleDocuments(familyId, 'balance_change'),
+  ],
   process: processDuePaydays,
 });
 

@@ -3,7 +3,6 @@ import {
   type Payday,
   PAYDAY_RETRY_DAYS,
   paydaysCollection,
-  waitingPaydaysQuery,
 } from '../../../domain/allowance/payday';
 import { formatPaydayTitle } from '../../../domain/allowance/paydayText';
 import { describeArrival } from '../../../domain/bank/transferLabels';
@@ -13,6 +12,7 @@ import { formatCents } from '../../../domain/money/cents';
 import { notifyParentsUrgently } from '../alerts/notify';
 import { applyChoreCondition } from '../chores/allowanceCondition';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
+import { evaluateQuery } from '../core/queries';
 import { settlePayday } from './settlement';
 
 /** A payment that has fallen due and has no record yet. */
@@ -23,9 +23,17 @@ export type DuePayday = Omit<
 
 /** Oldest first, then by when the kid was added, then by id: allowance, interest, match. */
 async function listWaitingPaydays(transaction: FamilyTransaction): Promise<Payday[]> {
-  const paydays = await transaction.query(waitingPaydaysQuery);
-  if (paydays.length < 2) return paydays;
-  const kidIds = (await transaction.query(activeKidsQuery)).map((kid) => kid.id);
+  const candidateIds = [
+    ...transaction.family.forecastInputs.waitingPaydays,
+    ...transaction.listStaged(paydaysCollection),
+  ].map(({ id }) => id);
+  const candidates = await transaction.getAll(paydaysCollection, candidateIds);
+  const paydays = candidates.filter(({ status }) => status === 'waiting');
+  const kids = await transaction.getAll(
+    kidsCollection,
+    paydays.map(({ kidId }) => kidId),
+  );
+  const kidIds = evaluateQuery(kids, activeKidsQuery).map(({ id }) => id);
   return paydays.sort(
     (first, second) =>
       first.day.localeCompare(second.day) ||
@@ -68,9 +76,12 @@ export async function recordAndPayPaydays(
   duePaydays: readonly DuePayday[],
 ): Promise<void> {
   const { today } = transaction;
+  const getId = ({ kidId, day, kind }: DuePayday): string => getPaydayId(kidId, day, kind);
+  await transaction.prefetch(duePaydays.map((duePayday) => [paydaysCollection, getId(duePayday)]));
+
   const paydayIds: string[] = [];
   for (const duePayday of duePaydays) {
-    const id = getPaydayId(duePayday.kidId, duePayday.day, duePayday.kind);
+    const id = getId(duePayday);
     // An edit after a westward time zone change can reach a day that is already recorded.
     if (await transaction.get(paydaysCollection, id)) continue;
     transaction.set(paydaysCollection, {

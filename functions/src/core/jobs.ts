@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { z } from 'zod';
@@ -7,7 +8,12 @@ import { commitFamilyChange } from './commit';
 import type { FamilyTransaction } from './FamilyTransaction';
 import { createOutboxEntry, defineTask, outboxCollection } from './outbox';
 import { paginateQuery } from './pagination';
+import type { PrefetchTarget } from './prefetch';
 import { getNow, type Runtime } from './runtime';
+
+const DOCUMENTS_PER_PAGE = 200;
+/** One query and one batch dispatch this many pages, which keeps a large payday within one run. */
+const PAGES_PER_BATCH = 10;
 
 type ScheduledDocument<DueField extends string> = StoredDocument & Record<DueField, Instant | null>;
 
@@ -22,6 +28,8 @@ export interface Job<
   name: string;
   collection: Collection<Document>;
   dueField: DueField;
+  /** What else to read with the family and the due document. */
+  prefetch?(documentId: string, familyId: string): PrefetchTarget[];
   process(transaction: FamilyTransaction, document: Document): Promise<void>;
 }
 
@@ -42,7 +50,10 @@ async function processFamily(
   familyId: string,
   documentIds: string[],
 ): Promise<void> {
-  const prefetch = documentIds.map((id) => [job.collection, id] as const);
+  const prefetch = documentIds.flatMap((id) => [
+    [job.collection, id] as const,
+    ...(job.prefetch?.(id, familyId) ?? []),
+  ]);
   try {
     await commitFamilyChange(
       runtime,
@@ -79,6 +90,15 @@ export const processJobPageTask = defineTask({
   },
 });
 
+function groupIdsByFamilyId(documents: readonly DocumentSnapshot[]): Record<string, string[]> {
+  const documentIdsByFamilyId: Record<string, string[]> = {};
+  for (const { id, ref } of documents) {
+    const familyId = ref.parent.parent?.id;
+    if (familyId) (documentIdsByFamilyId[familyId] ??= []).push(id);
+  }
+  return documentIdsByFamilyId;
+}
+
 /**
  * Finds the due documents and enqueues them by page, so the outbox trigger spreads the work.
  * Returns the ids of the outbox entries.
@@ -92,16 +112,19 @@ export async function dispatchJob(runtime: Runtime, job: Job): Promise<string[]>
     .select(job.dueField);
 
   const entryIds: string[] = [];
-  for await (const page of paginateQuery(dueDocumentsQuery)) {
-    const documentIdsByFamilyId: Record<string, string[]> = {};
-    for (const { id, ref } of page) {
-      const familyId = ref.parent.parent?.id;
-      if (familyId) (documentIdsByFamilyId[familyId] ??= []).push(id);
+  for await (const documents of paginateQuery(
+    dueDocumentsQuery,
+    PAGES_PER_BATCH * DOCUMENTS_PER_PAGE,
+  )) {
+    const batch = runtime.firestore.batch();
+    for (let offset = 0; offset < documents.length; offset += DOCUMENTS_PER_PAGE) {
+      const page = documents.slice(offset, offset + DOCUMENTS_PER_PAGE);
+      const payload = { jobName: job.name, documentIdsByFamilyId: groupIdsByFamilyId(page) };
+      const entry = createOutboxEntry(processJobPageTask, payload, now);
+      batch.create(runtime.firestore.collection(outboxCollection.name).doc(entry.id), entry);
+      entryIds.push(entry.id);
     }
-    const payload = { jobName: job.name, documentIdsByFamilyId };
-    const entry = createOutboxEntry(processJobPageTask, payload, now);
-    await runtime.firestore.collection(outboxCollection.name).doc(entry.id).create(entry);
-    entryIds.push(entry.id);
+    await batch.commit();
   }
   return entryIds;
 }

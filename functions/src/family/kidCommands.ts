@@ -63,6 +63,7 @@ export const addKid = defineCommandWithResponder('addKid', {
       vaultCents: 0,
       savings: DEFAULT_SAVINGS_PLAN,
       nextSavingsRunAt: null,
+      mayHaveGiftShares: false,
       spentCentsByDay: {},
       cardLocked: false,
       lessonsEnabled: false,

@@ -1,4 +1,5 @@
 import type { Payday } from '../../../domain/allowance/payday';
+import { kidsCollection } from '../../../domain/family/kid';
 import { type Cents, formatCents } from '../../../domain/money/cents';
 import { listGiftShares, sumGiftShares } from '../../../domain/savings/giving';
 import { buildGoalsQuery, goalsCollection } from '../../../domain/vault/goal';
@@ -14,7 +15,9 @@ export async function payGiftShares(
   transaction: FamilyTransaction,
   payday: Payday,
 ): Promise<Cents> {
-  const { kidId } = payday;
+  const { id: kidId, mayHaveGiftShares } = await transaction.require(kidsCollection, payday.kidId);
+  if (!mayHaveGiftShares) return 0;
+
   const shares = listGiftShares(await transaction.query(buildGoalsQuery(kidId)), payday);
   for (const { goal, amountCents } of shares) {
     await postEntry(transaction, {

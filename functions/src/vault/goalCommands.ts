@@ -1,5 +1,6 @@
 import { allowancesCollection } from '../../../domain/allowance/allowance';
 import type { ParsedCommandInput } from '../../../domain/commands';
+import { kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { getUnallocatedPercent } from '../../../domain/savings/giving';
 import {
@@ -71,8 +72,10 @@ export const saveGoal = defineCommand('saveGoal', {
       throw new CommandError('permission-denied', 'Ask a parent to make this goal a gift');
     }
     const allowancePercent = isGift ? (input.allowancePercent ?? goal.allowancePercent) : 0;
-    if (allowancePercent > goal.allowancePercent)
+    if (allowancePercent > goal.allowancePercent) {
       await assertShareIsAvailable(transaction, goal, allowancePercent);
+      transaction.update(kidsCollection, kidId, { mayHaveGiftShares: true });
+    }
 
     transaction.update(goalsCollection, goal.id, {
       ...calculateGoalProgress(goal.savedCents, targetCents),

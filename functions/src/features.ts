@@ -6,6 +6,7 @@ import { cardsFeature } from './cards';
 import { choresFeature } from './chores';
 import type { Feature } from './core/feature';
 import { processJobPageTask } from './core/jobs';
+import { runTaskGroupTask } from './core/taskGroups';
 import { familyFeature } from './family';
 import { forecastFeature } from './forecast';
 import { householdFeature } from './household';
@@ -21,7 +22,7 @@ import { savingsFeature } from './savings';
 import { vaultFeature } from './vault';
 
 export const features: readonly Feature[] = [
-  { tasks: [processJobPageTask] },
+  { tasks: [processJobPageTask, runTaskGroupTask] },
   alertsFeature,
   allowanceFeature,
   authFeature,

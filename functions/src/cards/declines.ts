@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Decline } from '../../../domain/cards/decline';
 import { getDeclineFix } from '../../../domain/cards/declineFix';
 import { describeDecline, describeRemedy } from '../../../domain/cards/declineText';
@@ -7,8 +8,10 @@ import type { CollectionQuery } from '../../../domain/data/query';
 import type { Kid } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyMember, notifySubscribedParents } from '../alerts/notify';
+import { commitFamilyChange } from '../core/commit';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { postEntry } from '../core/ledger';
+import { defineTask } from '../core/outbox';
 import { getEntryFields, updatePurchase } from './purchaseLedger';
 import { loadSpendingState } from './spendingState';
 
@@ -44,18 +47,20 @@ export async function resolveIdenticalDeclines(
   }
 }
 
-/** Reads only the declines listed for parents, so that old ones do not slow the card decision. */
-async function supersedeIdenticalDeclines(
-  transaction: FamilyTransaction,
-  purchase: Purchase,
-): Promise<void> {
-  if (!purchase.needsAttention) return;
-  for (const other of await transaction.query(buildUnresolvedDeclinesQuery(transaction.today))) {
-    if (other.id !== purchase.id && isIdenticalDecline(other, purchase)) {
-      transaction.update(purchasesCollection, other.id, { isSuperseded: true });
-    }
-  }
-}
+/** Leaves the newest of identical declines listed for parents. A task, so the decision needs no query. */
+export const supersedeDeclinesTask = defineTask({
+  name: 'supersedeDeclines',
+  payloadSchema: z.object({ familyId: z.string() }),
+  run: (runtime, { familyId }) =>
+    commitFamilyChange(runtime, { familyId, refId: 'supersedeDeclines' }, async (transaction) => {
+      const declines = await transaction.query(buildUnresolvedDeclinesQuery(transaction.today));
+      for (const decline of declines) {
+        const newestDecline = declines.find((other) => isIdenticalDecline(other, decline));
+        if (decline !== newestDecline)
+          transaction.update(purchasesCollection, decline.id, { isSuperseded: true });
+      }
+    }),
+});
 
 async function notifyOfDecline(
   transaction: FamilyTransaction,
@@ -97,6 +102,8 @@ export async function recordDecline(
     amountCents: 0,
     decline,
   });
-  await supersedeIdenticalDeclines(transaction, purchase);
+  if (purchase.needsAttention) {
+    transaction.enqueue(supersedeDeclinesTask, { familyId: transaction.familyId });
+  }
   await notifyOfDecline(transaction, { kid: state.kid, purchase, decline });
 }

@@ -4,6 +4,7 @@ import { issueCardTask } from './cardOrders';
 import { syncCardStateTask } from './cardState';
 import { checkPurchase } from './checkPurchase';
 import { dismissDecline, fixDecline } from './declineCommands';
+import { supersedeDeclinesTask } from './declines';
 import { disputePurchase, openDisputeTask } from './disputes';
 import {
   blockMerchant,
@@ -31,5 +32,5 @@ export const cardsFeature: Feature = {
     dismissDecline,
     disputePurchase,
   ],
-  tasks: [issueCardTask, syncCardStateTask, openDisputeTask],
+  tasks: [issueCardTask, syncCardStateTask, supersedeDeclinesTask, openDisputeTask],
 };

@@ -8,6 +8,7 @@ import { type RollupIncrement, rollupsCollection } from '../../../domain/ledger/
 import { createNotFoundError } from './errors';
 import { createOutboxEntry, outboxCollection, type OutboxEntry, type Task } from './outbox';
 import { RollupBuffer } from './RollupBuffer';
+import { groupEntries } from './taskGroups';
 import { UnitOfWork, type Write } from './UnitOfWork';
 
 export interface TransactionOrigin {
@@ -91,7 +92,7 @@ export class FamilyTransaction extends UnitOfWork {
       const reference = this.firestore.doc(this.getPath(rollupsCollection, merge.id));
       writes.push((batch) => batch.set(reference, merge, { merge: true }));
     }
-    for (const entry of this.outboxEntries) {
+    for (const entry of groupEntries(this.outboxEntries, this.now)) {
       const reference = this.firestore.collection(outboxCollection.name).doc(entry.id);
       writes.push((batch) => batch.create(reference, entry));
     }

@@ -17,14 +17,14 @@ export interface Task<Payload> {
   isInline?: boolean;
   /** Unlimited by default. */
   maxAttemptCount?: number;
-  run(runtime: Runtime, payload: Payload): Promise<void>;
+  run(runtime: Runtime, payload: Payload, attemptCount: number): Promise<void>;
 }
 
 export function defineTask<Payload>(task: Task<Payload>): Task<Payload> {
   return task;
 }
 
-const outboxEntrySchema = z.object({
+export const outboxEntrySchema = z.object({
   id: z.string(),
   taskName: z.string(),
   payload: z.unknown(),
@@ -39,7 +39,7 @@ export const outboxCollection = defineCollection('outbox', outboxEntrySchema);
 const MAX_BACKOFF_MINUTES = 60;
 const SWEEP_CONCURRENCY = 8;
 
-function claimEntry(entry: OutboxEntry, now: Instant): OutboxEntry {
+export function claimEntry(entry: OutboxEntry, now: Instant): OutboxEntry {
   const backoffMinutes = Math.min(2 ** entry.attemptCount, MAX_BACKOFF_MINUTES);
   return {
     ...entry,
@@ -64,8 +64,12 @@ export function createOutboxEntry<Payload>(
   return task.isInline ? claimEntry(entry, now) : entry;
 }
 
-/** Never throws: the entry of a failed attempt stays in the outbox for the sweep. */
-async function runClaimedEntry(runtime: Runtime, entry: OutboxEntry): Promise<void> {
+function logFailure({ id, taskName, attemptCount }: OutboxEntry, error: unknown): void {
+  logger.error('Outbox task failed', redactError(error), { id, taskName, attemptCount });
+}
+
+/** Returns false, and logs the error, when the task needs another attempt. */
+export async function attemptTask(runtime: Runtime, entry: OutboxEntry): Promise<boolean> {
   const { id, taskName, attemptCount } = entry;
   try {
     const tasks = runtime.features.flatMap((feature) => feature.tasks ?? []);
@@ -75,12 +79,21 @@ async function runClaimedEntry(runtime: Runtime, entry: OutboxEntry): Promise<vo
     if (attemptCount > (task.maxAttemptCount ?? Infinity)) {
       logger.error('Outbox task dropped after maxAttemptCount', { id, taskName });
     } else {
-      await task.run(runtime, task.payloadSchema.parse(entry.payload));
+      await task.run(runtime, task.payloadSchema.parse(entry.payload), attemptCount);
     }
-    await deleteTopLevelDocument(runtime, outboxCollection, id);
+    return true;
   } catch (error) {
-    logger.error('Outbox task failed', redactError(error), { id, taskName, attemptCount });
+    logFailure(entry, error);
+    return false;
   }
+}
+
+/** Never throws: the entry of a failed attempt stays in the outbox for the sweep. */
+async function runClaimedEntry(runtime: Runtime, entry: OutboxEntry): Promise<void> {
+  if (!(await attemptTask(runtime, entry))) return;
+  await deleteTopLevelDocument(runtime, outboxCollection, entry.id).catch((error: unknown) =>
+    logFailure(entry, error),
+  );
 }
 
 export async function runInlineEntries(

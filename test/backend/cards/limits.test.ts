@@ -90,20 +90,22 @@ test('fixing identical declines sends the shortfall once', async () => {
 });
 
 test('only the latest of identical declines is listed for the parent', async () => {
-  const { family, kid } = await setUpFamily();
+  const { backend, family, kid } = await setUpFamily();
   await family.authorizePurchase(kid, 800);
 
   const { purchaseId } = await family.authorizePurchase(kid, 800);
+  await backend.drainOutbox();
 
   const filter = { needsAttention: true, isSuperseded: false };
   expect(await family.listDocuments('purchases', filter)).toMatchObject([{ id: purchaseId }]);
 });
 
 test("a decline does not supersede a sibling's identical one", async () => {
-  const { family, kid } = await setUpFamily();
+  const { backend, family, kid } = await setUpFamily();
   await family.authorizePurchase(await family.addKid({ firstName: 'Ben' }), 800);
 
   await family.authorizePurchase(kid, 800);
+  await backend.drainOutbox();
 
   expect(await family.listDocuments('purchases', { isSuperseded: true })).toEqual([]);
 });
@@ -114,6 +116,7 @@ test('a decline ignores identical ones that are too old to be listed', async () 
   backend.clock.setCurrentInstant('2027-01-19T17:00:00Z');
 
   await family.authorizePurchase(kid, 800);
+  await backend.drainOutbox();
 
   expect(await family.listDocuments('purchases', { isSuperseded: true })).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { type Device, devicesCollection } from '../../../domain/auth/device';
+import type { CollectionQuery } from '../../../domain/data/query';
 import { kidsCollection } from '../../../domain/family/kid';
 import { defineCommand } from '../core/command';
 import { CommandError } from '../core/errors';
@@ -8,15 +9,12 @@ import type { Runtime } from '../core/runtime';
 
 const MAX_DEVICES_PER_MEMBER = 20;
 
-export function listMemberDevices(
-  transaction: FamilyTransaction,
-  memberId: string,
-): Promise<Device[]> {
-  return transaction.query({
+export function buildMemberDevicesQuery(memberId: string): CollectionQuery<Device> {
+  return {
     collection: devicesCollection,
     where: [['memberId', '==', memberId]],
     orderBy: ['createdAt', 'desc'],
-  });
+  };
 }
 
 /** Past `MAX_DEVICES_PER_MEMBER` the oldest is signed out, so a lost phone never blocks a new one. */
@@ -24,7 +22,7 @@ export async function registerDevice(
   transaction: FamilyTransaction,
   fields: Pick<Device, 'memberId' | 'role' | 'name' | 'sharedDeviceId'>,
 ): Promise<Device> {
-  const existingDevices = await listMemberDevices(transaction, fields.memberId);
+  const existingDevices = await transaction.query(buildMemberDevicesQuery(fields.memberId));
   for (const { id } of existingDevices.slice(MAX_DEVICES_PER_MEMBER - 1)) {
     transaction.delete(devicesCollection, id);
   }
@@ -50,7 +48,7 @@ export async function deleteMemberDevices(
   transaction: FamilyTransaction,
   memberId: string,
 ): Promise<void> {
-  for (const { id } of await listMemberDevices(transaction, memberId)) {
+  for (const { id } of await transaction.query(buildMemberDevicesQuery(memberId))) {
     transaction.delete(devicesCollection, id);
   }
 }
@@ -61,7 +59,7 @@ async function deleteDevice(transaction: FamilyTransaction, deviceId: string): P
   if (role !== 'kid') return;
 
   await transaction.require(kidsCollection, memberId);
-  const remainingDevices = await listMemberDevices(transaction, memberId);
+  const remainingDevices = await transaction.query(buildMemberDevicesQuery(memberId));
   const deviceLinked = remainingDevices.some((device) => !device.sharedDeviceId);
   transaction.update(kidsCollection, memberId, { deviceLinked });
 }
@@ -88,5 +86,6 @@ export const signOut = defineCommand('signOut', {
 export const signOutEverywhere = defineCommand('signOutEverywhere', {
   roles: ['parent'],
   allowsUnverified: true,
+  prefetch: (_input, { memberId }) => [buildMemberDevicesQuery(memberId)],
   execute: (transaction, _input, { session }) => deleteMemberDevices(transaction, session.memberId),
 });

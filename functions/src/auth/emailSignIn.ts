@@ -7,7 +7,7 @@ import { consumeRateLimit, limitFailures, type RateLimit } from '../core/rateLim
 import { requireProvider, type Runtime } from '../core/runtime';
 import { findOrCreateAccount } from './accounts';
 import { mailVerificationCode } from './codeMail';
-import { createDeviceToken, registerDevice } from './devices';
+import { buildMemberDevicesQuery, createDeviceToken, registerDevice } from './devices';
 import { consumeVerificationCode } from './verificationCodes';
 
 // High enough for the many phones that share one address behind a carrier's NAT.
@@ -50,7 +50,11 @@ export async function verifyEmailCode(
 
   const device = await commitFamilyChange(
     runtime,
-    { familyId, refId: 'signIn', prefetch: [[parentsCollection, parentId]] },
+    {
+      familyId,
+      refId: 'signIn',
+      prefetch: [[parentsCollection, parentId], buildMemberDevicesQuery(parentId)],
+    },
     async (transaction) => {
       const parent = await transaction.get(parentsCollection, parentId);
       if (!parent || transaction.family.status === 'closed') {

@@ -4,6 +4,7 @@ import { transfersCollection } from '../../../domain/bank/transfer';
 import { doesWithdrawalPauseTopUp } from '../../../domain/forecast/topUp';
 import { verifyOwnPin } from '../auth/verifyPin';
 import { defineCommand, defineCommandWithResponder } from '../core/command';
+import { readFamily } from '../core/commit';
 import { createStateError } from '../core/errors';
 import { attributeLoad } from '../household/loadAttribution';
 import { pauseTopUpAndNotify } from './autoTopUpState';
@@ -29,6 +30,7 @@ export const createLoad = defineCommand('createLoad', {
 export const cancelLoad = defineCommandWithResponder('cancelLoad', {
   roles: ['parent'],
   providers: ['bankLink'],
+  prefetch: ({ transferId }) => [[transfersCollection, transferId]],
   async execute(transaction, { transferId }) {
     const { direction, status } = await transaction.require(transfersCollection, transferId);
     if (direction !== 'in' || status !== 'pending')
@@ -36,7 +38,9 @@ export const cancelLoad = defineCommandWithResponder('cancelLoad', {
     transaction.update(transfersCollection, transferId, { isCancelling: true });
     transaction.enqueue(cancelLoadTask, { familyId: transaction.familyId, transferId });
   },
-  async respond({ reader }, { transferId }) {
+  async respond({ runtime, session }, { transferId }) {
+    // Read again, because the inline task has recorded the provider's answer since the commit.
+    const reader = await readFamily(runtime, session.familyId, [[transfersCollection, transferId]]);
     const { status, isCancelling } = await reader.require(transfersCollection, transferId);
     const wasRejectedByProvider = !isCancelling && status !== 'cancelled';
     if (wasRejectedByProvider) throw createStateError(TOO_LATE_TO_CANCEL_MESSAGE);
@@ -46,6 +50,7 @@ export const cancelLoad = defineCommandWithResponder('cancelLoad', {
 export const retryLoad = defineCommand('retryLoad', {
   roles: ['parent'],
   providers: ['bankLink'],
+  prefetch: ({ transferId }) => [[transfersCollection, transferId]],
   async execute(transaction, { transferId }, { session }) {
     const { needsAttention, bankAccountId, amountCents } = await transaction.require(
       transfersCollection,

@@ -9,7 +9,7 @@ import { decidePurchase } from '../../../domain/cards/decision';
 import { limitsCollection } from '../../../domain/cards/limits';
 import { listNextSteps } from '../../../domain/cards/nextSteps';
 import { buildGoalsQuery } from '../../../domain/vault/goal';
-import { defineCommand } from '../core/command';
+import { defineCommandWithResponder } from '../core/command';
 import type { FamilyReader } from '../core/commit';
 import { loadSpendingState } from './spendingState';
 
@@ -22,21 +22,21 @@ async function loadExpectedDeposits(
   return listExpectedDeposits(allowance, await reader.query(buildGoalsQuery(kidId)), reader.today);
 }
 
-export const checkPurchase = defineCommand('checkPurchase', {
+export const checkPurchase = defineCommandWithResponder('checkPurchase', {
   roles: ['parent', 'kid'],
   isReadOnly: true,
   prefetch: ({ kidId }) => [
     [limitsCollection, kidId],
     [allowancesCollection, kidId],
   ],
-  async execute(transaction, { kidId, ...purchase }) {
-    const state = await loadSpendingState(transaction, kidId);
+  async respond({ reader }, { kidId, ...purchase }) {
+    const state = await loadSpendingState(reader, kidId);
     const attempt = { ...purchase, cardState: getActivatedCardState(state.kid) };
     const decision = decidePurchase(attempt, state);
     if (decision.approved) return decision;
 
     const exceedsBalance = attempt.amountCents > state.kid.spendCents;
-    const deposits = exceedsBalance ? await loadExpectedDeposits(transaction, kidId) : [];
+    const deposits = exceedsBalance ? await loadExpectedDeposits(reader, kidId) : [];
     return {
       ...decision,
       reason: decision.decline.reason,

@@ -19,6 +19,7 @@ export interface CommandContext {
   runtime: Runtime;
   session: Session;
   refId: string;
+  /** In `respond`, the family as the commit left it, before any inline task. */
   reader: FamilyReader;
 }
 
@@ -30,7 +31,7 @@ interface CommandHandler<Input, Prepared, Committed> {
   providers?: readonly ProviderName[];
   /** Limits each member's calls, for a command that is costly to us or to a provider. */
   rateLimit?: Omit<RateLimit, 'name'>;
-  /** Keeps no refId record, so a repeated call runs again. For commands that stage no writes. */
+  /** Runs only `respond`, with no commit and no refId record, so a repeated call runs again. */
   isReadOnly?: boolean;
   /** Documents and queries to read with the family. The kid `input.kidId` is always included. */
   prefetch?(input: Input, session: Session): PrefetchTarget[];

@@ -8,7 +8,7 @@ import {
   listAccessDocuments,
 } from './access';
 import { assertCommandRate, consumeCommandRate } from './commandRateLimit';
-import { commitFamilyChange, readFamily } from './commit';
+import { commitFamilyChange, type FamilyReader, readFamily } from './commit';
 import { createFieldError, createSignedOutError } from './errors';
 import { computeKeyedHash, deriveId } from './hashing';
 import { idempotencyRecordsCollection, REPLAY_MISMATCHES_PER_RECORD, runOnce } from './idempotency';
@@ -28,6 +28,12 @@ interface Invocation extends AccessRequest {
   refId: string;
   /** Includes the member's id, so one member cannot replay or occupy another's refId. */
   recordId: string;
+}
+
+interface Outcome {
+  reader: FamilyReader;
+  /** The result of `execute`. */
+  committed?: unknown;
 }
 
 const envelopeSchema = z.object({ command: z.string(), refId: z.string().min(1).max(128) });
@@ -54,18 +60,19 @@ function parseInvocation(runtime: Runtime, { auth, data }: FamilyCallRequest): I
 }
 
 function listPrefetchTargets(invocation: Invocation): PrefetchTarget[] {
-  return [
+  const { command, input, session, recordId } = invocation;
+  const targets = [
     ...listAccessDocuments(invocation),
-    [idempotencyRecordsCollection, invocation.recordId],
-    ...(invocation.command.prefetch?.(invocation.input, invocation.session) ?? []),
+    ...(command.prefetch?.(input, session) ?? []),
   ];
+  return command.isReadOnly ? targets : [...targets, [idempotencyRecordsCollection, recordId]];
 }
 
 function commitCommand(
   runtime: Runtime,
   invocation: Invocation,
   prepared?: unknown,
-): Promise<unknown> {
+): Promise<Outcome> {
   const { session, command, input, refId, recordId } = invocation;
   const { familyId } = session;
   const prefetch = listPrefetchTargets(invocation);
@@ -77,30 +84,52 @@ function commitCommand(
     { familyId, refId, session, prefetch },
     async (transaction) => {
       await assertAccess(transaction, invocation);
-      const execute = async (): Promise<unknown> => {
+      const committed = await runOnce(transaction, { recordId, inputHash }, async () => {
+        consumeCommandRate(transaction, session.memberId);
         await assertTargetKidActive(transaction, invocation);
         return command.execute?.(transaction, input, { session, prepared });
-      };
-      if (command.isReadOnly) return execute();
-      return runOnce(transaction, { recordId, inputHash }, () => {
-        consumeCommandRate(transaction, session.memberId);
-        return execute();
       });
+      return { reader: transaction, committed };
     },
   );
 }
 
-async function prepareAndCommitCommand(runtime: Runtime, invocation: Invocation): Promise<unknown> {
+async function readFamilyWithAccess(
+  runtime: Runtime,
+  invocation: Invocation,
+): Promise<FamilyReader> {
+  const { session } = invocation;
+  const reader = await readFamily(
+    runtime,
+    session.familyId,
+    listPrefetchTargets(invocation),
+    session,
+  );
+  await assertAccess(reader, invocation);
+  return reader;
+}
+
+async function consumeCommandRateLimit(
+  runtime: Runtime,
+  { command, session }: Invocation,
+): Promise<void> {
+  if (!command.rateLimit) return;
+  await consumeRateLimit(runtime, { ...command.rateLimit, name: command.name }, session.memberId);
+}
+
+async function admitReadOnlyCommand(runtime: Runtime, invocation: Invocation): Promise<Outcome> {
+  const reader = await readFamilyWithAccess(runtime, invocation);
+  await assertTargetKidActive(reader, invocation);
+  await consumeCommandRateLimit(runtime, invocation);
+  return { reader };
+}
+
+async function prepareAndCommitCommand(runtime: Runtime, invocation: Invocation): Promise<Outcome> {
   const { session, command, input, refId, recordId } = invocation;
   if (!command.prepare && !command.rateLimit) return commitCommand(runtime, invocation);
 
-  const prefetch = listPrefetchTargets(invocation);
-  const reader = await readFamily(runtime, session.familyId, prefetch, session);
-  await assertAccess(reader, invocation);
-
-  const isReplay =
-    !command.isReadOnly && (await reader.get(idempotencyRecordsCollection, recordId));
-  if (isReplay) {
+  const reader = await readFamilyWithAccess(runtime, invocation);
+  if (await reader.get(idempotencyRecordsCollection, recordId)) {
     // A replay skips the PIN check in `prepare`, yet its input hash still confirms a guessed PIN.
     return limitFailures(runtime, REPLAY_MISMATCHES_PER_RECORD, recordId, () =>
       commitCommand(runtime, invocation),
@@ -109,9 +138,7 @@ async function prepareAndCommitCommand(runtime: Runtime, invocation: Invocation)
 
   await assertTargetKidActive(reader, invocation);
   assertCommandRate(reader, session.memberId);
-  if (command.rateLimit) {
-    await consumeRateLimit(runtime, { ...command.rateLimit, name: command.name }, session.memberId);
-  }
+  await consumeCommandRateLimit(runtime, invocation);
   const prepared = await command.prepare?.({ runtime, session, refId, reader }, input);
   return commitCommand(runtime, invocation, prepared);
 }
@@ -125,9 +152,9 @@ export async function runFamilyCommand(
   const { session, command, input, refId } = invocation;
   for (const providerName of command.providers ?? []) requireProvider(runtime, providerName);
 
-  const committed = await prepareAndCommitCommand(runtime, invocation);
+  const { reader, committed } = command.isReadOnly
+    ? await admitReadOnlyCommand(runtime, invocation)
+    : await prepareAndCommitCommand(runtime, invocation);
   if (!command.respond) return committed;
-
-  const reader = await readFamily(runtime, session.familyId, [], session);
   return command.respond({ runtime, session, refId, reader }, input, committed);
 }

@@ -1,7 +1,7 @@
 import { devicesCollection } from '../../../domain/auth/device';
 import { activeKidsQuery, kidsCollection } from '../../../domain/family/kid';
 import { getFirstName, hasFamilyAccess, parentsCollection } from '../../../domain/family/parent';
-import { listMemberDevices } from '../auth/devices';
+import { buildMemberDevicesQuery } from '../auth/devices';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 
 /** Copies who has access from the parent documents to the family, its kids and the parents' devices. */
@@ -18,7 +18,7 @@ export async function syncParentAccess(transaction: FamilyTransaction): Promise<
     transaction.update(kidsCollection, kid.id, { parentNamesById });
   }
   for (const parent of parents) {
-    for (const device of await listMemberDevices(transaction, parent.id)) {
+    for (const device of await transaction.query(buildMemberDevicesQuery(parent.id))) {
       transaction.update(devicesCollection, device.id, {
         hasFamilyAccess: hasFamilyAccess(parent),
       });

@@ -16,9 +16,10 @@ export const setTimeZone = defineCommand('setTimeZone', {
   prepare: async ({ runtime }) => listJobs(runtime),
   async execute(transaction, { timeZone }, { prepared: jobs }) {
     transaction.updateFamily({ timeZone });
-    for (const kid of await transaction.query(activeKidsQuery)) {
-      transaction.update(kidsCollection, kid.id, { timeZone });
-    }
-    await Promise.all(jobs.map((job) => rescheduleJob(transaction, job)));
+    const [kids] = await Promise.all([
+      transaction.query(activeKidsQuery),
+      ...jobs.map((job) => rescheduleJob(transaction, job)),
+    ]);
+    for (const kid of kids) transaction.update(kidsCollection, kid.id, { timeZone });
   },
 });

@@ -93,7 +93,8 @@ export const declineInvitation = defineCommand('declineInvitation', {
   async prepare(context, { invitationId }) {
     const { runtime, refId } = context;
     const { familyId } = await requireOpenInvitation(context, invitationId);
-    await commitFamilyChange(runtime, { familyId, refId }, async (transaction) => {
+    const prefetch = [[invitationsCollection, invitationId] as const];
+    await commitFamilyChange(runtime, { familyId, refId, prefetch }, async (transaction) => {
       await consumeInvitation(transaction, invitationId);
       notifyMember(transaction, transaction.family.ownerParentId, {
         title: 'Your invitation was declined',

@@ -66,9 +66,10 @@ export const inviteParent = defineCommand('inviteParent', {
 
 export const revokeInvitation = defineCommand('revokeInvitation', {
   roles: ['owner'],
-  prefetch: () => [{ collection: parentsCollection }, { collection: invitationsCollection }],
+  prefetch: () => [{ collection: invitationsCollection }],
   async execute(transaction) {
-    if (await hasSecondParent(transaction)) {
+    const invitations = await transaction.query({ collection: invitationsCollection });
+    if (invitations.length === 0 && (await hasSecondParent(transaction))) {
       throw createStateError('That invitation was already accepted. Remove the parent instead');
     }
     await deleteInvitations(transaction);

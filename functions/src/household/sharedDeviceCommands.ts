@@ -1,6 +1,6 @@
 import { devicesCollection } from '../../../domain/auth/device';
 import type { Session } from '../../../domain/auth/session';
-import { activeKidsQuery } from '../../../domain/family/kid';
+import { kidsCollection } from '../../../domain/family/kid';
 import {
   canManageSharedDevice,
   MAX_SHARED_DEVICE_COUNT,
@@ -8,10 +8,12 @@ import {
   sharedDevicesQuery,
 } from '../../../domain/household/sharedDevice';
 import { notifyParentsUrgently } from '../alerts/notify';
+import { requireActiveKid } from '../core/access';
 import { defineCommand, defineCommandWithResponder } from '../core/command';
-import { CommandError, createNotFoundError, createStateError } from '../core/errors';
+import { CommandError, createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { generateId } from '../core/hashing';
+import type { DocumentKey } from '../core/prefetch';
 import {
   buildSharedSessionsQuery,
   deleteSharedDevice,
@@ -34,14 +36,19 @@ async function assertActiveMembers(
   transaction: FamilyTransaction,
   memberIds: readonly string[],
 ): Promise<void> {
-  const kids = await transaction.query(activeKidsQuery);
-  const activeMemberIds = [...transaction.family.parentIds, ...kids.map((kid) => kid.id)];
-  if (!memberIds.every((id) => activeMemberIds.includes(id))) throw createNotFoundError();
+  for (const memberId of memberIds) {
+    if (!transaction.family.parentIds.includes(memberId))
+      await requireActiveKid(transaction, memberId);
+  }
+}
+
+function listKidDocuments(memberIds: readonly string[]): DocumentKey[] {
+  return memberIds.map((memberId) => [kidsCollection, memberId]);
 }
 
 export const shareDevice = defineCommandWithResponder('shareDevice', {
   roles: ['parent'],
-  prefetch: () => [activeKidsQuery, sharedDevicesQuery],
+  prefetch: ({ memberIds }) => [...listKidDocuments(memberIds), sharedDevicesQuery],
   async execute(transaction, { name, memberIds }, { session }) {
     assertCanManage(transaction, session, memberIds);
     await assertActiveMembers(transaction, memberIds);
@@ -76,10 +83,10 @@ export const shareDevice = defineCommandWithResponder('shareDevice', {
 
 export const updateSharedDevice = defineCommand('updateSharedDevice', {
   roles: ['parent'],
-  prefetch: ({ sharedDeviceId }) => [
+  prefetch: ({ sharedDeviceId, memberIds }) => [
     [sharedDevicesCollection, sharedDeviceId],
     buildSharedSessionsQuery(sharedDeviceId),
-    activeKidsQuery,
+    ...listKidDocuments(memberIds),
   ],
   async execute(transaction, { sharedDeviceId, name, memberIds }, { session }) {
     const sharedDevice = await transaction.require(sharedDevicesCollection, sharedDeviceId);

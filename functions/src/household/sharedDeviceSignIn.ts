@@ -16,7 +16,11 @@ import { CommandError } from '../core/errors';
 import type { PrefetchTarget } from '../core/prefetch';
 import type { Runtime } from '../core/runtime';
 import { verifySharedDevicePin } from './sharedDevicePin';
-import { deriveSharedDeviceSecret, endSharedSessions } from './sharedDevices';
+import {
+  buildSharedSessionsQuery,
+  deriveSharedDeviceSecret,
+  endSharedSessions,
+} from './sharedDevices';
 
 function isAuthentic(
   runtime: Runtime,
@@ -62,7 +66,10 @@ export async function lockSharedDevice(
   if (!isAuthentic(runtime, credential)) return { members: [] };
 
   const { familyId, sharedDeviceId } = credential;
-  const prefetch = listMembershipTargets(sharedDeviceId);
+  const prefetch = [
+    ...listMembershipTargets(sharedDeviceId),
+    buildSharedSessionsQuery(sharedDeviceId),
+  ];
   const options = { familyId, prefetch, refId: 'lockSharedDevice' };
   return commitFamilyChange(runtime, options, async (transaction) => {
     const sharedDevice = await transaction.get(sharedDevicesCollection, sharedDeviceId);
@@ -88,7 +95,10 @@ export async function unlockSharedDevice(
   const { sharedDevice } = await requireMembership(reader, sharedDeviceId, memberId);
   await verifySharedDevicePin(runtime, reader, { sharedDevice, memberId, pin });
 
-  const prefetch = listMembershipTargets(sharedDeviceId);
+  const prefetch = [
+    ...listMembershipTargets(sharedDeviceId),
+    buildSharedSessionsQuery(sharedDeviceId),
+  ];
   const options = { familyId, prefetch, refId: 'unlockSharedDevice' };
   const device = await commitFamilyChange(runtime, options, async (transaction) => {
     // Checked again, because the member may have been removed during the PIN comparison.

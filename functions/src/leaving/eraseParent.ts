@@ -8,7 +8,6 @@ import { paginateQuery } from '../core/pagination';
 export const eraseParentTask = defineTask({
   name: 'eraseParent',
   payloadSchema: z.object({ familyId: z.string(), parentId: z.string() }),
-  isInline: true,
   async run({ firestore, auth }, { familyId, parentId }) {
     const notifications = firestore.collection(
       getCollectionPath(familyId, notificationsCollection),

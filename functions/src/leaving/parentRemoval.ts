@@ -1,7 +1,14 @@
 import { z } from 'zod';
-import { alertRulesCollection } from '../../../domain/alerts/alertRule';
+import {
+  alertKindSchema,
+  alertRulesCollection,
+  getAlertRuleId,
+} from '../../../domain/alerts/alertRule';
 import { preferencesCollection } from '../../../domain/alerts/preferences';
+import { devicesCollection } from '../../../domain/auth/device';
+import { activeKidsQuery } from '../../../domain/family/kid';
 import { parentsCollection } from '../../../domain/family/parent';
+import { sharedDevicesQuery } from '../../../domain/household/sharedDevice';
 import { recapSubscriptionsCollection } from '../../../domain/recap/subscription';
 import { notifyParents } from '../alerts/notify';
 import { getAccountReference } from '../auth/accounts';
@@ -9,10 +16,18 @@ import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { defineTask } from '../core/outbox';
+import type { PrefetchTarget } from '../core/prefetch';
 import { requireProvider } from '../core/runtime';
 import { syncParentAccess } from '../family/parentAccess';
 import { eraseParentTask } from './eraseParent';
 import { revokeMemberAccess } from './revokeMemberAccess';
+
+const REMOVAL_QUERIES: PrefetchTarget[] = [
+  { collection: parentsCollection },
+  { collection: devicesCollection },
+  sharedDevicesQuery,
+  activeKidsQuery,
+];
 
 /** Ends the second parent's access and frees their e-mail address, in one commit. */
 async function deleteCoParent(transaction: FamilyTransaction, parentId: string): Promise<void> {
@@ -20,11 +35,9 @@ async function deleteCoParent(transaction: FamilyTransaction, parentId: string):
   if (isOwner) throw createStateError("The account owner can't leave. Close the family instead");
 
   await revokeMemberAccess(transaction, parentId);
-  const alertRules = await transaction.query({
-    collection: alertRulesCollection,
-    where: [['parentId', '==', parentId]],
-  });
-  for (const { id } of alertRules) transaction.delete(alertRulesCollection, id);
+  for (const kind of alertKindSchema.options) {
+    transaction.delete(alertRulesCollection, getAlertRuleId(parentId, kind));
+  }
   transaction.delete(preferencesCollection, parentId);
   transaction.delete(recapSubscriptionsCollection, parentId);
   transaction.delete(parentsCollection, parentId);
@@ -50,7 +63,7 @@ export const mailRemovedParentTask = defineTask({
 
 export const removeParent = defineCommand('removeParent', {
   roles: ['owner'],
-  prefetch: ({ parentId }) => [[parentsCollection, parentId]],
+  prefetch: () => REMOVAL_QUERIES,
   async execute(transaction, { parentId }) {
     const { email } = await transaction.require(parentsCollection, parentId);
     await deleteCoParent(transaction, parentId);
@@ -61,6 +74,7 @@ export const removeParent = defineCommand('removeParent', {
 export const leaveFamily = defineCommand('leaveFamily', {
   roles: ['coParent'],
   allowsUnverified: true,
+  prefetch: () => REMOVAL_QUERIES,
   async execute(transaction, _input, { session }) {
     await deleteCoParent(transaction, session.memberId);
     notifyParents(transaction, {

@@ -167,6 +167,7 @@ describe('after verification', () => {
       await family.authorizePurchase(kid, 500);
 
       await endMembership();
+      await backend.drainOutbox();
 
       expect(await serializeFamilyData()).not.toMatch(/\bSam\b|Okafor|sam@example/);
       expect(await family.listNotifications(coParent)).toEqual([]);

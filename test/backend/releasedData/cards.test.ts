@@ -92,6 +92,7 @@ describe.each(listReleasedVersions())('the cards and requests of version %s', (v
 
   test('a new identical decline supersedes the stored ones', async () => {
     const { purchaseId } = await family.authorizePurchase(ben, 1800);
+    await family.backend.drainOutbox();
 
     const filter = { kidId: ben.id, needsAttention: true, isSuperseded: false };
     expect(await family.listDocuments('purchases', filter)).toMatchObject([{ id: purchaseId }]);

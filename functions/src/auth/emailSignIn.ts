@@ -3,7 +3,7 @@ import { parentsCollection } from '../../../domain/family/parent';
 import { notifyParentsUrgently } from '../alerts/notify';
 import { commitFamilyChange } from '../core/commit';
 import { createStateError } from '../core/errors';
-import { consumeRateLimit, limitFailures, type RateLimit } from '../core/rateLimit';
+import { AttemptCounter, consumeRateLimit, type RateLimit } from '../core/rateLimit';
 import { requireProvider, type Runtime } from '../core/runtime';
 import { findOrCreateAccount } from './accounts';
 import { mailVerificationCode } from './codeMail';
@@ -42,9 +42,10 @@ export async function verifyEmailCode(
   { email, code, deviceName }: ParsedCommandInput<'verifyEmailCode'>,
   callerAddress: string,
 ): Promise<CommandResult<'verifyEmailCode'>> {
-  await limitFailures(runtime, CODE_FAILURES_PER_CALLER, callerAddress, () =>
-    consumeVerificationCode(runtime, { purpose: 'signIn', address: email }, code),
-  );
+  const callerCounter = new AttemptCounter(runtime, CODE_FAILURES_PER_CALLER, callerAddress);
+  await consumeVerificationCode(runtime, { purpose: 'signIn', address: email }, code, [
+    callerCounter,
+  ]);
   const { account, isNew } = await findOrCreateAccount(runtime, email);
   const { familyId, parentId } = account;
 

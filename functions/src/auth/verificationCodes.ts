@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { VERIFICATION_CODE_LIFETIME_MINUTES } from '../../../domain/auth/commands';
 import { addMinutes, instantSchema } from '../../../domain/calendar/timeZones';
 import { defineCollection } from '../../../domain/data/collection';
-import { updateAtomically } from '../core/atomicUpdate';
+import { changeAtomically, updateAtomically } from '../core/atomicUpdate';
 import { type CommandError, createFieldError } from '../core/errors';
 import { computeKeyedHash } from '../core/hashing';
-import { consumeRateLimit, limitFailures, type RateLimit } from '../core/rateLimit';
+import type { DocumentKey } from '../core/prefetch';
+import { AttemptCounter, consumeRateLimit, type RateLimit } from '../core/rateLimit';
 import { getNow, type Runtime } from '../core/runtime';
 import { generateCode, MAX_CODE_ATTEMPT_COUNT } from './randomCode';
 
@@ -65,23 +66,41 @@ export async function issueVerificationCode(
   return code;
 }
 
-/** Throws the same error for a wrong, expired, used or exhausted code. */
+/**
+ * Throws the same error for a wrong, expired, used or exhausted code. A failure counts against the
+ * address and against each of `callerCounters`.
+ */
 export async function consumeVerificationCode(
   runtime: Runtime,
   { purpose, address }: CodeRecipient,
   code: string,
+  callerCounters: readonly AttemptCounter[] = [],
 ): Promise<void> {
   const id = computeKeyedHash(runtime, purpose, address);
-  await limitFailures(runtime, CODE_FAILURES_PER_ADDRESS, id, async () => {
-    // The attempt is counted in its own write first, so parallel guesses cannot exceed the limit.
-    await updateAtomically(runtime, verificationCodesCollection, id, (record) => {
-      const isLive = record && record.deleteAt > getNow(runtime);
-      if (!isLive || record.attemptCount >= MAX_CODE_ATTEMPT_COUNT) throw createInvalidCodeError();
-      return { ...record, attemptCount: record.attemptCount + 1 };
+  const counters = [...callerCounters, new AttemptCounter(runtime, CODE_FAILURES_PER_ADDRESS, id)];
+  const keys: DocumentKey[] = [
+    [verificationCodesCollection, id],
+    ...counters.map(({ key }) => key),
+  ];
+
+  // The attempt is counted in its own write first, so parallel guesses cannot exceed a limit.
+  const isComparable = await changeAtomically(runtime, keys, (documents) => {
+    for (const counter of counters) counter.countAttempt(documents);
+    const record = documents.get(verificationCodesCollection, id);
+    const isLive = record && record.deleteAt > getNow(runtime);
+    if (!isLive || record.attemptCount >= MAX_CODE_ATTEMPT_COUNT) return false;
+    documents.set(verificationCodesCollection, {
+      ...record,
+      attemptCount: record.attemptCount + 1,
     });
-    await updateAtomically(runtime, verificationCodesCollection, id, (record) => {
-      if (record?.codeHash !== computeKeyedHash(runtime, id, code)) throw createInvalidCodeError();
-      return { ...record, codeHash: null };
-    });
+    return true;
+  });
+  if (!isComparable) throw createInvalidCodeError();
+
+  await changeAtomically(runtime, keys, (documents) => {
+    const record = documents.get(verificationCodesCollection, id);
+    if (record?.codeHash !== computeKeyedHash(runtime, id, code)) throw createInvalidCodeError();
+    documents.set(verificationCodesCollection, { ...record, codeHash: null });
+    for (const counter of counters) counter.refundAttempt(documents);
   });
 }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { addMinutes, instantSchema } from '../../../domain/calendar/timeZones';
 import { defineCollection } from '../../../domain/data/collection';
-import { updateAtomically } from './atomicUpdate';
+import { type AtomicDocuments, changeAtomically } from './atomicUpdate';
 import { CommandError } from './errors';
 import { computeKeyedHash } from './hashing';
+import type { DocumentKey } from './prefetch';
 import { getNow, type Runtime } from './runtime';
 
 /** A fixed window that opens with the first attempt. */
@@ -20,23 +21,52 @@ const rateLimitsCollection = defineCollection(
   z.object({ id: z.string(), attemptCount: z.int(), deleteAt: instantSchema }),
 );
 
+/** The attempts of one subject under one limit, for use inside `changeAtomically`. */
+export class AttemptCounter {
+  private readonly id: string;
+
+  constructor(
+    private readonly runtime: Runtime,
+    private readonly limit: RateLimit,
+    subject: string,
+  ) {
+    this.id = computeKeyedHash(runtime, limit.name, subject);
+  }
+
+  get key(): DocumentKey {
+    return [rateLimitsCollection, this.id];
+  }
+
+  /** Throws when the limit is already reached. */
+  countAttempt(documents: AtomicDocuments): void {
+    const { id, limit } = this;
+    const now = getNow(this.runtime);
+    const storedWindow = documents.get(rateLimitsCollection, id);
+    const window =
+      storedWindow && storedWindow.deleteAt > now
+        ? storedWindow
+        : { id, attemptCount: 0, deleteAt: addMinutes(now, limit.windowMinutes) };
+    if (window.attemptCount >= limit.maxAttemptCount) {
+      throw new CommandError('resource-exhausted', limit.message);
+    }
+    documents.set(rateLimitsCollection, { ...window, attemptCount: window.attemptCount + 1 });
+  }
+
+  refundAttempt(documents: AtomicDocuments): void {
+    const window = documents.get(rateLimitsCollection, this.id);
+    if (!window || window.attemptCount === 0) return;
+    documents.set(rateLimitsCollection, { ...window, attemptCount: window.attemptCount - 1 });
+  }
+}
+
 /** Counts one attempt by `subject`, or throws when `limit` is already reached. */
-export async function consumeRateLimit(
+export function consumeRateLimit(
   runtime: Runtime,
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  const id = computeKeyedHash(runtime, limit.name, subject);
-  const now = getNow(runtime);
-  await updateAtomically(runtime, rateLimitsCollection, id, (window) => {
-    if (!window || window.deleteAt <= now) {
-      return { id, attemptCount: 1, deleteAt: addMinutes(now, limit.windowMinutes) };
-    }
-    if (window.attemptCount >= limit.maxAttemptCount) {
-      throw new CommandError('resource-exhausted', limit.message);
-    }
-    return { ...window, attemptCount: window.attemptCount + 1 };
-  });
+  const counter = new AttemptCounter(runtime, limit, subject);
+  return changeAtomically(runtime, [counter.key], (documents) => counter.countAttempt(documents));
 }
 
 /**
@@ -51,12 +81,7 @@ export async function limitFailures<Result>(
 ): Promise<Result> {
   await consumeRateLimit(runtime, limit, subject);
   const result = await attempt();
-  const id = computeKeyedHash(runtime, limit.name, subject);
-  await updateAtomically(
-    runtime,
-    rateLimitsCollection,
-    id,
-    (window) => window && { ...window, attemptCount: Math.max(0, window.attemptCount - 1) },
-  );
+  const counter = new AttemptCounter(runtime, limit, subject);
+  await changeAtomically(runtime, [counter.key], (documents) => counter.refundAttempt(documents));
   return result;
 }

@@ -9,12 +9,12 @@ export const FAULT_NAMES = [
 
 const LOCAL_ADAPTER_METHOD = /^(parse|format)/;
 
-/** Returns a view of `target` whose method calls go through `intercept(methodName, invoke)`. */
+/** Returns a view of `target` whose method calls go through `intercept`. */
 function interceptMethods(target, intercept) {
   return new Proxy(target, {
     get(_target, name) {
       if (typeof target[name] !== 'function') return target[name];
-      return (...parameters) => intercept(name, () => target[name](...parameters));
+      return (...parameters) => intercept(name, () => target[name](...parameters), parameters);
     },
   });
 }
@@ -67,16 +67,21 @@ export class FunctionInstance {
     return result;
   }
 
+  /** Only a batch that writes to a family is a commit. Counters and outbox leases are not. */
   wrapBatch(batch) {
-    const commit = batch.commit.bind(batch);
-    batch.commit = async () => {
-      await this.yieldControl();
-      this.injectFaultAt('before commit');
-      const writeResults = await commit();
-      this.onCommit();
-      this.injectFaultAt('after commit');
-      return writeResults;
-    };
-    return batch;
+    let isFamilyCommit = false;
+    return interceptMethods(batch, (methodName, invoke, [reference]) => {
+      isFamilyCommit ||= reference?.path.startsWith('families/');
+      return methodName === 'commit' && isFamilyCommit ? this.commitBatch(invoke) : invoke();
+    });
+  }
+
+  async commitBatch(invoke) {
+    await this.yieldControl();
+    this.injectFaultAt('before commit');
+    const writeResults = await invoke();
+    this.onCommit();
+    this.injectFaultAt('after commit');
+    return writeResults;
   }
 }

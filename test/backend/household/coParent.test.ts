@@ -119,6 +119,25 @@ describe('after verification', () => {
     expect(await family.listNotifications(coParent, { refType: 'purchase' })).toHaveLength(1);
   });
 
+  test("a later second parent does not inherit the removed one's id", async () => {
+    await parent.run('removeParent', { parentId: coParent.id });
+
+    const laterCoParent = await family.addCoParent('lee@example.com');
+
+    expect(laterCoParent.id).not.toBe(coParent.id);
+  });
+
+  test("alerts follow a later second parent's rules, which are not prefetched", async () => {
+    await parent.run('removeParent', { parentId: coParent.id });
+    const laterCoParent = await family.addCoParent('lee@example.com');
+    await family.setAlertRule('declined', { enabled: false, parentId: laterCoParent.id });
+
+    await family.authorizePurchase(kid, 500);
+
+    expect(await family.listNotifications(parent, { refType: 'purchase' })).toHaveLength(1);
+    expect(await family.listNotifications(laterCoParent, { refType: 'purchase' })).toHaveLength(0);
+  });
+
   test("a kid's own document names the parent behind a ledger entry", async () => {
     await family.loadAndSettle(500);
 

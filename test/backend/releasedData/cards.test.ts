@@ -1,3 +1,4 @@
+import { takeLoggedErrors } from '../support/setup';
 import { listReleasedVersions } from './support/fixtureFiles';
 import { loadFixture } from './support/loadFixture';
 
@@ -92,7 +93,9 @@ describe.each(listReleasedVersions())('the cards and requests of version %s', (v
 
   test('a new identical decline supersedes the stored ones', async () => {
     const { purchaseId } = await family.authorizePurchase(ben, 1800);
-    await family.backend.drainOutbox();
+    await backend.drainOutbox();
+    // One of the stored outbox entries is a report that logs an error.
+    expect(takeLoggedErrors()).toHaveLength(1);
 
     const filter = { kidId: ben.id, needsAttention: true, isSuperseded: false };
     expect(await family.listDocuments('purchases', filter)).toMatchObject([{ id: purchaseId }]);

@@ -140,9 +140,9 @@ export class TestFamily {
   }
 
   /** Writes the document that the app writes when the parent changes an alert setting. */
-  setAlertRule(kind, { enabled = true, thresholdCents = null } = {}) {
-    const id = `${this.parent.id}_${kind}`;
-    const rule = { id, familyId: this.id, parentId: this.parent.id, kind, enabled, thresholdCents };
+  setAlertRule(kind, { enabled = true, thresholdCents = null, parentId = this.parent.id } = {}) {
+    const id = `${parentId}_${kind}`;
+    const rule = { id, familyId: this.id, parentId, kind, enabled, thresholdCents };
     return this.reference.collection('alertRules').doc(id).set(rule);
   }
 

@@ -27,7 +27,7 @@ async function closeUnusedFamily(
 ): Promise<void> {
   // Read before the checks, so that any later commit to that family fails the precondition.
   const { ref, updateTime } = await runtime.firestore.doc(getFamilyPath(familyId)).get();
-  const reader = await readFamily(runtime, familyId);
+  const reader = await readFamily(runtime, familyId, [[parentsCollection, memberId]]);
   if (reader.family.status === 'closed') throw createSignedOutError();
   const blockerMessage = await getJoinBlockerMessage(reader, memberId);
   if (blockerMessage) throw createStateError(blockerMessage);

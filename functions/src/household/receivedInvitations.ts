@@ -63,6 +63,10 @@ export async function getJoinBlockerMessage(
   if (reader.family.ownerParentId !== parentId) {
     return 'An e-mail address can be in only one family. To accept, leave your current family first.';
   }
+  // Until they submit their identity, an owner can add no kid, bank account or second parent.
+  const { kycStatus } = await reader.require(parentsCollection, parentId);
+  if (kycStatus === null) return null;
+
   const [parents, kids, bankAccounts] = await Promise.all([
     reader.query({ collection: parentsCollection }),
     reader.query({ collection: kidsCollection, limit: 1 }),

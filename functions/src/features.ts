@@ -5,9 +5,10 @@ import { bankFeature } from './bank';
 import { cardsFeature } from './cards';
 import { choresFeature } from './chores';
 import type { Feature } from './core/feature';
-import { processJobPageTask } from './core/jobs';
+import { listJobs, processJobPageTask } from './core/jobs';
 import { runTaskGroupTask } from './core/taskGroups';
 import { familyFeature } from './family';
+import { defineSetTimeZone } from './family/settingsCommands';
 import { forecastFeature } from './forecast';
 import { householdFeature } from './household';
 import { leavingFeature } from './leaving';
@@ -21,7 +22,7 @@ import { requestsFeature } from './requests';
 import { savingsFeature } from './savings';
 import { vaultFeature } from './vault';
 
-export const features: readonly Feature[] = [
+const independentFeatures: readonly Feature[] = [
   { tasks: [processJobPageTask, runTaskGroupTask] },
   alertsFeature,
   allowanceFeature,
@@ -42,4 +43,9 @@ export const features: readonly Feature[] = [
   requestsFeature,
   savingsFeature,
   vaultFeature,
+];
+
+export const features: readonly Feature[] = [
+  ...independentFeatures,
+  { commands: [defineSetTimeZone(listJobs({ features: independentFeatures }))] },
 ];

@@ -4,6 +4,7 @@ import pMap from 'p-map';
 import { z } from 'zod';
 import { getDayInTimeZone, getStartOfDay, type Instant } from '../../../domain/calendar/timeZones';
 import type { Collection, StoredDocument } from '../../../domain/data/collection';
+import type { CollectionQuery } from '../../../domain/data/query';
 import { commitFamilyChange } from './commit';
 import type { FamilyTransaction } from './FamilyTransaction';
 import { createOutboxEntry, defineTask, outboxCollection } from './outbox';
@@ -129,11 +130,18 @@ export async function dispatchJob(runtime: Runtime, job: Job): Promise<string[]>
   return entryIds;
 }
 
+export function buildScheduledDocumentsQuery({
+  collection,
+  dueField,
+}: Job): CollectionQuery<ScheduledDocument<string>> {
+  return { collection, where: [[dueField, '>=', '']] };
+}
+
 /** After a time zone change, moves work that is due at a local midnight to that day's new midnight. */
 export async function rescheduleJob(transaction: FamilyTransaction, job: Job): Promise<void> {
   const { collection, dueField } = job;
   const previousTimeZone = transaction.initialFamily.timeZone;
-  const documents = await transaction.query({ collection, where: [[dueField, '>=', '']] });
+  const documents = await transaction.query(buildScheduledDocumentsQuery(job));
 
   for (const document of documents) {
     const dueAt = document[dueField];

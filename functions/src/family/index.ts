@@ -2,16 +2,8 @@ import type { Feature } from '../core/feature';
 import { submitIdentity } from './identity';
 import { addKid, updateKid } from './kidCommands';
 import { reclaimFromKid, sendToKid } from './kidTransfers';
-import { setTimeZone, updateProfile } from './settingsCommands';
+import { updateProfile } from './settingsCommands';
 
 export const familyFeature: Feature = {
-  commands: [
-    submitIdentity,
-    updateProfile,
-    setTimeZone,
-    addKid,
-    updateKid,
-    sendToKid,
-    reclaimFromKid,
-  ],
+  commands: [submitIdentity, updateProfile, addKid, updateKid, sendToKid, reclaimFromKid],
 };

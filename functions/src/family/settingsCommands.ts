@@ -1,7 +1,7 @@
 import { activeKidsQuery, kidsCollection } from '../../../domain/family/kid';
 import { parentsCollection } from '../../../domain/family/parent';
-import { defineCommand } from '../core/command';
-import { listJobs, rescheduleJob } from '../core/jobs';
+import { defineCommand, type FamilyCommand } from '../core/command';
+import { buildScheduledDocumentsQuery, type Job, rescheduleJob } from '../core/jobs';
 
 export const updateProfile = defineCommand('updateProfile', {
   roles: ['parent'],
@@ -11,15 +11,17 @@ export const updateProfile = defineCommand('updateProfile', {
   },
 });
 
-export const setTimeZone = defineCommand('setTimeZone', {
-  roles: ['parent'],
-  prepare: async ({ runtime }) => listJobs(runtime),
-  async execute(transaction, { timeZone }, { prepared: jobs }) {
-    transaction.updateFamily({ timeZone });
-    const [kids] = await Promise.all([
-      transaction.query(activeKidsQuery),
-      ...jobs.map((job) => rescheduleJob(transaction, job)),
-    ]);
-    for (const kid of kids) transaction.update(kidsCollection, kid.id, { timeZone });
-  },
-});
+/** Takes the `jobs` of every feature, because their due instants follow the time zone. */
+export function defineSetTimeZone(jobs: readonly Job[]): FamilyCommand {
+  return defineCommand('setTimeZone', {
+    roles: ['parent'],
+    prefetch: () => [activeKidsQuery, ...jobs.map(buildScheduledDocumentsQuery)],
+    async execute(transaction, { timeZone }) {
+      transaction.updateFamily({ timeZone });
+      for (const kid of await transaction.query(activeKidsQuery)) {
+        transaction.update(kidsCollection, kid.id, { timeZone });
+      }
+      for (const job of jobs) await rescheduleJob(transaction, job);
+    },
+  });
+}

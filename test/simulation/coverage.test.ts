@@ -3,43 +3,12 @@ import { listJobs } from '../../functions/src/core/jobs';
 import { features } from '../../functions/src/features';
 import { areas, operations } from './areas';
 
-/** These change no balance, and nothing that decides how much is paid or approved. */
-const COMMANDS_THAT_MOVE_NO_MONEY = [
-  'changePin',
-  'checkPurchase',
-  'confirmPhone',
-  'declineInvitation',
-  'exportFamilyData',
-  'exportStatement',
-  'inviteParent',
-  'listInvitations',
-  'pairKid',
-  'removePhone',
-  'renewPairingCode',
-  'requestEmailCode',
-  'requestPhoneCode',
-  'requestPinReset',
-  'resetPin',
-  'revealCard',
-  'revokeInvitation',
-  'setDefaultBankAccount',
-  'setLessons',
-  'shareDevice',
-  'signOut',
-  'signOutEverywhere',
-  'startBankLink',
-  'submitIdentity',
-  'unlinkDevice',
-  'updateKid',
-  'updateProfile',
-  'updateSharedDevice',
-  'verifyEmailCode',
-];
+test('every command has an operation', () => {
+  const coveredNames = Object.entries(operations).flatMap(
+    ([name, { commandNames = [name] }]) => commandNames,
+  );
 
-test('every command has an operation, or is listed as moving no money', () => {
-  const uncoveredNames = Object.keys(commandContracts).filter((name) => !(name in operations));
-
-  expect(uncoveredNames.sort()).toEqual([...COMMANDS_THAT_MOVE_NO_MONEY].sort());
+  expect(Object.keys(commandContracts).filter((name) => !coveredNames.includes(name))).toEqual([]);
 });
 
 test('every job has a model', () => {

@@ -5,32 +5,18 @@ import { shiftDay } from '../../backend/support/referenceCalendar';
 import {
   amountArbitrary,
   createChanceArbitrary,
+  createFixedAmount,
   indexArbitrary,
   pickItem,
   resolveAmount,
 } from '../harness/choices';
-import { getCardState, pickIssuedCard } from './cards';
-import { findPass, isPassAvailable, listCaps, listDeclineReasons } from './decisionModel';
+import { pickIssuedCard } from './cards';
+import { getExpectedDecision, getTightestCapCents, isPassAvailable } from './decisionModel';
 import { recordDecline } from './declines';
 import { createPurchase, getChargedCents, merchantArbitrary } from './purchaseModel';
 import { createIssuerEventAction } from './purchases';
 
 const MAX_INCREMENT_AGE_DAYS = 5;
-
-/** Returns `{ outcome }`, with `pass` when the approval consumes one. */
-function getExpectedDecision(model, purchase, amountCents) {
-  const cardState = getCardState(purchase.card);
-  if (purchase.isHoldClosed) return { outcome: 'hold_closed' };
-  if (cardState === 'locked') return { outcome: 'card_locked' };
-  if (cardState !== 'active') return { outcome: 'card_inactive' };
-
-  const [reason] = listDeclineReasons(model, purchase, amountCents);
-  if (!reason) return { outcome: 'approved' };
-  const pass = findPass(model, purchase, amountCents);
-  if (!pass) return { outcome: reason };
-  if (amountCents > purchase.kid.spendCents) return { outcome: 'insufficient_balance' };
-  return { outcome: 'approved', pass };
-}
 
 function applyDecision(world, purchase, amountCents, { approved, reason = 'hold_closed' }) {
   const { model } = world;
@@ -62,11 +48,10 @@ async function requestDecision(runtime, signedRequest, remainingAttemptCount = 5
   return requestDecision(runtime, signedRequest, remainingAttemptCount - 1);
 }
 
-function planAuthorization(world, purchase, { amount, isResponseLost = false }) {
+export function planAuthorization(world, purchase, { amount, isResponseLost = false }) {
   const { model } = world;
   const { issuer } = world.backend;
-  const tightestCapCents = Math.min(...listCaps(model, purchase).map(([, capCents]) => capCents));
-  const amountCents = resolveAmount(amount, tightestCapCents);
+  const amountCents = resolveAmount(amount, getTightestCapCents(model, purchase));
   const request = issuer.purchases.requestAuthorization(purchase.id, amountCents);
   return {
     name: 'authorization',
@@ -115,10 +100,7 @@ export const authorizationsArea = {
         );
         const card = pass && pickIssuedCard(world, index, pass.kid);
         if (!card) return null;
-        const amount = {
-          cents: Math.max(1, pass.ceilingCents + offsetCents),
-          boundaryOffset: null,
-        };
+        const amount = createFixedAmount(Math.max(1, pass.ceilingCents + offsetCents));
         return planAuthorization(world, createPurchase(world, card, pass.requestedMerchant), {
           amount,
         });

@@ -17,9 +17,10 @@ async function processEntries(runtime, entryIds) {
 }
 
 /** Dispatches at once, so the page can be stale by the time that its action processes it. */
-async function planJobRun(world, job) {
+export async function planJobRun(world, jobName) {
   const { model } = world;
   const { runtime } = world.backend;
+  const job = listJobs(runtime).find(({ name }) => name === jobName);
   const { listDue, process, afterRun } = model.areas.find((area) => area.jobs?.[job.name]).jobs[
     job.name
   ];
@@ -39,7 +40,7 @@ async function planJobRun(world, job) {
 
 async function* runAllJobs(world) {
   for (const job of listJobs(world.backend.runtime)) {
-    const action = await planJobRun(world, job);
+    const action = await planJobRun(world, job.name);
     if (action) yield action;
   }
   await world.drainOutbox();
@@ -72,7 +73,7 @@ export const backgroundArea = {
       weight: 10,
       choices: { index: indexArbitrary },
       plan: (world, { index }) =>
-        planJobRun(world, pickItem(listJobs(world.backend.runtime), index)),
+        planJobRun(world, pickItem(listJobs(world.backend.runtime), index).name),
     },
     triggerOutbox: {
       weight: 8,
@@ -104,7 +105,7 @@ export const backgroundArea = {
       choices: { index: indexArbitrary },
       plan: ({ resultsByAction }, { index }) =>
         pickItem(
-          [...resultsByAction.keys()].filter((action) => !action.hasNoRefId),
+          [...resultsByAction.keys()].filter((action) => !action.hasNoRefId && !action.isReadOnly),
           index,
         ),
     },

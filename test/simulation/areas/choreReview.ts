@@ -96,6 +96,8 @@ export const choreReviewArea = {
           { choreIds },
           {
             isAllowed() {
+              // A racing edit can delete an open chore.
+              if (!choreIds.every((id) => findChore(model, id))) return false;
               const totalCents = sumBy(listSubmitted(), (chore) => chore.rewardCents);
               return totalCents > 0 && totalCents <= model.familyCents;
             },

@@ -1,8 +1,9 @@
+import { getCardState } from './cards';
 import { LIMIT_FIELDS_BY_REASON } from './declines';
 import { getBrand, getChargedCents, getLimitUsage } from './purchaseModel';
 
 /** Lists `[declineReason, largestAllowedCents]` in the order in which the rules apply. */
-export function listCaps(model, purchase) {
+function listCaps(model, purchase) {
   const { kid } = purchase;
   const usage = {
     ...getLimitUsage(model, kid, purchase.day ?? model.today),
@@ -15,6 +16,10 @@ export function listCaps(model, purchase) {
       (kid.limits[field] ?? Infinity) - usage[field],
     ]),
   ];
+}
+
+export function getTightestCapCents(model, purchase) {
+  return Math.min(...listCaps(model, purchase).map(([, capCents]) => capCents));
 }
 
 export function isCategoryBlocked({ kid, block }) {
@@ -53,4 +58,19 @@ export function findPass(model, purchase, amountCents) {
     .filter((pass) => coversPurchase(pass, purchase, amountCents))
     .sort((first, second) => first.ceilingCents - second.ceilingCents);
   return passes.find((pass) => pass.purchase === purchase) ?? passes[0];
+}
+
+/** Returns `{ outcome }`, with `pass` when the approval consumes one. */
+export function getExpectedDecision(model, purchase, amountCents) {
+  const cardState = getCardState(purchase.card);
+  if (purchase.isHoldClosed) return { outcome: 'hold_closed' };
+  if (cardState === 'locked') return { outcome: 'card_locked' };
+  if (cardState !== 'active') return { outcome: 'card_inactive' };
+
+  const [reason] = listDeclineReasons(model, purchase, amountCents);
+  if (!reason) return { outcome: 'approved' };
+  const pass = findPass(model, purchase, amountCents);
+  if (!pass) return { outcome: reason };
+  if (amountCents > purchase.kid.spendCents) return { outcome: 'insufficient_balance' };
+  return { outcome: 'approved', pass };
 }

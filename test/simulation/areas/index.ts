@@ -6,10 +6,12 @@
  *   jobs                              by the product's job name: { listDue(model), process(model, item) },
  *                                     or `afterRun(world)` to read what the product decided
  *   invariants                        by name: (world, ledger) => violations; see `checkInvariants`
+ *   listOutcomes(model)               names to count in the run's totals, once the scenario has ended
  *   on<Event>(model, ...)             hooks that other areas call through `model.runHooks`
  *
  * An operation covers the command of the same name, if there is one.
  *
+ *   commandNames                      the commands that it covers instead
  *   weight                            relative frequency; 0 for one that only scenario.ts schedules
  *   choices                           fast-check arbitraries for its arguments
  *   plan(world, choices)              returns one action, which may race with others, or null
@@ -25,6 +27,9 @@
  *   isResultDeleted(result)           whether a replay may answer not-found
  *   isLeased                          a concurrent duplicate would return before the work is done
  *   hasNoRefId                        a repeat is a new request, so it is never duplicated or replayed
+ *   isReadOnly                        it must commit nothing, and is never duplicated or replayed
+ *   isFollowedAtOnce                  the sequence's next action runs before the clock advances
+ *   consumesCode                      it is never duplicated, and its retry after a fault may be rejected
  *
  * `isAllowed` and `apply` run in commit order, after other actions may have changed the model, so
  * they must read it again instead of using values from `plan`.
@@ -41,7 +46,9 @@ import { choreConditionArea } from './choreCondition';
 import { choreReviewArea } from './choreReview';
 import { choreSeriesArea } from './choreSeries';
 import { coParentArea } from './coParent';
+import { credentialsArea } from './credentials';
 import { declinesArea } from './declines';
+import { devicesArea } from './devices';
 import { familyArea } from './family';
 import { fundingArea } from './funding';
 import { givingArea } from './giving';
@@ -49,12 +56,17 @@ import { leavingArea } from './leaving';
 import { ledgerArea } from './ledger';
 import { milestonesArea } from './milestones';
 import { limitsArea } from './limits';
+import { purchaseChecksArea } from './purchaseChecks';
 import { purchasesArea } from './purchases';
 import { recapArea } from './recap';
+import { repeatingChargeAlertsArea } from './repeatingChargeAlerts';
 import { requestsArea } from './requests';
 import { redepositsArea } from './redeposits';
 import { savingsArea } from './savings';
+import { settingsArea } from './settings';
 import { sharedDeviceArea } from './sharedDevice';
+import { statementsArea } from './statements';
+import { subscriptionsArea } from './subscriptions';
 import { transferEventsArea } from './transferEvents';
 import { transfersArea } from './transfers';
 import { unfundedPaydaysArea } from './unfundedPaydays';
@@ -73,7 +85,9 @@ export const areas = [
   choreReviewArea,
   choreSeriesArea,
   coParentArea,
+  credentialsArea,
   declinesArea,
+  devicesArea,
   familyArea,
   fundingArea,
   givingArea,
@@ -81,12 +95,17 @@ export const areas = [
   ledgerArea,
   milestonesArea,
   limitsArea,
+  purchaseChecksArea,
   purchasesArea,
   recapArea,
+  repeatingChargeAlertsArea,
   requestsArea,
   redepositsArea,
   savingsArea,
+  settingsArea,
   sharedDeviceArea,
+  statementsArea,
+  subscriptionsArea,
   transferEventsArea,
   transfersArea,
   unfundedPaydaysArea,

@@ -31,8 +31,6 @@ function defineMerchantOperation(name, weight, applyToBrands) {
 
 export const limitsArea = {
   createKidState: () => ({ limits: {}, blocks: ['atm'], blockedBrands: new Set() }),
-  // The job only sends warnings.
-  jobs: { checkRepeatingCharges: { listDue: () => [] } },
   operations: {
     setLimits: {
       weight: 5,

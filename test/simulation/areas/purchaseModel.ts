@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { getMonday } from '../../backend/support/referenceCalendar';
+import { amountArbitrary, indexArbitrary } from '../harness/choices';
 import { sumBy } from '../harness/invariants';
 
 /**
@@ -48,6 +49,31 @@ export function createPurchase({ backend: { issuer }, model }, card, merchant) {
   };
   model.purchases.push(purchase);
   return purchase;
+}
+
+export const ATTEMPT_CHOICES = {
+  kidIndex: indexArbitrary,
+  amount: amountArbitrary,
+  merchant: merchantArbitrary,
+  hasDescriptor: fc.boolean(),
+};
+
+/** A purchase that the kid only describes, as if on an activated card. */
+export function buildAttempt(kid, { merchant, hasDescriptor }) {
+  const { block, channel } = merchant;
+  const merchantFields = hasDescriptor ? merchant : { block, channel };
+  return {
+    ...merchantFields,
+    kid,
+    card: { kid, isActivated: true },
+    heldCents: 0,
+    clearedCents: 0,
+  };
+}
+
+export function buildAttemptInput({ kid, block, channel, merchant }, amountCents) {
+  const category = block && block !== 'online' ? block : 'other';
+  return { kidId: kid.id, amountCents, category, channel, merchant };
 }
 
 export function getChargedCents(purchase) {

@@ -1,9 +1,17 @@
-import fc from 'fast-check';
-import { amountArbitrary, indexArbitrary, pickItem, pickKid } from '../harness/choices';
-import { authorizationsArea } from './authorizations';
+import {
+  amountArbitrary,
+  createFixedAmount,
+  indexArbitrary,
+  pickItem,
+  pickKid,
+} from '../harness/choices';
+import { planAuthorization } from './authorizations';
+import { pickIssuedCard } from './cards';
 import { isPassAvailable } from './decisionModel';
+import { familyArea } from './family';
 import { limitsArea } from './limits';
-import { merchantArbitrary } from './purchaseModel';
+import { planPurchaseCheck } from './purchaseChecks';
+import { ATTEMPT_CHOICES, buildAttempt, buildAttemptInput, createPurchase } from './purchaseModel';
 import {
   addRequest,
   approveRequest,
@@ -14,37 +22,24 @@ import {
   isRequestOpen,
 } from './requestModel';
 
-const PASS_CHOICES = {
-  kidIndex: indexArbitrary,
-  amount: amountArbitrary,
-  merchant: merchantArbitrary,
-  hasDescriptor: fc.boolean(),
-};
-
-function planPassRequest(world, { kidIndex, amount, merchant, hasDescriptor }) {
+function planPassRequest(world, choices) {
   const { model } = world;
+  const { kidIndex, amount, merchant } = choices;
   const kid = pickKid(model, kidIndex);
-  const { block, channel } = merchant;
   const amountCents = amount.cents;
-  const merchantFields = hasDescriptor ? merchant : { block };
-  const attempt = { ...merchantFields, kid, heldCents: 0, clearedCents: 0 };
-  const category = block && block !== 'online' ? block : 'other';
+  const attempt = buildAttempt(kid, choices);
   const buildRequest = () => ({
     kid,
     amountCents,
     terms: buildPassTerms(attempt),
     requestedMerchant: merchant,
   });
-  return world.createCommandAction(
-    'requestPass',
-    { kidId: kid.id, amountCents, category, channel, merchant: attempt.merchant },
-    {
-      member: kid.member,
-      isAllowed: () =>
-        canPassHelp(model, attempt, amountCents) && canAddRequest(model, buildRequest()),
-      apply: ({ requestId }) => addRequest(model, buildRequest(), requestId),
-    },
-  );
+  return world.createCommandAction('requestPass', buildAttemptInput(attempt, amountCents), {
+    member: kid.member,
+    isAllowed: () =>
+      canPassHelp(model, attempt, amountCents) && canAddRequest(model, buildRequest()),
+    apply: ({ requestId }) => addRequest(model, buildRequest(), requestId),
+  });
 }
 
 function planApproval(world, request) {
@@ -68,6 +63,31 @@ function planClosure(world, request, { name, member }) {
       apply: () => Object.assign(request, { isPending: false }),
     },
   );
+}
+
+/** Independent operations rarely complete these steps before the pass expires. */
+function* grantAndUsePass(world, choices) {
+  const { kidIndex, merchant } = choices;
+  const amount = createFixedAmount(choices.amount.cents);
+  yield limitsArea.operations.setSpendingLimit.plan(world, {
+    kidIndex,
+    field: 'perTxnCents',
+    limitCents: amount.cents - 1,
+  });
+  yield planPassRequest(world, choices);
+  const latestRequest = world.model.requests.at(-1);
+  if (!latestRequest?.isPending) return;
+  yield planApproval(world, latestRequest);
+
+  const card = pickIssuedCard(world, kidIndex, latestRequest.kid);
+  if (!card) return;
+  // Both attempts are funded, so the second is declined only if the first consumed the pass.
+  for (let attemptCount = 0; attemptCount < 2; attemptCount += 1) {
+    if (card.kid.spendCents < amount.cents)
+      yield familyArea.operations.sendToKid.plan(world, { kidIndex, amount });
+    yield planPurchaseCheck(world, { ...choices, amount, callerRole: 'kid' });
+    yield planAuthorization(world, createPurchase(world, card, merchant), { amount });
+  }
 }
 
 function defineRequestOperation(weight, planAction) {
@@ -111,28 +131,8 @@ export const requestsArea = {
         );
       },
     },
-    requestPass: { weight: 3, choices: PASS_CHOICES, plan: planPassRequest },
-    /** Independent operations rarely complete these four steps before the pass expires. */
-    grantAndUsePass: {
-      weight: 4,
-      choices: PASS_CHOICES,
-      *planSequence(world, choices) {
-        const { kidIndex, amount } = choices;
-        yield limitsArea.operations.setSpendingLimit.plan(world, {
-          kidIndex,
-          field: 'perTxnCents',
-          limitCents: amount.cents - 1,
-        });
-        yield planPassRequest(world, choices);
-        const latestRequest = world.model.requests.at(-1);
-        if (latestRequest?.isPending) yield planApproval(world, latestRequest);
-        const authorization = authorizationsArea.operations.authorizeWithPass.plan(world, {
-          index: kidIndex,
-          offsetCents: 0,
-        });
-        if (authorization) yield authorization;
-      },
-    },
+    requestPass: { weight: 3, choices: ATTEMPT_CHOICES, plan: planPassRequest },
+    grantAndUsePass: { weight: 4, choices: ATTEMPT_CHOICES, planSequence: grantAndUsePass },
     approveRequest: defineRequestOperation(4, planApproval),
     denyRequest: defineRequestOperation(1, (world, request) =>
       planClosure(world, request, { name: 'denyRequest' }),

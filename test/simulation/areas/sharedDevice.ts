@@ -1,24 +1,25 @@
-import { runSignInCommand } from '../../../functions/src/auth/signInRunner';
-import { KID_PIN, PARENT_PIN } from '../../backend/support/inputs';
-import { TestMember } from '../../backend/support/TestMember';
+import { KID_PIN, PARENT_EMAIL, PARENT_PIN } from '../../backend/support/inputs';
 import { indexArbitrary, pickItem } from '../harness/choices';
-import { createDelegationArbitrary, planAsMember } from '../harness/delegation';
-import { familyArea } from './family';
-import { vaultArea } from './vault';
+import {
+  createSession,
+  createSignInAction,
+  planSessionCommand,
+  SESSION_COMMAND_CHOICES,
+} from './sessionModel';
 
-function createSignInAction(name, input, expectations) {
-  const request = { data: { command: name, ...input }, callerAddress: 'simulation' };
-  return {
-    name,
-    hasNoRefId: true,
-    execute: (runtime) => runSignInCommand(runtime, request),
-    ...expectations,
-  };
+function buildDeviceInput({ family }, kids) {
+  return { name: 'Tablet', memberIds: [family.parent, ...kids].map(({ id }) => id) };
 }
 
-async function shareDevice({ family, model }) {
-  const kids = model.activeKids;
-  return { kids, credential: await family.shareDevice([family.parent, ...kids]), isLinked: true };
+/** Uses a new session, because the shared device's first lock ends the one that shared it. */
+async function planSharing(world) {
+  const kids = world.model.activeKids;
+  return world.createCommandAction('shareDevice', buildDeviceInput(world, kids), {
+    member: await world.backend.signInParent(PARENT_EMAIL),
+    apply(credential) {
+      world.model.sharedDevice = { kids, credential, isLinked: true };
+    },
+  });
 }
 
 function endSession({ sharedSession }) {
@@ -27,8 +28,8 @@ function endSession({ sharedSession }) {
 
 /** Switches to a kid, who may have been added or removed since the device was shared, or to the owner. */
 async function* switchMember(world, { memberIndex }) {
-  const { backend, family, model } = world;
-  if (!model.sharedDevice?.isLinked) model.sharedDevice = await shareDevice(world);
+  const { family, model } = world;
+  if (!model.sharedDevice?.isLinked) yield await planSharing(world);
   const { credential, kids } = model.sharedDevice;
   const kid = pickItem([...model.kids, null], memberIndex);
   const login = kid
@@ -42,11 +43,29 @@ async function* switchMember(world, { memberIndex }) {
       isAllowed: () => !kid || (kid.isActive && kids.includes(kid)),
       apply({ token }) {
         endSession(model);
-        model.sharedSession = {
-          kid,
-          member: new TestMember(backend.runtime, token),
-          isActive: true,
-        };
+        model.sharedSession = createSession(world, kid, token);
+      },
+    },
+  );
+}
+
+/** Lists every active kid but the one that `excludedIndex` picks, if it picks one. */
+function planMemberUpdate(world, { excludedIndex }) {
+  const { model } = world;
+  const { sharedDevice } = model;
+  if (!sharedDevice) return null;
+  const excludedKid = pickItem([...model.activeKids, null], excludedIndex);
+  const kids = model.activeKids.filter((kid) => kid !== excludedKid);
+  const { sharedDeviceId } = sharedDevice.credential;
+  return world.createCommandAction(
+    'updateSharedDevice',
+    { sharedDeviceId, ...buildDeviceInput(world, kids) },
+    {
+      isAllowed: () => sharedDevice.isLinked && kids.every((kid) => kid.isActive),
+      apply() {
+        sharedDevice.kids = kids;
+        const signedInKid = model.sharedSession?.kid;
+        if (signedInKid && !kids.includes(signedInKid)) endSession(model);
       },
     },
   );
@@ -58,6 +77,7 @@ export const sharedDeviceArea = {
   operations: {
     unlockSharedDevice: {
       weight: 5,
+      commandNames: ['shareDevice', 'unlockSharedDevice'],
       choices: { memberIndex: indexArbitrary },
       planSequence: switchMember,
     },
@@ -68,6 +88,11 @@ export const sharedDeviceArea = {
         createSignInAction('lockSharedDevice', model.sharedDevice.credential, {
           apply: () => endSession(model),
         }),
+    },
+    updateSharedDevice: {
+      weight: 2,
+      choices: { excludedIndex: indexArbitrary },
+      plan: planMemberUpdate,
     },
     unlinkSharedDevice: {
       weight: 1,
@@ -90,27 +115,9 @@ export const sharedDeviceArea = {
     },
     actFromSharedDevice: {
       weight: 10,
-      choices: {
-        kidDelegation: createDelegationArbitrary([vaultArea.operations.moveVault]),
-        parentDelegation: createDelegationArbitrary([
-          familyArea.operations.sendToKid,
-          familyArea.operations.reclaimFromKid,
-        ]),
-      },
-      plan(world, { kidDelegation, parentDelegation }) {
-        const session = world.model.sharedSession;
-        if (!session) return null;
-        const { kid, member } = session;
-        if (!kid) return planAsMember(world, parentDelegation, member, () => session.isActive);
-
-        const choices = { ...kidDelegation.choices, isByKid: true };
-        return planAsMember(
-          world,
-          { ...kidDelegation, choices },
-          member,
-          ({ kidId }) => session.isActive && kidId === kid.id,
-        );
-      },
+      choices: SESSION_COMMAND_CHOICES,
+      plan: (world, choices) =>
+        world.model.sharedSession && planSessionCommand(world, world.model.sharedSession, choices),
     },
   },
 };

@@ -16,6 +16,10 @@ export const amountArbitrary = fc.record({
   ),
 });
 
+export function createFixedAmount(cents) {
+  return { cents, boundaryOffset: null };
+}
+
 export function resolveAmount({ cents, boundaryOffset }, boundaryCents) {
   return boundaryOffset === null ? cents : Math.max(1, boundaryCents + boundaryOffset);
 }

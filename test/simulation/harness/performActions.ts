@@ -54,8 +54,10 @@ function assertReplayMatches({ action, result, error }, firstResult) {
 }
 
 /** Checks the call's outcome against the model, then applies its effect to the model. */
-async function applyCall(world, { action, result, error, hasCommitted }) {
+async function applyCall(world, { action, result, error, hasCommitted, faultName }) {
+  assert.ok(!(action.isReadOnly && hasCommitted), `${action.name} is read-only, but committed`);
   const isAccepted = hasCommitted || !error;
+  if (!isAccepted && faultName && action.consumesCode) return;
   const isAllowed = action.isAllowed ? action.isAllowed() : true;
   if (isAllowed !== null && isAllowed !== isAccepted) {
     assert.fail(

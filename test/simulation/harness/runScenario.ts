@@ -7,14 +7,19 @@ const REPORTED_TRACE_LINE_COUNT = 30;
 
 function listRequests(action, { fault, isDuplicated }) {
   if (!action) return [];
-  const canDuplicate = !action.isLeased && !action.hasNoRefId;
+  const canDuplicate = !(
+    action.isLeased ||
+    action.hasNoRefId ||
+    action.isReadOnly ||
+    action.consumesCode
+  );
   return isDuplicated && canDuplicate ? [{ action, fault }, { action }] : [{ action, fault }];
 }
 
 async function runSequence(world, { invocations: [invocation], schedule }) {
   for await (const action of operations[invocation.name].planSequence(world, invocation.choices)) {
     await performActions(world, listRequests(action, invocation), schedule);
-    world.clock.advanceToNextQuarterHour();
+    if (!action?.isFollowedAtOnce) world.clock.advanceToNextQuarterHour();
   }
 }
 
@@ -37,6 +42,8 @@ export async function runScenario(seed) {
       const isSequence = 'planSequence' in operations[step.invocations[0].name];
       await (isSequence ? runSequence(world, step) : runConcurrently(world, step));
     }
+    for (const name of areas.flatMap((area) => area.listOutcomes?.(world.model) ?? []))
+      world.incrementCount(name);
     return { countsByName: world.countsByName };
   } catch (error) {
     const lines = [

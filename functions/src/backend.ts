@@ -12,9 +12,14 @@ import { runSignInCommand } from './auth/signInRunner';
 import { handleBankWebhook } from './bank/bankWebhook';
 import { handleAuthorizationRequest } from './cards/authorization';
 import { handleIssuerWebhook } from './cards/issuerWebhook';
+import { discardUndecodableData } from './core/callableDecoding';
 import { getCallerAddress } from './core/callerAddress';
 import { runFamilyCommand } from './core/commandRunner';
-import { createCallableHandler, createWebhookHandler } from './core/httpHandlers';
+import {
+  type CallableHandler,
+  createCallableHandler,
+  createWebhookHandler,
+} from './core/httpHandlers';
 import { dispatchJob, listJobs } from './core/jobs';
 import { processOutboxEntry, sweepOutbox } from './core/outbox';
 import { createRuntime } from './createRuntime';
@@ -46,6 +51,10 @@ export function createBackend(providers: Providers, providerSecrets: Secret[] = 
   const options = { secrets: [hashingKey, ...providerSecrets], memory: '512MiB' as const };
   const backgroundOptions = { ...options, timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS };
 
+  function createCallable(handle: CallableHandler): HttpsFunction {
+    return discardUndecodableData(onCall(options, createCallableHandler(handle)));
+  }
+
   const jobs: Backend['jobs'] = {
     sweepOutbox: onSchedule({ ...backgroundOptions, schedule: '* * * * *' }, async () => {
       await sweepOutbox(runtime);
@@ -58,16 +67,10 @@ export function createBackend(providers: Providers, providerSecrets: Secret[] = 
   }
 
   return {
-    signIn: onCall(
-      options,
-      createCallableHandler(({ data, rawRequest }) =>
-        runSignInCommand(runtime, { data, callerAddress: getCallerAddress(rawRequest) }),
-      ),
+    signIn: createCallable(({ data, rawRequest }) =>
+      runSignInCommand(runtime, { data, callerAddress: getCallerAddress(rawRequest) }),
     ),
-    family: onCall(
-      options,
-      createCallableHandler((request) => runFamilyCommand(runtime, request)),
-    ),
+    family: createCallable((request) => runFamilyCommand(runtime, request)),
     // A cold start would outlast the issuer's timeout, so one instance stays warm.
     authorizeCard: onRequest(
       { ...options, minInstances: 1 },

@@ -24,9 +24,9 @@ function assertBodySize(rawBody: Buffer, maxKilobytes: number): void {
   }
 }
 
-export function createCallableHandler(
-  handle: (request: CallableRequest<unknown>) => Promise<unknown>,
-): (request: CallableRequest<unknown>) => Promise<unknown> {
+export type CallableHandler = (request: CallableRequest<unknown>) => Promise<unknown>;
+
+export function createCallableHandler(handle: CallableHandler): CallableHandler {
   return async (request) => {
     try {
       assertBodySize(request.rawRequest.rawBody, MAX_COMMAND_KILOBYTES);

@@ -5,8 +5,11 @@ import { startScenario } from './scenarios';
 
 // The `consoleErrors` fixture fails a test whose page logs an error.
 for (const scenarioName of SCENARIO_NAMES) {
-  test(`${scenarioName}: no view has an axe violation or a console error`, async ({ openApp }) => {
-    const { page, parameters } = await startScenario(scenarioName, openApp);
+  test(`${scenarioName}: no view has an axe violation or a console error`, async ({
+    openApp,
+    consoleErrors,
+  }) => {
+    const { page, parameters } = await startScenario(scenarioName, { openApp, consoleErrors });
 
     for (const view of CATALOG[scenarioName].views) {
       await test.step(view.name, async () => {

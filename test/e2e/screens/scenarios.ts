@@ -16,6 +16,7 @@ import { seedDemoFamily } from './demoFamily';
 import { findDocumentId } from './findDocumentId';
 import { createLargeFamily } from './largeFamily';
 import { waitUntilRendered } from './openView';
+import { crashAtLaunch, restartWithoutBalances, stallAtLaunch } from './startupStates';
 
 type Member = { familyId: string; memberId: string };
 
@@ -25,6 +26,8 @@ interface Scenario {
   parameters?: Record<string, string>;
   /** Runs once after the page loads. */
   preparePage?: (page: Page) => Promise<void>;
+  /** Matches the console errors that the scenario causes on purpose. */
+  expectedErrorPattern?: RegExp;
 }
 
 interface FamilyFixture {
@@ -106,13 +109,37 @@ const SCENARIO_FACTORIES: Record<ScenarioName, () => Promise<Scenario>> = {
   'large-family-kid': async () => selectMember('kid', await createLargeFamily()),
   'offline-parent': () => createOfflineScenario('parent'),
   'offline-kid': () => createOfflineScenario('kid'),
+  'first-launch': async () => ({ member: null, preparePage: stallAtLaunch }),
+  'cached-launch': async () => ({
+    member: (await createLargeFamily()).parent,
+    preparePage: stallAtLaunch,
+  }),
+  connecting: async () => ({
+    member: await createVerifiedParent(),
+    preparePage: restartWithoutBalances,
+    expectedErrorPattern: /Could not reach Cloud Firestore backend/,
+  }),
+  crash: async () => ({
+    member: null,
+    preparePage: crashAtLaunch,
+    expectedErrorPattern: /AppRoot/,
+  }),
   'demo-parent': async () => selectMember('parent', await seedDemoFamily()),
   'demo-kid': async () => selectMember('kid', await seedDemoFamily()),
 };
 
 /** Creates the scenario's data and loads the app once, with no animations to wait for. */
-export async function startScenario(name: ScenarioName, openApp: Fixtures['openApp']) {
-  const { member, parameters = {}, preparePage } = await SCENARIO_FACTORIES[name]();
+export async function startScenario(
+  name: ScenarioName,
+  { openApp, consoleErrors }: Pick<Fixtures, 'openApp' | 'consoleErrors'>,
+) {
+  const {
+    member,
+    parameters = {},
+    preparePage,
+    expectedErrorPattern,
+  } = await SCENARIO_FACTORIES[name]();
+  if (expectedErrorPattern) consoleErrors.allowPattern(expectedErrorPattern);
   const page = await openApp(member, { reducedMotion: 'reduce' });
   await page.getByRole('button').first().waitFor();
   await waitUntilRendered(page);

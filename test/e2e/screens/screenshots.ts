@@ -64,8 +64,8 @@ for (const scenarioName of SCENARIO_NAMES) {
   );
   if (views.length === 0) continue;
 
-  test(scenarioName, async ({ openApp }) => {
-    const { page, parameters } = await startScenario(scenarioName, openApp);
+  test(scenarioName, async ({ openApp, consoleErrors }) => {
+    const { page, parameters } = await startScenario(scenarioName, { openApp, consoleErrors });
     for (const view of views) {
       await test.step(view.name, () => openView(page, view, parameters));
       for (const { viewport, colorScheme, fileName } of listVariants(scenarioName, view.name)) {

@@ -61,3 +61,6 @@ export const unlockedDeviceViews = [
   defineView('home', '/'),
   defineView('shared-device-sheet', '/devices', pressButton(/^Kitchen tablet/)),
 ];
+
+/** For the screens that show before the navigator mounts, whatever the path is. */
+export const startupViews = [defineView('screen', '/')];

@@ -6,6 +6,7 @@ import {
   pendingIdentityViews,
   rejectedIdentityViews,
   signedOutViews,
+  startupViews,
   unlockedDeviceViews,
 } from './accountViews';
 import { demoKidViews, kidTabViews, largeFamilyKidViews, newKidViews } from './kidViews';
@@ -34,6 +35,10 @@ export const CATALOG = {
   'large-family-kid': { audience: 'kid', views: largeFamilyKidViews },
   'offline-parent': { audience: 'parent', views: parentTabViews },
   'offline-kid': { audience: 'kid', views: kidTabViews },
+  'first-launch': { audience: 'signedOut', views: startupViews },
+  'cached-launch': { audience: 'parent', views: startupViews },
+  connecting: { audience: 'parent', views: startupViews },
+  crash: { audience: 'signedOut', views: startupViews },
   'demo-parent': { audience: 'parent', views: demoParentViews },
   'demo-kid': { audience: 'kid', views: demoKidViews },
 } satisfies Record<string, { audience: Audience; views: View[] }>;

@@ -24,6 +24,7 @@ export const newKidViews = [
 
 export const largeFamilyKidViews = [
   ...kidTabViews,
+  defineView('camera', '/chores', pressButton(/^Note or photo/), pressButton('Add a photo')),
   defineView(
     'goal-reached-sheet',
     '/vault',

@@ -67,25 +67,29 @@ function planClosure(world, request, { name, member }) {
 
 /** Independent operations rarely complete these steps before the pass expires. */
 function* grantAndUsePass(world, choices) {
-  const { kidIndex, merchant } = choices;
+  const { kidIndex, merchant, field } = choices;
   const amount = createFixedAmount(choices.amount.cents);
-  yield limitsArea.operations.setSpendingLimit.plan(world, {
-    kidIndex,
-    field: 'perTxnCents',
-    limitCents: amount.cents - 1,
-  });
+  const kid = pickKid(world.model, kidIndex);
+  /** Funds the purchase first, so that the balance does not hide the limit or the pass. */
+  function* checkFundedPurchase() {
+    if (kid.spendCents < amount.cents)
+      yield familyArea.operations.sendToKid.plan(world, { kidIndex, amount });
+    yield planPurchaseCheck(world, { ...choices, amount, callerRole: 'kid' });
+  }
+
+  const limitCents = amount.cents - 1;
+  yield limitsArea.operations.setSpendingLimit.plan(world, { kidIndex, field, limitCents });
+  yield* checkFundedPurchase();
   yield planPassRequest(world, choices);
   const latestRequest = world.model.requests.at(-1);
   if (!latestRequest?.isPending) return;
   yield planApproval(world, latestRequest);
 
-  const card = pickIssuedCard(world, kidIndex, latestRequest.kid);
+  const card = pickIssuedCard(world, kidIndex, kid);
   if (!card) return;
-  // Both attempts are funded, so the second is declined only if the first consumed the pass.
+  // The second attempt shows whether the first consumed the pass.
   for (let attemptCount = 0; attemptCount < 2; attemptCount += 1) {
-    if (card.kid.spendCents < amount.cents)
-      yield familyArea.operations.sendToKid.plan(world, { kidIndex, amount });
-    yield planPurchaseCheck(world, { ...choices, amount, callerRole: 'kid' });
+    yield* checkFundedPurchase();
     yield planAuthorization(world, createPurchase(world, card, merchant), { amount });
   }
 }
@@ -132,7 +136,11 @@ export const requestsArea = {
       },
     },
     requestPass: { weight: 3, choices: ATTEMPT_CHOICES, plan: planPassRequest },
-    grantAndUsePass: { weight: 4, choices: ATTEMPT_CHOICES, planSequence: grantAndUsePass },
+    grantAndUsePass: {
+      weight: 4,
+      choices: { ...ATTEMPT_CHOICES, field: limitsArea.operations.setSpendingLimit.choices.field },
+      planSequence: grantAndUsePass,
+    },
     approveRequest: defineRequestOperation(4, planApproval),
     denyRequest: defineRequestOperation(1, (world, request) =>
       planClosure(world, request, { name: 'denyRequest' }),

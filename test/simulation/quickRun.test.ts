@@ -11,7 +11,13 @@ test(
 
     expect(results.flatMap(({ failure }) => failure ?? [])).toEqual([]);
     expect(results.flatMap(({ countsByName }) => Object.keys(countsByName))).toEqual(
-      expect.arrayContaining([...FAULT_NAMES, 'races', 'accepted closeFamily']),
+      expect.arrayContaining([
+        ...FAULT_NAMES,
+        'races',
+        'accepted closeFamily',
+        'approvals by pass',
+        'repeating charge detections',
+      ]),
     );
   },
   TIMEOUT_MS,

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { crashAtLaunch } from './screens/startupStates';
 import { createFamily, expect, test } from './support';
 import { getBalance } from './support/parentFlows';
 import { ports } from './support/testStack';
@@ -82,4 +83,20 @@ test('an open sheet keeps its amount through a network outage', async ({ openApp
   await submitButton.click();
 
   await expect(page.getByText('$35.00 arrives')).toBeVisible();
+});
+
+test('Try again opens the app after its code failed to download', async ({
+  openApp,
+  consoleErrors,
+}) => {
+  consoleErrors.allowPattern(/Loading module .* failed/);
+  const { parent } = await createFamily();
+  const page = await openApp(parent);
+  await expect(getLoadButton(page)).toBeEnabled();
+  await crashAtLaunch(page);
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(getLoadButton(page)).toBeEnabled();
 });

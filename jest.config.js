@@ -29,7 +29,7 @@ function createPhoneProject(platform) {
   const babelTransform = [
     'babel-jest',
     {
-      caller: { name: 'metro', bundler: 'jest', platform },
+      caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
       // The preset leaves `import()` for Metro to compile.
       plugins: ['@babel/plugin-transform-dynamic-import'],
     },
@@ -74,7 +74,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'unit',
       testMatch: [
-        '<rootDir>/{src,functions/src,dev,test/contracts}/**/*.test.ts',
+        '<rootDir>/{src,functions/src,dev,bench,test/contracts}/**/*.test.ts',
         '<rootDir>/test/release/*.test.ts',
       ],
     },

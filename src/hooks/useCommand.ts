@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import type { CommandInput, CommandName } from '../../domain/commands';
 import { useFirebase } from '../context/FirebaseContext';
 import { useOptionalSession } from '../context/SessionContext';
@@ -52,8 +52,11 @@ export function useCommand<Name extends CommandName>(command: Name): Command<Nam
   async function run(input: CommandInput<Name>, intentKey?: string): Promise<CommandOutcome<Name>> {
     if (isPendingRef.current) return { ok: false, error: ALREADY_PENDING_ERROR };
     isPendingRef.current = true;
-    setIsPending(true);
-    setError(null);
+    // As an urgent update, this would render before the request is sent.
+    startTransition(() => {
+      setIsPending(true);
+      setError(null);
+    });
 
     const outcome = await sendIntent(input, intentKey);
     isPendingRef.current = false;

@@ -14,7 +14,8 @@ function useCacheFallback<Data>(
   selectData: (balances: CachedBalances) => Data | null,
 ): QueryResult<Data> {
   const cachedData = useAppSelector((state) => {
-    const balances = selectCachedBalances(state);
+    // The cache follows the live data, so selecting both would render each change twice.
+    const balances = liveResult.data ? null : selectCachedBalances(state);
     return balances && selectData(balances);
   });
   return replaceQueryData(liveResult, liveResult.data ?? cachedData ?? undefined);

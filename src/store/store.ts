@@ -1,4 +1,5 @@
 import {
+  type AutoBatchOptions,
   combineSlices,
   configureStore,
   type Store,
@@ -22,6 +23,10 @@ export type AppStore = Store<AppState>;
 // Each query's arguments hold a zod schema, which is neither plain nor immutable data.
 const CHECK_OPTIONS = { ignoredPaths: [`${documentsApi.reducerPath}.queries`] };
 
+// Firestore queues one timer for each listener that a commit changed. This timer follows them all,
+// so the commit renders once, without the default's wait for an animation frame.
+const BATCH_OPTIONS: AutoBatchOptions = { type: 'timer', timeout: 0 };
+
 /** Each session gets a new store, so one member's data never reaches the next. */
 export function createAppStore(firestore: Firestore, crashReporter?: CrashReporter): AppStore {
   const extraArgument: StoreDependencies = {
@@ -38,6 +43,7 @@ export function createAppStore(firestore: Firestore, crashReporter?: CrashReport
         serializableCheck: CHECK_OPTIONS,
         immutableCheck: CHECK_OPTIONS,
       }).concat(documentsApi.middleware),
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: BATCH_OPTIONS }),
   });
 }
 

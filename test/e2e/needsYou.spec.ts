@@ -43,6 +43,15 @@ test('Approve all includes the chores that have no row', async ({ openApp }) => 
   await expect(getBalance(page)).toHaveText('$90.00');
 });
 
+test('Approve all takes two taps with fifteen submitted chores', async ({ openApp }) => {
+  const page = await openApp(await createFamilyWithBacklog(['Dishes', 'Laundry', 'Homework']));
+
+  await page.getByRole('button', { name: 'Approve all' }).click();
+  await page.getByRole('button', { name: 'Pay $30.00' }).click();
+
+  await expect(getBalance(page)).toHaveText('$70.00');
+});
+
 test('Show all lists every record that awaits a parent', async ({ openApp }) => {
   const page = await openApp(await createFamilyWithBacklog(['Dishes']));
 

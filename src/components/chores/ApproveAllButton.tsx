@@ -4,8 +4,12 @@ import { formatCount } from '../../../domain/input/text';
 import { formatCents, sumCents } from '../../../domain/money/cents';
 import { FundedCommandButton } from '../bank/FundedCommandButton';
 
+interface ApproveAllButtonProps {
+  chores: readonly Pick<Chore, 'id' | 'rewardCents'>[];
+}
+
 /** Renders nothing for fewer than two `chores`, since each row has its own button. */
-export function ApproveAllButton({ chores }: { chores: readonly Chore[] }): ReactElement | null {
+export function ApproveAllButton({ chores }: ApproveAllButtonProps): ReactElement | null {
   if (chores.length < 2) return null;
 
   const countLabel = formatCount(chores.length, 'chore');

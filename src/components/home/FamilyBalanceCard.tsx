@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { Transfer } from '../../../domain/bank/transfer';
 import type { Family } from '../../../domain/family/family';
 import { KID_LIMIT_MESSAGE, MAX_KID_COUNT } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
@@ -10,12 +9,7 @@ import { LoadMoneyButton } from '../bank/LoadMoneyButton';
 import { Button } from '../Button';
 import { PendingLoadsNote } from './PendingLoadsNote';
 
-interface FamilyBalanceCardProps {
-  family: Family;
-  pendingLoads: Transfer[];
-}
-
-export function FamilyBalanceCard({ family, pendingLoads }: FamilyBalanceCardProps): ReactElement {
+export function FamilyBalanceCard({ family }: { family: Family }): ReactElement {
   const navigation = useAppNavigation();
   const isAtKidLimit = family.kidCount >= MAX_KID_COUNT;
 
@@ -23,7 +17,7 @@ export function FamilyBalanceCard({ family, pendingLoads }: FamilyBalanceCardPro
     <BalanceCard
       label="Family balance"
       amount={formatCents(family.familyBalanceCents)}
-      notes={<PendingLoadsNote pendingLoads={pendingLoads} />}
+      notes={<PendingLoadsNote family={family} />}
     >
       <LoadMoneyButton label="Load money" icon="add" />
       <Button

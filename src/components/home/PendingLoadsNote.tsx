@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import type { Transfer } from '../../../domain/bank/transfer';
 import { describeArrival } from '../../../domain/bank/transferLabels';
+import type { Family } from '../../../domain/family/family';
 import { formatCents } from '../../../domain/money/cents';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useClock';
 import { BalanceNote } from '../BalanceCardParts';
 import { Icon } from '../Icon';
 
-/** Describes the first of `pendingLoads`, and opens the transfer history. */
-export function PendingLoadsNote({
-  pendingLoads,
-}: {
-  pendingLoads: Transfer[];
-}): ReactElement | null {
+/** Describes the oldest pending load, and opens the transfer history. */
+export function PendingLoadsNote({ family }: { family: Family }): ReactElement | null {
   const navigation = useAppNavigation();
   const today = useToday();
+  const { pendingLoads } = family.forecastInputs;
   const [nextLoad] = pendingLoads;
   if (!nextLoad) return null;
 

@@ -22,6 +22,6 @@ export function usePendingTransfers(): QueryResult<Transfer[]> {
 }
 
 /** Oldest first. */
-export function usePendingLoads(limit?: number): QueryResult<Transfer[]> {
-  return useCollection({ ...pendingLoadsQuery, limit });
+export function usePendingLoads(): QueryResult<Transfer[]> {
+  return useCollection(pendingLoadsQuery);
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { type Payday, waitingPaydaysQuery } from '../../../domain/allowance/payday';
 import { failedLoadsQuery } from '../../../domain/bank/queries';
 import type { Transfer } from '../../../domain/bank/transfer';
@@ -15,22 +14,13 @@ import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
 import { useTimeZone, useToday } from '../useClock';
 import { useCollection } from '../useCollection';
 
-interface PreviewSize {
-  rowCount: number;
-  /** Exceeds `rowCount`, so that the result shows whether more documents exist. */
-  limit: number;
-}
-
-const DEFAULT_PREVIEW_SIZE: PreviewSize = { rowCount: 1, limit: 2 };
-// The higher limit lets "Approve all" include chores that have no row.
-const CHORE_PREVIEW_SIZE: PreviewSize = { rowCount: 2, limit: 10 };
+const DEFAULT_ROW_COUNT = 1;
+const CHORE_ROW_COUNT = 2;
 const EXPANDED_LIMIT = 25;
 
 interface Preview<Document> {
   documents: Document[];
   visibleDocuments: Document[];
-  /** True when the query filled its limit, so that `documents` may be incomplete. */
-  isTruncated: boolean;
 }
 
 export interface AttentionItems {
@@ -45,13 +35,13 @@ export interface AttentionItems {
 function usePreview<Document extends StoredDocument>(
   query: CollectionQuery<Document>,
   isExpanded: boolean,
-  size: PreviewSize = DEFAULT_PREVIEW_SIZE,
+  rowCount: number = DEFAULT_ROW_COUNT,
 ): QueryResult<Preview<Document>> {
-  const limit = isExpanded ? (query.limit ?? EXPANDED_LIMIT) : size.limit;
+  // The extra document shows whether more exist.
+  const limit = isExpanded ? (query.limit ?? EXPANDED_LIMIT) : rowCount + 1;
   return mapQuery(useCollection({ ...query, limit }), (documents) => ({
     documents,
-    visibleDocuments: isExpanded ? documents : documents.slice(0, size.rowCount),
-    isTruncated: documents.length === limit,
+    visibleDocuments: isExpanded ? documents : documents.slice(0, rowCount),
   }));
 }
 
@@ -59,11 +49,9 @@ function usePreview<Document extends StoredDocument>(
 export function useAttentionItems(isExpanded: boolean): QueryResult<AttentionItems> {
   const today = useToday();
   const timeZone = useTimeZone();
-  // Finding the day's first instant takes several Intl calls, too many for every render.
-  const requestsQuery = useMemo(() => buildOpenRequestsQuery(today, timeZone), [today, timeZone]);
   return combineQueries({
-    chores: usePreview(submittedChoresQuery, isExpanded, CHORE_PREVIEW_SIZE),
-    requests: usePreview(requestsQuery, isExpanded),
+    chores: usePreview(submittedChoresQuery, isExpanded, CHORE_ROW_COUNT),
+    requests: usePreview(buildOpenRequestsQuery(today, timeZone), isExpanded),
     declines: usePreview(buildUnresolvedDeclinesQuery(today), isExpanded),
     paydays: usePreview(waitingPaydaysQuery, isExpanded),
     failedLoads: usePreview(failedLoadsQuery, isExpanded),

@@ -9,13 +9,9 @@ import { SetupSection } from '../../components/home/SetupSection';
 import { HomeHeader } from '../../components/HomeHeader';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { usePendingLoads } from '../../hooks/bank/useTransfers';
 import { combineQueries } from '../../hooks/queryResult';
 import { useOpenTab } from '../../hooks/useAppNavigation';
 import { useCurrentParent, useFamily, useKids } from '../../hooks/useFamily';
-
-// Home describes the next load, and says whether another follows.
-const PENDING_LOAD_LIMIT = 2;
 
 export function ParentHomeScreen(): ReactElement {
   const openTab = useOpenTab();
@@ -24,8 +20,6 @@ export function ParentHomeScreen(): ReactElement {
     parent: useCurrentParent(),
     kids: useKids(),
   });
-  // Outside `query`, so that cached balances still render offline.
-  const pendingLoads = usePendingLoads(PENDING_LOAD_LIMIT).data ?? [];
 
   const header = query.data && (
     <HomeHeader
@@ -40,11 +34,11 @@ export function ParentHomeScreen(): ReactElement {
       <QueryView query={query}>
         {({ family, kids }) => (
           <>
-            <FamilyBalanceCard family={family} pendingLoads={pendingLoads} />
+            <FamilyBalanceCard family={family} />
             <OverdraftNotice family={family} />
             <FundingWarning family={family} />
             <SetupSection family={family} />
-            <NeedsYouSection kids={kids} />
+            <NeedsYouSection family={family} kids={kids} />
             <KidsSection kids={kids} />
             {family.ledgerSequence > 0 && <LatestActivitySection kidId={null} />}
           </>

@@ -1,6 +1,8 @@
+import { addDays, type Day } from '../calendar/days';
 import type { CollectionQuery } from '../data/query';
 import { ledgerCollection, type LedgerEntry } from '../ledger/entry';
-import type { LessonId } from './progress';
+import { listOfferableLessonIds, MAX_EVENT_AGE_DAYS } from './offer';
+import type { LessonId, LessonProgress } from './progress';
 import { TRIGGERS_BY_LESSON_ID } from './triggers';
 
 const LESSON_ENTRY_LIMIT = 5;
@@ -20,5 +22,24 @@ export function buildLessonEntriesQuery(
     ],
     orderBy: ['sequence', 'desc'],
     limit: LESSON_ENTRY_LIMIT,
+  };
+}
+
+/** The recent entries that could cause an offer, in no order. Null when no entry could. */
+export function buildOfferEntriesQuery(
+  progress: LessonProgress,
+  today: Day,
+): CollectionQuery<LedgerEntry> | null {
+  const entryKinds = listOfferableLessonIds(progress, today).flatMap(
+    (lessonId) => TRIGGERS_BY_LESSON_ID[lessonId].entryKind ?? [],
+  );
+  if (entryKinds.length === 0) return null;
+  return {
+    collection: ledgerCollection,
+    where: [
+      ['kidId', '==', progress.kidId],
+      ['kind', 'in', [...new Set(entryKinds)]],
+      ['day', '>=', addDays(today, -MAX_EVENT_AGE_DAYS)],
+    ],
   };
 }

@@ -13,7 +13,7 @@ import type { LessonId } from './progress';
 export interface LessonRecords {
   kid: Kid;
   today: Day;
-  /** Newest first. */
+  /** Among the entries of one day, the first in this list supplies a lesson's figures. */
   entries: readonly LedgerEntry[];
   goals: readonly Goal[];
   pendingPurchases: readonly Purchase[];

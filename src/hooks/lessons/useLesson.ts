@@ -1,4 +1,3 @@
-import { buildActivityQuery } from '../../../domain/activity/queries';
 import { buildPendingPurchasesQuery } from '../../../domain/cards/purchase';
 import type { CollectionQuery } from '../../../domain/data/query';
 import type { Kid } from '../../../domain/family/kid';
@@ -6,7 +5,7 @@ import type { LedgerEntry } from '../../../domain/ledger/entry';
 import { buildLesson, type Lesson } from '../../../domain/lessons/lesson';
 import { findOfferedLessonId } from '../../../domain/lessons/offer';
 import type { LessonId, LessonProgress } from '../../../domain/lessons/progress';
-import { buildLessonEntriesQuery } from '../../../domain/lessons/queries';
+import { buildLessonEntriesQuery, buildOfferEntriesQuery } from '../../../domain/lessons/queries';
 import type { LessonRecords } from '../../../domain/lessons/triggers';
 import { buildRepeatingMerchantsQuery } from '../../../domain/repeatingCharges/merchantHistory';
 import { combineQueries, mapQuery, type QueryResult } from '../queryResult';
@@ -14,8 +13,6 @@ import { useToday } from '../useClock';
 import { useCollection } from '../useCollection';
 import { useGoals } from '../vault/useGoals';
 import { useLessonProgress } from './useLessonProgress';
-
-const RECENT_ENTRY_LIMIT = 20;
 
 function useLessonRecords(
   kid: Kid,
@@ -53,7 +50,9 @@ export interface LessonOffer {
 
 /** Null while loading and on error too, because an offer is optional content. */
 export function useLessonOffer(kid: Kid, sourceId?: string): LessonOffer | null {
-  const entriesQuery = buildActivityQuery({ kidId: kid.id, filter: 'all' }, RECENT_ENTRY_LIMIT);
+  const today = useToday();
+  const { data: progress } = useLessonProgress(kid.id);
+  const entriesQuery = progress ? buildOfferEntriesQuery(progress, today) : null;
   const { data } = useLessonRecords(kid, entriesQuery);
   if (!data) return null;
 

@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { getCollectionPath, type StoredDocument } from '../../domain/data/collection';
 import type { CollectionQuery } from '../../domain/data/query';
 import { useSession } from '../context/SessionContext';
-import { getTargetKey } from '../store/documentsApi';
 import type { QueryResult } from './queryResult';
 import { useListener } from './useListener';
 
@@ -21,14 +19,5 @@ export function useCollection<Document extends StoredDocument>(
     orderBy: query.orderBy,
     limit: query.limit,
   };
-  const result = useListener(target);
-
-  const pagingKey = target?.limit ? getTargetKey({ ...target, limit: undefined }) : null;
-  const [lastPage, setLastPage] = useState<{ pagingKey: string; documents: Document[] }>();
-  if (pagingKey && result.data && result.data !== lastPage?.documents) {
-    setLastPage({ pagingKey, documents: result.data });
-  }
-
-  const isLoadingNextPage = !result.data && lastPage?.pagingKey === pagingKey;
-  return isLoadingNextPage ? { ...result, data: lastPage.documents } : result;
+  return useListener(target);
 }

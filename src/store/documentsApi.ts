@@ -4,6 +4,9 @@ import type { StoredDocument } from '../../domain/data/collection';
 import { type ListenTarget, watchDocuments } from '../services/watchDocuments';
 import type { StoreDependencies } from './StoreDependencies';
 
+/** A listener outlives its last subscriber by this long, because restarting it reads everything. */
+export const UNUSED_LISTENER_TIMEOUT_SECONDS = 60;
+
 interface ListenerState {
   /** Null until the server's first snapshot. An error leaves the last documents in place. */
   documents: StoredDocument[] | null;
@@ -19,6 +22,7 @@ export function getTargetKey(target: ListenTarget): string {
 export const documentsApi = createApi({
   reducerPath: 'documents',
   baseQuery: fakeBaseQuery(),
+  keepUnusedDataFor: UNUSED_LISTENER_TIMEOUT_SECONDS,
   endpoints: (build) => ({
     watchDocuments: build.query<ListenerState, ListenTarget>({
       serializeQueryArgs: ({ queryArgs }) => getTargetKey(queryArgs),

@@ -11,7 +11,6 @@ import {
 } from '../../../domain/statements/statement';
 import { useKidNames } from '../../hooks/activity/useKidNames';
 import { useStatement } from '../../hooks/activity/useStatement';
-import { combineQueries } from '../../hooks/queryResult';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DayList } from '../DayList';
 import { ListRow } from '../ListRow';
@@ -42,14 +41,13 @@ export function StatementView({ scope }: { scope: StatementScope }): ReactElemen
     value,
     label: ACCOUNT_LABELS[value],
   }));
-  const query = combineQueries({
-    statement: useStatement(scope, account),
-    kidNames: useKidNames(scope.kidId),
-  });
+  const query = useStatement(scope, account);
+  const entries = query.data?.lines.map((line) => line.entry);
+  const kidNames = useKidNames(scope.kidId, entries);
 
   return (
     <QueryView query={query} loadingRowCount={4}>
-      {({ statement, kidNames }) => (
+      {(statement) => (
         <DayList
           key={`${scope.kidId}:${scope.month}`}
           items={statement.lines}

@@ -6,6 +6,10 @@ import { useCollection } from '../useCollection';
 import { type PagedResult, usePagedCollection } from '../usePagedCollection';
 import { useKidNames } from './useKidNames';
 
+// Enough to fill a large phone's screen one and a half times, below which the list loads more.
+const FIRST_PAGE_SIZE = 20;
+const PAGE_SIZE = 30;
+
 export interface NamedActivityItem extends ActivityItem {
   /** Set only in the whole family's activity. */
   kidName?: string;
@@ -13,19 +17,24 @@ export interface NamedActivityItem extends ActivityItem {
 
 export function useActivity(
   scope: ActivityScope,
-  pageSize?: number,
+  pageSize: number = PAGE_SIZE,
+  firstPageSize: number = FIRST_PAGE_SIZE,
 ): PagedResult<NamedActivityItem> {
   const { kidId, filter } = scope;
-  const ledger = usePagedCollection((limit) => buildActivityQuery(scope, limit), pageSize);
+  const ledger = usePagedCollection(
+    (limit) => buildActivityQuery(scope, limit),
+    pageSize,
+    firstPageSize,
+  );
   const sources = combineQueries({
     entries: ledger.query,
     pendingPurchases: useCollection(
       kidId === null ? pendingPurchasesQuery : buildPendingPurchasesQuery(kidId),
     ),
-    kidNames: useKidNames(kidId),
   });
+  const kidNames = useKidNames(kidId, ledger.query.data);
 
-  const query = mapQuery(sources, ({ entries, pendingPurchases, kidNames }) => {
+  const query = mapQuery(sources, ({ entries, pendingPurchases }) => {
     const pendingPurchaseIds = pendingPurchases.map((purchase) => purchase.id);
     return listActivityItems(entries, { filter, pendingPurchaseIds }).map((item) => ({
       ...item,

@@ -4,10 +4,10 @@ import { type QueryResult, replaceQueryData } from '../queryResult';
 import { type NamedActivityItem, useActivity } from './useActivity';
 
 const ITEM_COUNT = 4;
-const PAGE_SIZE = 6;
+const PAGE_SIZE = ITEM_COUNT + 1;
 
 export function useLatestActivity(scope: ActivityScope): QueryResult<NamedActivityItem[]> {
-  const { query, paging } = useActivity(scope, PAGE_SIZE);
+  const { query, paging } = useActivity(scope, PAGE_SIZE, PAGE_SIZE);
   const { hasNextPage, loadNextPage } = paging;
   const itemCount = query.data?.length ?? 0;
   const hasLoaded = query.data !== undefined && query.error === null;

@@ -6,6 +6,8 @@ import { getCollectionPath, getFamilyPath } from '../../../domain/data/collectio
 import { familySchema } from '../../../domain/family/family';
 import { kidsCollection } from '../../../domain/family/kid';
 import { parentsCollection } from '../../../domain/family/parent';
+import { ledgerCollection } from '../../../domain/ledger/entry';
+import { createLedgerEntry } from '../../support/createLedgerEntry';
 import { writeDocument } from './firebase/firestore';
 
 export const NOW = '2027-01-11T17:00:00.000Z';
@@ -89,6 +91,10 @@ export function writeChore(changes = {}) {
     lastDay: TODAY,
     ...changes,
   });
+}
+
+export function writeChoreEntry(changes = {}) {
+  writeRecord(ledgerCollection, createLedgerEntry('chore', 500, { id: 'reward', ...changes }));
 }
 
 export function writeFamilyRecord(changes = {}) {

@@ -4,7 +4,7 @@ import { format } from 'node:util';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { resetDevice } from './device';
 import { setAuthSession } from './firebase/auth';
-import { clearDocuments } from './firebase/firestore';
+import { resetFirestore } from './firebase/firestore';
 import { clearCommandStubs } from './firebase/functions';
 
 // Node has these and Hermes does not, so a call from the app or from a library must fail here too.
@@ -34,7 +34,7 @@ beforeEach(async () => {
   registerCSS(process.env.COMPILED_NATIVE_CSS, { inlineRem: 16 });
   resetDevice();
   setAuthSession(null);
-  clearDocuments();
+  resetFirestore();
   clearCommandStubs();
   await AsyncStorage.clear();
 });

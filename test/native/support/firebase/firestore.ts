@@ -14,21 +14,33 @@ const PREDICATES_BY_OPERATOR = {
 };
 
 const documentsByPath = new Map<string, object>();
-const snapshotListeners = new Set<() => void>();
+const snapshotListeners = new Set<{ path: string; emitSnapshot: () => void }>();
+let areSnapshotsSuspended = false;
 
 /** Stores `data` at `path` as the server would, and notifies every listener. */
 export function writeDocument(path, data) {
   documentsByPath.set(path, data);
-  snapshotListeners.forEach((listener) => listener());
+  snapshotListeners.forEach(({ emitSnapshot }) => emitSnapshot());
 }
 
 export function deleteDocument(path) {
   documentsByPath.delete(path);
-  snapshotListeners.forEach((listener) => listener());
+  snapshotListeners.forEach(({ emitSnapshot }) => emitSnapshot());
 }
 
-export function clearDocuments() {
+export function resetFirestore() {
   documentsByPath.clear();
+  areSnapshotsSuspended = false;
+}
+
+/** From now on listeners receive nothing, as when the server is slow to answer. */
+export function suspendSnapshots() {
+  areSnapshotsSuspended = true;
+}
+
+export function countListeners(collectionName) {
+  return [...snapshotListeners].filter(({ path }) => posix.basename(path) === collectionName)
+    .length;
 }
 
 function createDocumentSnapshot(path) {
@@ -66,12 +78,14 @@ export const firestoreModule = {
   limit: (count) => (documents) => documents.slice(0, count),
   onSnapshot: (target, _options, onNext) => {
     function emitSnapshot() {
+      if (areSnapshotsSuspended) return;
       onNext(
         target.constraints ? createQuerySnapshot(target) : createDocumentSnapshot(target.path),
       );
     }
-    snapshotListeners.add(emitSnapshot);
+    const listener = { path: target.path, emitSnapshot };
+    snapshotListeners.add(listener);
     void Promise.resolve().then(emitSnapshot);
-    return () => snapshotListeners.delete(emitSnapshot);
+    return () => snapshotListeners.delete(listener);
   },
 };

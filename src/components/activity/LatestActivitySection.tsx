@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { formatRelativeDay } from '../../../domain/calendar/dayLabels';
 import { useLatestActivity } from '../../hooks/activity/useLatestActivity';
 import { useOpenTab } from '../../hooks/useAppNavigation';
@@ -20,7 +20,8 @@ export function LatestActivitySection({
   kidId,
   filter = 'all',
 }: LatestActivitySectionProps): ReactElement {
-  const query = useLatestActivity({ kidId, filter });
+  // Deferred, so that a new balance is drawn without waiting for its entry's row.
+  const query = useDeferredValue(useLatestActivity({ kidId, filter }));
   const today = useToday();
   const openTab = useOpenTab();
 

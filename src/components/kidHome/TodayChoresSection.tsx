@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import type { Kid } from '../../../domain/family/kid';
 import { useTodayChores } from '../../hooks/chores/useTodayChores';
 import { mapQuery } from '../../hooks/queryResult';
@@ -14,7 +14,9 @@ const MAX_ROW_COUNT = 5;
 
 export function TodayChoresSection({ kid }: { kid: Kid }): ReactElement {
   const openTab = useOpenTab();
-  const query = mapQuery(useTodayChores(kid.id), ({ chores, offers }) => [
+  // Deferred, so that a reward shows in the balance without waiting for these rows.
+  const todayChores = useDeferredValue(useTodayChores(kid.id));
+  const query = mapQuery(todayChores, ({ chores, offers }) => [
     ...chores.map((chore) => <KidChoreRow key={chore.id} chore={chore} isCompact />),
     ...offers.map((offer) => <KidOfferRow key={offer.id} offer={offer} kidId={kid.id} />),
   ]);

@@ -7,31 +7,40 @@ service cloud.firestore {
       function getDevicePath() {
         return /databases/$(database)/documents/families/$(familyId)/devices/$(request.auth.token.deviceId);
       }
-      // An ID token outlives revocation, so its device document must still exist.
-      function isSignedIn() {
-        return request.auth != null
-          && request.auth.token.get('familyId', null) == familyId
-          && exists(getDevicePath());
+      function hasFamilyToken() {
+        return request.auth != null && request.auth.token.get('familyId', null) == familyId;
       }
-      // A second parent is signed in during onboarding, but is a member only once verified.
+      function hasParentToken() {
+        return request.auth.token.role == 'parent';
+      }
+      function hasKidToken(kidId) {
+        return request.auth.token.role == 'kid' && request.auth.uid == kidId;
+      }
+      // An ID token outlives revocation, so its device document must still exist: without it this
+      // expression is an error, which denies. A second parent has access only once verified.
+      // Every update of a listener evaluates its rule again, so a rule should call this only once.
       function isMember() {
-        return isSignedIn() && get(getDevicePath()).data.hasFamilyAccess;
+        return hasFamilyToken() && get(getDevicePath()).data.hasFamilyAccess;
       }
       function isParent() {
-        return isMember() && request.auth.token.role == 'parent';
+        return isMember() && hasParentToken();
       }
       function isSelf(memberId) {
         return isMember() && request.auth.uid == memberId;
       }
       function isKid(kidId) {
-        return isSelf(kidId) && request.auth.token.role == 'kid';
+        return isMember() && hasKidToken(kidId);
       }
-      // Lets a screen tell a deleted record from a failed read.
-      function isMemberGettingMissingDocument() {
-        return request.method == 'get' && resource == null && isMember();
+      function isParentOrKid(kidId) {
+        return isMember() && (hasParentToken() || hasKidToken(kidId));
+      }
+      // Allowing this lets a screen tell a deleted record from a failed read.
+      function isGettingMissingDocument() {
+        return request.method == 'get' && resource == null;
       }
       function canReadKidRecord() {
-        return isParent() || isMemberGettingMissingDocument() || isKid(resource.data.kidId);
+        return isMember()
+          && (hasParentToken() || isGettingMissingDocument() || hasKidToken(resource.data.kidId));
       }
       function hasExactFields(fields) {
         return request.resource.data.keys().toSet() == fields.toSet();
@@ -44,7 +53,7 @@ service cloud.firestore {
 
       match /parents/{parentId} {
         allow read: if isParent();
-        allow get: if isSignedIn() && request.auth.uid == parentId;
+        allow get: if hasFamilyToken() && request.auth.uid == parentId && exists(getDevicePath());
       }
 
       // Read by parents only.
@@ -56,10 +65,10 @@ service cloud.firestore {
       match /recapSubscriptions/{parentId} { allow read: if isParent(); }
 
       // Read by parents, and by the kid whose id is the document's id.
-      match /kids/{kidId} { allow read: if isParent() || isKid(kidId); }
-      match /limits/{kidId} { allow read: if isParent() || isKid(kidId); }
-      match /milestoneProgress/{kidId} { allow read: if isParent() || isKid(kidId); }
-      match /allowances/{kidId} { allow read: if isParent() || isKid(kidId); }
+      match /kids/{kidId} { allow read: if isParentOrKid(kidId); }
+      match /limits/{kidId} { allow read: if isParentOrKid(kidId); }
+      match /milestoneProgress/{kidId} { allow read: if isParentOrKid(kidId); }
+      match /allowances/{kidId} { allow read: if isParentOrKid(kidId); }
 
       // Read by parents, and by the kid whom `kidId` names.
       match /cards/{cardId} { allow read: if canReadKidRecord(); }
@@ -81,15 +90,14 @@ service cloud.firestore {
       match /devices/{deviceId} {
         allow read: if isParent();
         // No existence check, so that an unlinked device can observe its own deletion.
-        allow get: if request.auth != null
-          && request.auth.token.get('familyId', null) == familyId
-          && request.auth.token.deviceId == deviceId;
+        allow get: if hasFamilyToken() && request.auth.token.deviceId == deviceId;
       }
 
       // The rest are the only documents that a client writes, each by its owner alone.
 
       match /notifications/{notificationId} {
-        allow read: if isMemberGettingMissingDocument() || isSelf(resource.data.recipientId);
+        allow read: if isMember()
+          && (isGettingMissingDocument() || request.auth.uid == resource.data.recipientId);
         allow update: if isSelf(resource.data.recipientId)
           && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['read'])
           && request.resource.data.read is bool;
@@ -128,7 +136,7 @@ service cloud.firestore {
               'repeating_charge', 'pending_hold', 'decline', 'refund', 'card_safety'
             ]);
         }
-        allow read: if isParent() || isKid(kidId);
+        allow read: if isParentOrKid(kidId);
         allow create, update: if isKid(kidId)
           && hasExactFields(['id', 'kidId', 'completedLessonIds', 'dismissedLessonIds', 'updatedDay'])
           && request.resource.data.id == kidId
@@ -139,7 +147,7 @@ service cloud.firestore {
       }
 
       match /budgets/{kidId} {
-        allow read: if isParent() || isKid(kidId);
+        allow read: if isParentOrKid(kidId);
         allow delete: if isKid(kidId);
         allow create, update: if isKid(kidId)
           && hasExactFields(['id', 'kidId', 'weeklyCents'])

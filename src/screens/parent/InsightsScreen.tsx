@@ -1,38 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import type { PeriodDayCount } from '../../../domain/insights/periods';
-import { Button } from '../../components/Button';
 import type { ChoiceOption } from '../../components/ChoiceChips';
+import { NoKidsPlaceholder } from '../../components/family/NoKidsPlaceholder';
 import { KidInsights } from '../../components/insights/KidInsights';
 import { KidPicker } from '../../components/KidPicker';
-import { Placeholder } from '../../components/Placeholder';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useKids } from '../../hooks/useFamily';
 
 const PERIOD_OPTIONS: ChoiceOption<PeriodDayCount>[] = [
   { value: 30, label: '30 days' },
   { value: 90, label: '90 days' },
 ];
-
-function NoKidsPlaceholder(): ReactElement {
-  const navigation = useAppNavigation();
-  return (
-    <Placeholder
-      icon="insights"
-      title="No insights yet"
-      message="Add a kid to see how they earn, save and spend."
-    >
-      <Button
-        label="Add kid"
-        icon="person-add"
-        requiresConnection
-        onPress={() => navigation.navigate('AddKid')}
-      />
-    </Placeholder>
-  );
-}
 
 export function InsightsScreen(): ReactElement {
   const kidsQuery = useKids();
@@ -61,7 +41,15 @@ export function InsightsScreen(): ReactElement {
     >
       <QueryView query={kidsQuery}>
         {() =>
-          kid ? <KidInsights key={kid.id} kid={kid} dayCount={dayCount} /> : <NoKidsPlaceholder />
+          kid ? (
+            <KidInsights key={kid.id} kid={kid} dayCount={dayCount} />
+          ) : (
+            <NoKidsPlaceholder
+              icon="insights"
+              title="No insights yet"
+              message="Add a kid to see how they earn, save and spend."
+            />
+          )
         }
       </QueryView>
     </Screen>

@@ -1,17 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { Button } from '../../components/Button';
 import { ChoreSettingsButton } from '../../components/chores/ChoreSettingsButton';
 import { NewChoreSheet } from '../../components/chores/NewChoreSheet';
 import { ParentChoreList } from '../../components/chores/ParentChoreList';
+import { NoKidsPlaceholder } from '../../components/family/NoKidsPlaceholder';
 import { IconButton } from '../../components/IconButton';
 import { KidPicker } from '../../components/KidPicker';
-import { Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useKids } from '../../hooks/useFamily';
 
 export function ParentChoresScreen(): ReactElement {
-  const navigation = useAppNavigation();
   const kidsQuery = useKids();
   const [selectedKidId, setSelectedKidId] = useState<string | null>(null);
   const [isCreating, setIsCreating] = useState(false);
@@ -19,18 +16,11 @@ export function ParentChoresScreen(): ReactElement {
   if (kidsQuery.data?.length === 0) {
     return (
       <Screen title="Chores">
-        <Placeholder
+        <NoKidsPlaceholder
           icon="checklist"
           title="Add a kid first"
           message="Then give them chores that pay real money."
-        >
-          <Button
-            label="Add kid"
-            icon="person-add"
-            requiresConnection
-            onPress={() => navigation.navigate('AddKid')}
-          />
-        </Placeholder>
+        />
       </Screen>
     );
   }

@@ -3,6 +3,7 @@ import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { IsTabHiddenContext } from '../context/IsTabHiddenContext';
 import { useSession } from '../context/SessionContext';
+import { useChorePhotoPruning } from '../hooks/chores/useChorePhotoPruning';
 import { TabPill } from './TabPill';
 import { TABS_BY_ROLE } from './tabs';
 
@@ -21,6 +22,8 @@ function TabLayout({ routeKey, children }: TabLayoutProps): ReactElement {
 
 export function TabNavigator(): ReactElement {
   const tabs = TABS_BY_ROLE[useSession().role];
+  // Outside the tabs, because a hidden tab reads nothing.
+  useChorePhotoPruning();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

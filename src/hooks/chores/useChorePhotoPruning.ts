@@ -12,7 +12,7 @@ import { useCollection } from '../useCollection';
 
 /** Deletes the signed-in kid's photos of long-finished or deleted chores, on mount and each day. */
 export function useChorePhotoPruning(): void {
-  const { memberId: kidId } = useSession();
+  const { role, memberId: kidId } = useSession();
   const { crashReporter } = useServices();
   const today = useToday();
   const [candidates, setCandidates] = useState<string[]>([]);
@@ -21,10 +21,11 @@ export function useChorePhotoPruning(): void {
   );
 
   useEffect(() => {
+    if (role !== 'kid') return;
     listChorePhotoFileNames(kidId)
       .then((fileNames) => setCandidates(listPruningCandidates(fileNames, today)))
       .catch((error) => crashReporter?.recordError(error));
-  }, [kidId, today, crashReporter]);
+  }, [role, kidId, today, crashReporter]);
 
   useEffect(() => {
     if (!chores) return;

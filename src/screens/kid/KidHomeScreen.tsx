@@ -8,12 +8,10 @@ import { MilestonesShortcut } from '../../components/milestones/MilestonesShortc
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { GoalsSummarySection } from '../../components/vault/GoalsSummarySection';
-import { useChorePhotoPruning } from '../../hooks/chores/useChorePhotoPruning';
 import { useCurrentKid } from '../../hooks/useFamily';
 
 export function KidHomeScreen(): ReactElement {
   const query = useCurrentKid();
-  useChorePhotoPruning();
   return (
     <Screen header={query.data && <KidHomeHeader kid={query.data} />}>
       <QueryView query={query}>

@@ -24,6 +24,7 @@ export class FamilyTransaction extends UnitOfWork {
   private readonly rollupBuffer = new RollupBuffer();
   private readonly externalWrites: Write[] = [];
   private stagedFamily: Family;
+  private cachedToday?: Day;
 
   constructor(
     firestore: Firestore,
@@ -40,7 +41,8 @@ export class FamilyTransaction extends UnitOfWork {
   }
 
   get today(): Day {
-    return getDayInTimeZone(this.now, this.family.timeZone);
+    this.cachedToday ??= getDayInTimeZone(this.now, this.family.timeZone);
+    return this.cachedToday;
   }
 
   getStartOfDay(day: Day): Instant {
@@ -69,6 +71,7 @@ export class FamilyTransaction extends UnitOfWork {
 
   updateFamily(changes: Partial<Family>): void {
     this.stagedFamily = { ...this.stagedFamily, ...changes };
+    if (changes.timeZone) this.cachedToday = undefined;
   }
 
   incrementRollup(increment: RollupIncrement): void {

@@ -7,6 +7,7 @@ import {
   type FieldValues,
   useForm,
   type UseFormReturn,
+  useFormState,
 } from 'react-hook-form';
 import type { z } from 'zod';
 import type { CommandInput, CommandName, CommandResult } from '../../domain/commands';
@@ -63,6 +64,8 @@ export function useCommandForm<
     resolver: zodResolver(options.schema),
     defaultValues: options.defaultValues,
   });
+  // `useForm` mutates one object, so the React Compiler would memoize a stale `form.formState`.
+  const formState = useFormState({ control: form.control });
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -113,5 +116,5 @@ export function useCommandForm<
     setIsPending(false);
   }
 
-  return { ...form, submit, error, isPending, isDirty: form.formState.isDirty };
+  return { ...form, formState, submit, error, isPending, isDirty: formState.isDirty };
 }

@@ -1,6 +1,7 @@
+import { payAllowancesJob } from '../../../functions/src/allowance/jobs';
 import { dispatchJob, listJobs } from '../../../functions/src/core/jobs';
 import { FRIDAY_ALLOWANCE } from '../support/inputs';
-import { setUpFamily, takeLoggedErrors } from '../support/setup';
+import { createTestBackend, setUpFamily, takeLoggedErrors } from '../support/setup';
 import { TestFamily } from '../support/TestFamily';
 
 test('a job with nothing due enqueues nothing', async () => {
@@ -43,4 +44,24 @@ test('a time zone change moves a due instant to the new local midnight', async (
   expect(await family.getDocument('allowances', kid.id)).toMatchObject({
     nextRunAt: '2027-01-15T08:00:00.000Z',
   });
+});
+
+test('more due documents than one query returns are each dispatched once, in pages of 200', async () => {
+  const backend = createTestBackend();
+  const { firestore } = backend.runtime;
+  const familyIds = Array.from({ length: 2050 }, (_, index) => `family${index}`);
+  const batch = firestore.batch();
+  for (const familyId of familyIds) {
+    batch.create(firestore.doc(`families/${familyId}/allowances/kid`), {
+      nextRunAt: '2027-01-08T05:00:00.000Z',
+    });
+  }
+  await batch.commit();
+
+  await dispatchJob(backend.runtime, payAllowancesJob);
+
+  const entries = await backend.listOutboxEntries();
+  const pages = entries.map(({ payload }) => Object.keys(payload.documentIdsByFamilyId));
+  expect(pages).toHaveLength(11);
+  expect(pages.flat().sort()).toEqual(familyIds.sort());
 });

@@ -13,7 +13,7 @@ import type { PrefetchTarget } from './prefetch';
 import { getNow, type Runtime } from './runtime';
 
 const DOCUMENTS_PER_PAGE = 200;
-/** One query and one batch dispatch this many pages, which keeps a large payday within one run. */
+/** Dispatch is sequential, so each query and batch carries several pages. */
 const PAGES_PER_BATCH = 10;
 
 type ScheduledDocument<DueField extends string> = StoredDocument & Record<DueField, Instant | null>;

@@ -59,6 +59,10 @@ function listMembershipTargets(sharedDeviceId: string): PrefetchTarget[] {
   return [[sharedDevicesCollection, sharedDeviceId], activeKidsQuery];
 }
 
+function listSessionChangeTargets(sharedDeviceId: string): PrefetchTarget[] {
+  return [...listMembershipTargets(sharedDeviceId), buildSharedSessionsQuery(sharedDeviceId)];
+}
+
 export async function lockSharedDevice(
   runtime: Runtime,
   credential: ParsedCommandInput<'lockSharedDevice'>,
@@ -66,10 +70,7 @@ export async function lockSharedDevice(
   if (!isAuthentic(runtime, credential)) return { members: [] };
 
   const { familyId, sharedDeviceId } = credential;
-  const prefetch = [
-    ...listMembershipTargets(sharedDeviceId),
-    buildSharedSessionsQuery(sharedDeviceId),
-  ];
+  const prefetch = listSessionChangeTargets(sharedDeviceId);
   const options = { familyId, prefetch, refId: 'lockSharedDevice' };
   return commitFamilyChange(runtime, options, async (transaction) => {
     const sharedDevice = await transaction.get(sharedDevicesCollection, sharedDeviceId);
@@ -95,10 +96,7 @@ export async function unlockSharedDevice(
   const { sharedDevice } = await requireMembership(reader, sharedDeviceId, memberId);
   await verifySharedDevicePin(runtime, reader, { sharedDevice, memberId, pin });
 
-  const prefetch = [
-    ...listMembershipTargets(sharedDeviceId),
-    buildSharedSessionsQuery(sharedDeviceId),
-  ];
+  const prefetch = listSessionChangeTargets(sharedDeviceId);
   const options = { familyId, prefetch, refId: 'unlockSharedDevice' };
   const device = await commitFamilyChange(runtime, options, async (transaction) => {
     // Checked again, because the member may have been removed during the PIN comparison.

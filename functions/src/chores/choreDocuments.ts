@@ -1,11 +1,17 @@
 import { allowancesCollection } from '../../../domain/allowance/allowance';
-import { addDays, DAYS_PER_WEEK } from '../../../domain/calendar/days';
-import { choresCollection, getChoreId, parseChoreId } from '../../../domain/chores/chore';
-import { choreSeriesCollection } from '../../../domain/chores/series';
+import { addDays, type Day, DAYS_PER_WEEK } from '../../../domain/calendar/days';
+import {
+  type Chore,
+  choresCollection,
+  getChoreId,
+  parseChoreId,
+} from '../../../domain/chores/chore';
+import { choreSeriesCollection, findDueDateFrom } from '../../../domain/chores/series';
 import { kidsCollection } from '../../../domain/family/kid';
 import { listAlertRuleDocuments } from '../alerts/subscriptions';
 import type { DocumentKey } from '../core/prefetch';
 import { predictKidId } from '../core/recordIds';
+import { getEarliestSuccessorDay } from './instances';
 
 /** Lists the chore and its kid. */
 export function listChoreDocuments(choreId: string): DocumentKey[] {
@@ -41,4 +47,16 @@ export function listPayoutDocuments(familyId: string, choreIds: readonly string[
     ]),
     ...listAlertRuleDocuments(familyId, 'balance_change'),
   ];
+}
+
+/** Lists what `listPayoutDocuments` can mispredict, as for a claimed, overdue or weekday `chore`. */
+export function listDependentDocuments(chore: Chore, today: Day): DocumentKey[] {
+  const keys: DocumentKey[] = [
+    [kidsCollection, chore.kidId],
+    [allowancesCollection, chore.kidId],
+  ];
+  const schedule = { ...chore, firstDueDate: chore.dueDate };
+  const nextDueDate = findDueDateFrom(schedule, getEarliestSuccessorDay(chore, today));
+  if (nextDueDate) keys.push([choresCollection, getChoreId(chore.seriesId, nextDueDate)]);
+  return keys;
 }

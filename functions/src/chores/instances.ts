@@ -48,6 +48,10 @@ export async function ensureInstance(
   if (!existingChore) createInstance(transaction, series, series.kidId, dueDate);
 }
 
+export function getEarliestSuccessorDay(chore: Chore, today: Day): Day {
+  return getLaterDay(addDays(chore.dueDate, 1), today);
+}
+
 /** Gives `chore` its final status, counts it toward the completion rate and creates its successor. */
 export async function finishChore(
   transaction: FamilyTransaction,
@@ -73,7 +77,7 @@ export async function finishChore(
 
   const series = await transaction.get(choreSeriesCollection, chore.seriesId);
   if (!series || series.isPaused) return;
-  const nextDueDate = findDueDateFrom(series, getLaterDay(addDays(chore.dueDate, 1), today));
+  const nextDueDate = findDueDateFrom(series, getEarliestSuccessorDay(chore, today));
   if (nextDueDate) await ensureInstance(transaction, series, nextDueDate);
 }
 

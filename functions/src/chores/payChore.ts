@@ -1,18 +1,15 @@
 import { allowancesCollection } from '../../../domain/allowance/allowance';
 import type { Chore } from '../../../domain/chores/chore';
-import { kidsCollection } from '../../../domain/family/kid';
 import { formatCents } from '../../../domain/money/cents';
 import { notifyMember } from '../alerts/notify';
 import type { FamilyTransaction } from '../core/FamilyTransaction';
 import { describeEarningsSplit, payEarnings } from '../vault/earnings';
+import { listDependentDocuments } from './choreDocuments';
 import { finishChore } from './instances';
 
 export async function payChore(transaction: FamilyTransaction, chore: Chore): Promise<void> {
   const { id, kidId, title, rewardCents: amountCents } = chore;
-  await transaction.prefetch([
-    [kidsCollection, kidId],
-    [allowancesCollection, kidId],
-  ]);
+  await transaction.prefetch(listDependentDocuments(chore, transaction.today));
   const allowance = await transaction.get(allowancesCollection, kidId);
   const vaultPercent = allowance?.vaultPercent ?? 0;
 

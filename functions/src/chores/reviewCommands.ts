@@ -8,7 +8,7 @@ import { listAlertRuleDocuments } from '../alerts/subscriptions';
 import { defineCommand } from '../core/command';
 import { createStateError } from '../core/errors';
 import { assertFamilyCanPay } from '../core/ledger';
-import { listChoreDocuments, listPayoutDocuments } from './choreDocuments';
+import { listChoreDocuments, listDependentDocuments, listPayoutDocuments } from './choreDocuments';
 import { payChore } from './payChore';
 import { assertChoreStatus, assertChoreSubmittable, assertKidNotAway } from './statusChecks';
 
@@ -79,6 +79,9 @@ export const approveChores = defineCommand('approveChores', {
     if (submittedChores.length === 0) throw createStateError('These chores were already answered');
 
     assertFamilyCanPay(transaction, sumCents(submittedChores.map((chore) => chore.rewardCents)));
+    await transaction.prefetch(
+      submittedChores.flatMap((chore) => listDependentDocuments(chore, transaction.today)),
+    );
     for (const chore of submittedChores) await payChore(transaction, chore);
   },
 });

@@ -57,6 +57,20 @@ test.each(['none', 'daily', 'weekly'])(
   },
 );
 
+test('approving several overdue chores needs two batch reads', async () => {
+  const choreIds = [];
+  for (const title of ['Dishes', 'Laundry', 'Homework']) {
+    const { choreId } = await family.createChore(kid, { title, repeat: 'daily' });
+    await kid.run('submitChore', { choreId });
+    choreIds.push(choreId);
+  }
+  backend.clock.advanceMinutes(3 * 24 * 60);
+
+  const counts = await countReadRequests(() => parent.run('approveChores', { choreIds }));
+
+  expect(counts).toEqual({ batchReadCount: 2, queryCount: 0 });
+});
+
 test('approving a request needs one batch read', async () => {
   const input = await kid.run('requestMoney', { kidId: kid.id, amountCents: 100 });
 
